@@ -1,0 +1,117 @@
+import type { Activity } from './samples';
+
+const ESTIMATED_INTENSITY: Record<Activity, number> = {
+  run: 1.5,
+  hiit: 1.5,
+  cycle: 1.2,
+  swim: 1.2,
+  row: 1.2,
+  elliptical: 1.2,
+  hike: 0.9,
+  strength: 0.8,
+  walk: 0.5,
+  yoga: 0.3,
+  pilates: 0.3,
+  flexibility: 0.3,
+  mindAndBody: 0.3,
+  cooldown: 0.3,
+  other: 1,
+};
+
+/**
+ * Every tunable number. These are product decisions, not clinical limits, and the screens'
+ * explanations read them from here. `…Hour` is a local clock hour; `…Min` is minutes.
+ */
+export const RULES = {
+  sleep: {
+    joinGapMin: 120,
+    eveningHour: 21,
+    morningHour: 6,
+    nightMin: 120,
+    shiftSleepMin: 180,
+    fragmentMin: 60,
+    partialUnderMin: 180,
+    stagedShare: 0.8,
+    dateLineHours: 12,
+    usualNights: 28,
+    usualNeeds: 7,
+    usualPercentiles: [0.25, 0.75],
+    badShortfallMin: 60,
+    owedNights: 7,
+  },
+  hrv: {
+    validMs: [3, 300],
+    bridgeGapMin: 30,
+    fallbackHours: [1, 6],
+    watchOnlyDays: 60,
+    baselineNights: 7,
+    leastSdMs: 1,
+    okFromZ: -1,
+    badAtZ: -1.5,
+  },
+  restingHr: {
+    validBpm: [25, 130],
+    cutoffHour: 12,
+    baselineDays: 7,
+    baselineNeeds: 3,
+    warnOverBpm: 3,
+    badOverBpm: 5,
+  },
+  vo2Max: { valid: [10, 100] },
+  baselineWithinDays: 60,
+  score: { middle: 50, fullScaleZ: 2, penalty: 10, readyFrom: 67, easyFrom: 34 },
+  load: {
+    validBpm: [30, 240],
+    capMin: 360,
+    realWorkReserve: 0.4,
+    copyOverlap: 0.5,
+    banister: { scale: 0.64, exponent: 1.92 },
+    restingDays: 28,
+    defaultRestingBpm: 60,
+    maxHr: { base: 208, perYear: 0.7, unknownAge: 190 },
+    estimatedIntensity: ESTIMATED_INTENSITY,
+    usualEndsDaysAgo: [8, 35],
+    usualNeedsSums: 8,
+    balanced: [0.8, 1.3],
+    neverSpikeUpTo: 60,
+    easyRunsPriced: 5,
+    easyUnderReserve: 0.75,
+    roomStepMin: 5,
+  },
+  session: {
+    easy: { warmupMin: 10, cooldownMin: 5, shortMin: 30, longMin: 45, longFromScore: 50 },
+    easyChoicesMin: [20, 30, 45, 60],
+    walk: { warmupMin: 5, cooldownMin: 5, shortMin: 20, longMin: 30, longFromScore: 25, zone: 1 },
+    offUnderScore: 15,
+    quality: { warmupMin: 15, cooldownMin: 10, longestJogMin: 2, volumeDays: 28 },
+    qualityZones: { intervals: [4, 5], tempo: [3, 4] },
+    /** Each pair is repeats × minutes. */
+    qualityByVolume: [
+      { fromWeeklyMin: 0, intervals: [6, 1], tempo: [2, 6] },
+      { fromWeeklyMin: 120, intervals: [4, 3], tempo: [1, 20] },
+      { fromWeeklyMin: 240, intervals: [5, 3], tempo: [3, 8] },
+      { fromWeeklyMin: 360, intervals: [5, 4], tempo: [3, 10] },
+    ],
+    zoneEdges: [0.6, 0.7, 0.8, 0.9],
+    movedKeepsDays: 6,
+  },
+  hardEffort: { longRunMin: 90, leastMin: 20, reserve: 0.8, qualityReserve: 0.65 },
+  caution: {
+    restingOverBpm: 10,
+    sleepUnderMin: 300,
+    breakDays: [11, 60],
+    breakRunMin: 10,
+    habitDays: 28,
+    habitRuns: 4,
+    lowWeekShare: 0.8,
+    lowWeekNeeds: 14,
+    recentDays: 6,
+    recentHardDays: 2,
+  },
+  doubt: { spreadDays: 14, edgePoints: 3, sleepShortMin: 15 },
+  week: { closesHour: 18, comparedWeeks: 3 },
+  waking: { nights: 14, defaultHour: 7, earlyMin: 90, graceMin: 30 },
+} as const;
+
+/** How many earlier days one day's assessment can read. */
+export const LOOK_BACK_DAYS = RULES.caution.breakDays[1] + RULES.caution.habitDays;
