@@ -6,7 +6,14 @@ import { doubtOf, type Doubt } from './doubt';
 import { pastOf } from './history';
 import { loadOutlook, type LoadOutlook } from './load-outlook';
 import { movedFrom, nextQualityDay, qualityWasDue } from './moves';
-import { easyAlternative, pickedPlan, planOptions, suggestedPlan, verdictPlan } from './plan';
+import {
+  easyAlternative,
+  pickedPlan,
+  planOptions,
+  samePlan,
+  suggestedPlan,
+  verdictPlan,
+} from './plan';
 import { RULES } from './rules';
 import type { Instant } from './samples';
 import { buildSession, weeklyRunMinutes, type Preferences, type Session } from './session';
@@ -65,7 +72,7 @@ function adviceFor(day: Day, past: Past, { qualityPref, easyZone }: Preferences)
     session,
     suggested: build(suggested),
     original: build(original),
-    adjusted: picked !== null,
+    adjusted: !samePlan(session.plan, suggested),
     options: planOptions(day, qualityPref).map(build),
     cautions: cautionsOf(day, past),
     alternative:

@@ -79,10 +79,6 @@ export function pickedPlan(day: Day): Plan | null {
     : null;
 }
 
-export function currentPlan(day: Day, style: QualityStyle): Plan | null {
-  return pickedPlan(day) ?? suggestedPlan(day, style);
-}
-
 /** The session was quality, and either had no caution or the runner chose it anyway. */
 export function meantQuality(day: Day): boolean {
   const picked = pickedPlan(day);

@@ -1,0 +1,103 @@
+/** What surrounds the session: what moves, what stays, and what the runner changed. */
+import type { Feeling } from '@/engine/day';
+import type { Advice, Guidance } from '@/engine/guidance';
+import { stepsAbove } from '@/engine/plan';
+import type { Session } from '@/engine/session';
+import { sum } from '@/engine/stats';
+import { costsOf, hrvDeltaPct } from '@/engine/verdict';
+import { cautionText } from './caution-text';
+import { factorOf, FACTOR_NAME } from './factor-text';
+import { capitalised, count, dayAhead, duration, listOf, weekday } from './format';
+import { sessionPhrase, sessionTitle } from './session-text';
+import { TIER_WORD } from './verdict-text';
+
+export const FEELING_LABEL: Record<Feeling, string> = {
+  good: 'Good',
+  tired: 'Tired or sore',
+  unwell: 'Unwell',
+};
+
+export function moveText({ day }: Guidance, advice: Advice): string {
+  const quality = sessionTitle(advice.quality);
+  const next = dayAhead(advice.nextQuality, day.day);
+  if (advice.alternative)
+    return `If you run easy, the ${quality} can wait until ${next} at the earliest.`;
+  if (advice.session.plan.kind === 'quality')
+    return `Nothing. If today does not suit, the ${quality} can wait for your next Ready day.`;
+  if (day.choice.feeling === 'unwell')
+    return `The ${quality}, to a Ready day once you feel well again.`;
+  return advice.qualityDue
+    ? `The ${quality}, to your next Ready day: ${next} at the earliest.`
+    : `Nothing, so soon after hard work. The next ${quality} would fit from ${next}, on a Ready day.`;
+}
+
+export function keepText({ day }: Guidance, advice: Advice): string {
+  if (day.choice.feeling === 'unwell')
+    return 'Fluids, food and sleep. Your fitness keeps for a good while.';
+  switch (advice.session.plan.kind) {
+    case 'quality':
+      return advice.alternative
+        ? 'The easy runs around it, whichever you choose today.'
+        : `Tomorrow easy. The next quality session would fit from ${dayAhead(advice.nextQuality, day.day)}.`;
+    case 'easy':
+      return 'The rest of your week as planned, long run included.';
+    case 'walk':
+      return 'Your easy runs later in the week, and your usual bedtime.';
+    case 'off':
+      return 'Your usual bedtime. There is nothing to make up afterwards.';
+  }
+}
+
+export function movedTag(advice: Advice): string | null {
+  const { movedFrom, session } = advice;
+  return movedFrom !== null && session.plan.kind === 'quality'
+    ? `Moved from ${weekday(movedFrom)}`
+    : null;
+}
+
+/** What the check-in or an adjustment changed, and why. */
+export function changeNote({ day }: Guidance, advice: Advice): string | null {
+  const { feeling } = day.choice;
+  if (feeling === 'unwell') {
+    return 'You feel unwell, so today is a day off, whatever the score. See a clinician for fever, chest pain or breathlessness.';
+  }
+  if (advice.adjusted) {
+    return `Your choice, in place of ${sessionPhrase(advice.suggested)}.`;
+  }
+  if (feeling !== 'tired') return null;
+  if (advice.original.plan.kind === 'off')
+    return 'You feel tired or sore, and today is a day off already.';
+  return `You feel tired or sore, so this is one step down from ${sessionPhrase(advice.original)}. The verdict stays ${TIER_WORD[day.verdict.tier]}.`;
+}
+
+/** The caution that applies to the session as it stands, for a notification or a widget. */
+export function shortCaution({ alternative, cautions: [first] }: Advice): string | null {
+  return alternative && first
+    ? `${cautionText(first).short}, so an easy run may suit better.`
+    : null;
+}
+
+/** What the body's signals say about a session that is harder than the suggestion. */
+export function harderText({ day }: Guidance, advice: Advice, option: Session): string | null {
+  if (stepsAbove(option.plan, advice.suggested.plan) <= 0) return null;
+  const delta = hrvDeltaPct(day) ?? 0;
+  const signs = [
+    day.choice.feeling === 'tired' && 'you feel tired or sore',
+    delta < 0 && `HRV is ${-delta}% below your average`,
+    ...costsOf(day).map(
+      (kind) => `${FACTOR_NAME[kind].toLowerCase()} is marked ${factorOf(kind, day).chip}`,
+    ),
+  ].filter((sign) => sign !== false);
+  const body =
+    signs.length > 0 ? capitalised(listOf(signs)) : 'Your signals are ordinary today, not strong';
+  const caution = option.plan.kind === 'quality' && advice.cautions[0];
+  return `${body}.${caution ? ` ${cautionText(caution).short}.` : ''} It may feel harder than usual.`;
+}
+
+export function runsText({ runs }: Guidance): string | null {
+  if (runs.length === 0) return null;
+  const time = duration(sum(runs.map((run) => run.minutes)));
+  const what =
+    runs.length === 1 ? `A run of ${time} is` : `${count(runs.length, 'run')}, ${time} in all, are`;
+  return `${what} recorded today. Today’s training counts towards tomorrow’s verdict.`;
+}

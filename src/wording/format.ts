@@ -1,0 +1,86 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+import { DAY, MINUTE, type DayNumber } from '@/engine/calendar';
+import type { Instant } from '@/engine/samples';
+import { roundWhole } from '@/engine/stats';
+import { clockMinutes, type Zone } from '@/engine/zones';
+
+dayjs.extend(utc);
+
+export const NO_VALUE = '–';
+
+const dateAs = (pattern: string) => (day: DayNumber) => dayjs.utc(day * DAY).format(pattern);
+
+export const weekday = dateAs('dddd');
+export const weekdayLetter = (day: DayNumber): string => weekday(day).charAt(0);
+export const dayAndMonth = dateAs('D MMM');
+export const monthName = dateAs('MMM');
+export const shortDate = dateAs('ddd D MMM');
+export const longDate = dateAs('dddd D MMMM');
+export const fullDate = dateAs('dddd D MMMM YYYY');
+export const dateWithYear = dateAs('D MMMM YYYY');
+
+export function dateRange(first: DayNumber, last: DayNumber): string {
+  return `${dayAndMonth(first)} – ${dayAndMonth(last)}`;
+}
+
+/** A later day within the week. */
+export function dayAhead(day: DayNumber, today: DayNumber): string {
+  if (day === today + 1) return 'tomorrow';
+  return day - today < 7 ? weekday(day) : `next ${weekday(day)}`;
+}
+
+export function clockTime(at: Instant, zone: Zone): string {
+  return dayjs.utc(clockMinutes(at, zone) * MINUTE).format('HH:mm');
+}
+
+export function whole(value: number): string {
+  return String(roundWhole(value));
+}
+
+/** Up to `places` decimals, without trailing zeros. */
+export function decimal(value: number, places = 1): string {
+  return String(roundWhole(value * 10 ** places) / 10 ** places);
+}
+
+export function signed(value: number, places = 0): string {
+  const digits = decimal(Math.abs(value), places);
+  return digits === '0' ? digits : `${value < 0 ? '−' : '+'}${digits}`;
+}
+
+export function percent(share: number): string {
+  return `${whole(share * 100)}%`;
+}
+
+/** "45 min", "2 h" or "2 h 05". */
+export function duration(minutes: number): string {
+  const total = roundWhole(minutes);
+  if (total < 60) return `${total} min`;
+  const rest = total % 60;
+  return `${(total - rest) / 60} h${rest === 0 ? '' : ` ${String(rest).padStart(2, '0')}`}`;
+}
+
+export function count(amount: number, noun: string): string {
+  return `${amount} ${noun}${amount === 1 ? '' : 's'}`;
+}
+
+export function listOf(items: readonly string[]): string {
+  return items.length < 2
+    ? items.join('')
+    : `${items.slice(0, -1).join(', ')} and ${items.slice(-1).join('')}`;
+}
+
+export function capitalised(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+export function orNone(
+  value: number | null | undefined,
+  format: (value: number) => string,
+): string {
+  return value === null || value === undefined ? NO_VALUE : format(value);
+}
+
+export const ms = (value: number): string => `${whole(value)} ms`;
+export const bpm = (value: number): string => `${decimal(value)} bpm`;

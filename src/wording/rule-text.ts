@@ -1,0 +1,67 @@
+/** The rules in sentences. Every number comes from the engine's table. */
+import type { Day } from '@/engine/day';
+import { RULES } from '@/engine/rules';
+import { CO_SIGNALS, scoringOf, type FactorKind } from '@/engine/verdict';
+import { factorOf } from './factor-text';
+import { decimal, duration, percent, signed } from './format';
+
+const { hrv, restingHr, sleep, load, score } = RULES;
+const COST = `costs ${score.penalty} points`;
+
+export const RULE_TEXT: Record<FactorKind, string[]> = {
+  hrv: [
+    `Last night is compared with your ${hrv.baselineNights} latest nights. Your normal range is their average, plus or minus one standard deviation (SD).`,
+    `A night at your average scores ${score.middle}. Each SD above or below adds or takes ${score.middle / score.fullScaleZ} points, up to ${score.middle}.`,
+    `Under your normal range is Low. From ${-hrv.badAtZ} SD below your average it is Very low, which is a Rest day on its own.`,
+  ],
+  rhr: [
+    `The latest resting rate up to noon is compared with the average of the ${restingHr.baselineDays} before it. Health works out each day’s figure late, so at waking it is usually yesterday’s.`,
+    `More than ${restingHr.warnOverBpm} bpm above is Raised and costs nothing. More than ${restingHr.badOverBpm} above is High and ${COST}.`,
+  ],
+  sleep: [
+    `Your usual range is the middle half of your ${sleep.usualNights} latest nights, and needs ${sleep.usualNeeds}. Naps and time awake are left out.`,
+    `A night inside or above the range owes nothing. A night under it is Short and ${COST}; from ${duration(sleep.badShortfallMin)} under it is Very short, at the same cost.`,
+  ],
+  load: [
+    'A workout’s load is its minutes × its intensity.',
+    `With a heart rate, intensity is r × ${load.banister.scale} × e^(${load.banister.exponent} r), where r is the share of your heart-rate reserve: (average − resting) ÷ (maximum − resting). Without one it is estimated from the activity: ${load.estimatedIntensity.run} for a run, ${load.estimatedIntensity.walk} for a walk.`,
+    `At most ${duration(load.capMin)} of a workout counts, unless your heart rate stayed at ${percent(load.realWorkReserve)} of reserve or more.`,
+    `Your usual week is the average of the 7-day totals that ended ${load.usualEndsDaysAgo[0]} to ${load.usualEndsDaysAgo[1]} days ago, so a big week does not raise its own yardstick.`,
+    `Balanced is ${load.balanced[0]}–${load.balanced[1]}× your usual week. Above that ${COST}, unless the total is ${load.neverSpikeUpTo} or less. Today’s workouts count from tomorrow’s verdict.`,
+  ],
+};
+
+export const TIERS_TEXT = `${score.readyFrom} and up is Ready, ${score.easyFrom}–${score.readyFrom - 1} is Easy, and under ${score.easyFrom} is Rest.`;
+
+export interface LedgerLine {
+  points: number;
+  text: string;
+}
+
+export interface Ledger {
+  /** Their points add up to the score. */
+  lines: LedgerLine[];
+  score: number;
+  /** Set when the tier is not the one that the score alone gives. */
+  held: string | null;
+}
+
+export function ledgerOf(day: Day): Ledger | null {
+  const scoring = scoringOf(day);
+  if (!scoring) return null;
+  const lines = [
+    { points: score.middle, text: 'Where every morning starts' },
+    {
+      points: scoring.hrvPoints,
+      text: `${factorOf('hrv', day).text} (${signed(scoring.z, 2)} SD)`,
+    },
+    ...CO_SIGNALS.map((kind) => ({
+      points: scoring.costs.includes(kind) ? -score.penalty : 0,
+      text: factorOf(kind, day).text,
+    })),
+  ];
+  const floor = lines.reduce((left, line) => left - line.points, scoring.score);
+  if (floor > 0) lines.push({ points: floor, text: 'The score stops at zero' });
+  const held = `Under ${score.easyFrom} is usually Rest. But HRV is the only signal that is down, and by less than ${decimal(-hrv.badAtZ)} SD, so the verdict holds at Easy.`;
+  return { lines, score: scoring.score, held: scoring.heldAtEasy ? held : null };
+}
