@@ -1,0 +1,9 @@
+import type { Reports } from './codes';
+
+export type { ReportCode } from './codes';
+
+/** Crashlytics has no web client, so the browser sends nothing. */
+export const reports: Reports = {
+  setEnabled: () => Promise.resolve(),
+  send: () => undefined,
+};
