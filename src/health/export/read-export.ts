@@ -7,6 +7,7 @@ import { RowFilter } from './row-filter';
 import { RowParser, type HealthExport } from './row-parser';
 import { zippedXml } from './zip';
 
+export { lastDayOf } from './last-day';
 export { ExportError };
 export type { ExportFile, HealthExport };
 
