@@ -1,6 +1,34 @@
 import type { ExpoConfig } from 'expo/config';
 
+import { firebaseFile } from './plugins/firebase-file';
 import { color } from './plugins/theme';
+
+const bundleIdentifier = process.env.IOS_BUNDLE_ID || 'com.example.hradvisor';
+const appGroup = `group.${bundleIdentifier}`;
+
+const firebasePlugins: ExpoConfig['plugins'] = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  ['./plugins/with-symbol-upload.ts', { firebaseFile }],
+];
+
+/** What an opt-in sends. Health data never leaves the devices, so it is not collected. */
+const reportData = ['CrashData', 'OtherDiagnosticData', 'ProductInteraction'].map((kind) => ({
+  NSPrivacyCollectedDataType: `NSPrivacyCollectedDataType${kind}`,
+  NSPrivacyCollectedDataTypeLinked: false,
+  NSPrivacyCollectedDataTypeTracking: false,
+  NSPrivacyCollectedDataTypePurposes: ['NSPrivacyCollectedDataTypePurposeAnalytics'],
+}));
+
+/** Used by React Native, Expo and AsyncStorage, on the app's own files, settings and timers. */
+const accessedApis = Object.entries({
+  UserDefaults: 'CA92.1',
+  FileTimestamp: 'C617.1',
+  SystemBootTime: '35F9.1',
+}).map(([category, reason]) => ({
+  NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+  NSPrivacyAccessedAPITypeReasons: [reason],
+}));
 
 const config: ExpoConfig = {
   name: 'HR Advisor',
@@ -11,7 +39,35 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'dark',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: process.env.IOS_BUNDLE_ID || 'com.example.hradvisor' },
+  ios: {
+    bundleIdentifier,
+    appleTeamId: process.env.APPLE_TEAM_ID || undefined,
+    buildNumber: process.env.IOS_BUILD_NUMBER || '1',
+    deploymentTarget: '17.0',
+    googleServicesFile: firebaseFile ?? undefined,
+    config: { usesNonExemptEncryption: false },
+    entitlements: {
+      'com.apple.developer.healthkit': true,
+      'com.apple.security.application-groups': [appGroup],
+    },
+    infoPlist: {
+      AppGroup: appGroup,
+      NSHealthShareUsageDescription:
+        'HR Advisor reads your heart rate variability, heart rate, sleep, workouts, VO2 max and ' +
+        'date of birth to suggest how hard to train today. They never leave your iPhone and ' +
+        'Apple Watch.',
+      // Never shown. App Store Connect refuses any HealthKit app without it, even one that only reads.
+      NSHealthUpdateUsageDescription: 'HR Advisor only reads from Health and never writes to it.',
+      UIBackgroundModes: ['fetch'],
+      // Holds from the first instant, before React Native Firebase has read firebase.json.
+      FirebaseCrashlyticsCollectionEnabled: false,
+    },
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyCollectedDataTypes: firebaseFile ? reportData : [],
+      NSPrivacyAccessedAPITypes: accessedApis,
+    },
+  },
   web: {
     name: 'Heart Rate Training Advisor',
     shortName: 'HR Advisor',
@@ -26,6 +82,15 @@ const config: ExpoConfig = {
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 200, backgroundColor: color.page },
     ],
+    [
+      'expo-build-properties',
+      // Current iOS needs scenes at launch, and Firebase's Swift packages need dynamic frameworks.
+      { ios: { enableSceneSupport: true, ...(firebaseFile && { useFrameworks: 'dynamic' }) } },
+    ],
+    './plugins/without-push.ts',
+    ...(firebaseFile ? firebasePlugins : []),
+    ['./plugins/with-shared-swift.ts', { appGroup }],
+    '@bacons/apple-targets',
   ],
 };
 
