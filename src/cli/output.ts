@@ -9,7 +9,7 @@ import { reportDay } from '@/wording/report';
 import type { Request } from './arguments';
 import { CommandError } from './command-error';
 
-const NO_HISTORY = 'no sleep, HRV, resting heart rate or workouts up to the day it was made';
+const NO_HISTORY = 'no night of sleep, HRV, resting heart rate or workout up to its date';
 
 function coverage(days: readonly DayNumber[]): string {
   const [first, last] = [days[0], days.at(-1)];
