@@ -1,6 +1,6 @@
 /**
  * Stands in for the Swift module. Mount it with
- * `jest.mock('../../modules/companion', () => require('../support/fake-companion-module'))`.
+ * `jest.mock('../../modules/companion', () => jest.requireActual('../support/fake-companion-module'))`.
  */
 import type { SendFailure, WatchWorkout } from '@/health/source';
 import type { Snapshot } from '@/services/companion/snapshot';

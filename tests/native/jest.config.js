@@ -1,0 +1,5 @@
+module.exports = {
+  rootDir: '../..',
+  testMatch: ['<rootDir>/tests/native/**/*.test.ts'],
+  testTimeout: 180_000,
+};
