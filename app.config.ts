@@ -76,6 +76,7 @@ const config: ExpoConfig = {
     themeColor: color.page,
     backgroundColor: color.page,
   },
+  extra: { eas: { projectId: process.env.EAS_PROJECT_ID || undefined } },
   plugins: [
     ['expo-router', { asyncRoutes: { web: true } }],
     [

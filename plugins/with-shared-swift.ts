@@ -36,7 +36,9 @@ const withSharedSwift: ConfigPlugin<{ appGroup: string }> = (config, { appGroup 
 
     for (const name of ALL) {
       const target = targets.find(({ props }) => props.name === name);
-      if (!target) throw new Error(`The Xcode project has no target named ${name}.`);
+      if (!target || !('getSourcesBuildPhase' in target)) {
+        throw new Error(`The Xcode project has no target named ${name}.`);
+      }
       for (const { props } of target.props.buildConfigurationList.props.buildConfigurations) {
         Object.assign(props.buildSettings, { APP_GROUP: appGroup });
       }

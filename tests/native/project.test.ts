@@ -2,7 +2,15 @@ import { existsSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { tierTone } from '../../src/theme';
-import { all, declaredTypes, ownSwiftFiles, readSwift, ROOT, swiftFiles } from '../contract/swift';
+import {
+  all,
+  child,
+  declaredTypes,
+  ownSwiftFiles,
+  readSwift,
+  ROOT,
+  swiftFiles,
+} from '../contract/swift';
 import { BUNDLE_ID, prebuild, TEAM_ID } from './prebuild';
 
 const APP_GROUP = `group.${BUNDLE_ID}`;
@@ -11,19 +19,26 @@ const IOS = { IPHONEOS_DEPLOYMENT_TARGET: '17.0' };
 const WATCHOS = { WATCHOS_DEPLOYMENT_TARGET: '10.0', SDKROOT: 'watchos' };
 const COMPANIONS = ['AdvisorWidget', 'AdvisorWatch', 'AdvisorComplication'];
 
-const typeNames = (paths: string[]) =>
-  paths.flatMap((path) => declaredTypes(readSwift(path)).map(([name]) => name));
-const ownTypes = typeNames(ownSwiftFiles);
+/** Types, and the methods that extensions add to them. */
+const declaredNames = (paths: string[]) =>
+  paths.map(readSwift).flatMap((file) => [
+    ...declaredTypes(file).map(([name]) => name),
+    ...all(file, 'class_declaration')
+      .filter((node) => child(node, 'extension'))
+      .flatMap((node) => all(node, 'function_declaration'))
+      .map((method) => child(method, 'simple_identifier')!.text()),
+  ]);
+const ownNames = declaredNames(ownSwiftFiles);
 const textOf = (paths: string[]) => paths.map((path) => readFileSync(path, 'utf8')).join('\n');
 
-/** The project's own types that these files use without declaring them. */
+/** The project's own names that these files use without declaring them. */
 function undeclared(paths: string[]) {
-  const declared = typeNames(paths);
+  const declared = declaredNames(paths);
   return paths
     .map(readSwift)
     .flatMap((file) => [...all(file, 'type_identifier'), ...all(file, 'simple_identifier')])
     .map((node) => node.text())
-    .filter((name) => ownTypes.includes(name) && !declared.includes(name));
+    .filter((name) => ownNames.includes(name) && !declared.includes(name));
 }
 
 describe.each([
