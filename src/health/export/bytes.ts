@@ -30,21 +30,26 @@ export function includes(bytes: Uint8Array, needle: Uint8Array): boolean {
   return bytes.some((_, at) => startsWith(bytes, at, needle));
 }
 
-/**
- * The first `<` in `bytes` from `from` up to `to`, or -1. `words` views the same memory: testing
- * eight bytes at a time makes this several times faster than `indexOf`.
- */
-export function nextTag(bytes: Uint8Array, words: Int32Array, from: number, to: number): number {
+/** `startsWith` for a long prefix, four bytes at a time. The prefix has four bytes or more. */
+export function viewStartsWith(view: DataView, at: number, prefix: DataView): boolean {
+  const last = prefix.byteLength - 4;
+  for (let i = 0; i < last; i += 4)
+    if (view.getInt32(at + i, true) !== prefix.getInt32(i, true)) return false;
+  return view.getInt32(at + last, true) === prefix.getInt32(last, true);
+}
+
+/** Non-zero if one of the four bytes is `<`: XOR makes it 0, and only 0 borrows into a clear top bit. */
+function tagBits(word: number): number {
+  const zeroed = word ^ 0x3c3c3c3c;
+  return (zeroed - 0x01010101) & ~zeroed & 0x80808080;
+}
+
+/** The first `<` from `from` up to `to`, or -1. Several times faster than `indexOf`. */
+export function nextTag(view: DataView, from: number, to: number): number {
   let at = from;
-  for (; at < to && (at & 3) !== 0; at++) if (bytes[at] === LESS_THAN) return at;
-  let word = at >> 2;
-  for (const last = (to >> 2) - 1; word < last; word += 2) {
-    // The XOR turns each `<` into a zero byte, and only a zero byte borrows into a clear top bit.
-    const a = (words[word] as number) ^ 0x3c3c3c3c;
-    const b = (words[word + 1] as number) ^ 0x3c3c3c3c;
-    if (((((a - 0x01010101) & ~a) | ((b - 0x01010101) & ~b)) & 0x80808080) !== 0) break;
-  }
-  for (at = Math.max(at, word << 2); at < to; at++) if (bytes[at] === LESS_THAN) return at;
+  for (; at + 8 <= to; at += 8)
+    if ((tagBits(view.getInt32(at, true)) | tagBits(view.getInt32(at + 4, true))) !== 0) break;
+  for (; at < to; at++) if (view.getUint8(at) === LESS_THAN) return at;
   return -1;
 }
 

@@ -9,7 +9,7 @@ import { ascii, GREATER_THAN, includes, isSpace, isTag, nextTag, SLASH, startsWi
 import { ExportError } from './export-error';
 import { LIMITS } from './limits';
 import { ROW_NAMES } from './row-parser';
-import { RECORD_TYPES } from './rows';
+import { UnusedRecords } from './unused-records';
 
 interface Element {
   name: string;
@@ -35,21 +35,10 @@ const ASIDES = [
   { opens: ascii('<?'), closes: ascii('?>') },
 ];
 
-const TYPED_RECORD = ascii('<Record type="');
-const USED_TYPES = Array.from(RECORD_TYPES.keys(), ascii);
-const [QUOTE, AMPERSAND, EXCLAMATION, QUESTION] = ascii('"&!?');
+/** Nine tenths of an HRV row is a list of these. */
+const BEAT = ascii('<InstantaneousBeatsPerMinute');
 
-/** True for a record that starts as Apple writes them, with a type that is plainly not ours. */
-function isUnusedRecord(bytes: Uint8Array, at: number, end: number): boolean {
-  if (!startsWith(bytes, at, TYPED_RECORD)) return false;
-  const type = at + TYPED_RECORD.length;
-  let quote = type;
-  for (; bytes[quote] !== QUOTE; quote++)
-    if (quote >= end || bytes[quote] === AMPERSAND || isSpace(bytes[quote])) return false;
-  for (const used of USED_TYPES)
-    if (used.length === quote - type && startsWith(bytes, type, used)) return false;
-  return quote > type;
-}
+const [EXCLAMATION, QUESTION] = ascii('!?');
 
 function closesItself(bytes: Uint8Array, end: number): boolean {
   let last = end - 1;
@@ -60,13 +49,16 @@ function closesItself(bytes: Uint8Array, end: number): boolean {
 export class RowFilter {
   /** Holds the open row and the unfinished piece, from one chunk to the next. */
   private bytes = new Uint8Array(0);
-  private words = new Int32Array(0);
+  private view = new DataView(this.bytes.buffer);
   private length = 0;
   private pieceStart = 0;
   private row: Element | null = null;
   private rowStart = 0;
+  /** The open row's first run of beats, counted from the row's start. */
+  private beats = { from: 0, to: 0 };
   private asideCloses: Uint8Array | null = null;
   private rootClosed = false;
+  private readonly unused = new UnusedRecords();
   private readonly onRow: (row: Uint8Array) => void;
 
   /** `onRow` gets each row with its children, in memory that is reused once it returns. */
@@ -77,9 +69,9 @@ export class RowFilter {
   /** The first chunk starts at `<HealthData`. */
   write(chunk: Uint8Array): void {
     this.append(chunk);
-    const { bytes, words, length } = this;
-    let end = nextTag(bytes, words, Math.max(length - chunk.length, this.pieceStart + 1), length);
-    for (; end >= 0; end = nextTag(bytes, words, end + 1, length)) this.finishPiece(end);
+    const { view, length } = this;
+    let end = nextTag(view, Math.max(length - chunk.length, this.pieceStart + 1), length);
+    for (; end >= 0; end = nextTag(view, end + 1, length)) this.finishPiece(end);
     this.checkLength(length);
   }
 
@@ -96,8 +88,8 @@ export class RowFilter {
       const kept = this.bytes.subarray(from, this.length);
       const needed = kept.length + chunk.length;
       if (needed + kept.length > this.bytes.length) {
-        this.words = new Int32Array(Math.ceil(needed / 2));
-        this.bytes = new Uint8Array(this.words.buffer);
+        this.bytes = new Uint8Array(2 * needed);
+        this.view = new DataView(this.bytes.buffer);
       }
       this.bytes.set(kept);
       this.length -= from;
@@ -126,6 +118,7 @@ export class RowFilter {
     } else {
       const row = ROW_BY_INITIAL[initial];
       if (row && isTag(bytes, at, row.opens)) this.openRow(row, at, end);
+      else if (this.row && isTag(bytes, at, BEAT)) this.passBeat(at, end);
       else if (isTag(bytes, at, ROOT.opens)) this.rootClosed = closesItself(bytes, end);
     }
   }
@@ -137,12 +130,19 @@ export class RowFilter {
     this.asideCloses = closes && !includes(bytes.subarray(at, end), closes) ? closes : null;
   }
 
+  private passBeat(at: number, end: number): void {
+    if (!closesItself(this.bytes, end)) return;
+    const { beats, rowStart } = this;
+    if (beats.to === 0) beats.from = beats.to = at - rowStart;
+    if (beats.to === at - rowStart) beats.to = end - rowStart;
+  }
+
   private openRow(row: Element, at: number, end: number): void {
     if (this.row?.name === 'Workout' && row.name === 'Record') return;
     // A row that is still open here has lost its end, which the parser will count.
     this.emitRow(at);
     this.rootClosed = false;
-    if (isUnusedRecord(this.bytes, at, end)) return;
+    if (this.unused.has(this.view, at, end)) return;
     this.row = row;
     this.rowStart = at;
     if (closesItself(this.bytes, end)) this.emitRow(end);
@@ -156,6 +156,9 @@ export class RowFilter {
   private emitRow(end: number): void {
     if (!this.row) return;
     this.row = null;
-    this.onRow(this.bytes.subarray(this.rowStart, end));
+    const { from, to } = this.beats;
+    this.beats = { from: 0, to: 0 };
+    const row = this.bytes.subarray(this.rowStart, end);
+    this.onRow(to === 0 ? row : row.copyWithin(from, to).subarray(0, from - to));
   }
 }
