@@ -7,6 +7,8 @@ import { runsOf, type HeartRange } from './workouts';
 
 const { session: RULE } = RULES;
 
+export const ZONES: readonly number[] = [1, 2, 3, 4, 5];
+
 export interface Preferences {
   qualityPref: QualityStyle;
   easyZone: number;

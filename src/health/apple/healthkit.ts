@@ -1,0 +1,84 @@
+/** `react-native-health` as it really behaves. Its own types misstate values and errors. */
+import library from 'react-native-health';
+
+import type { Span } from '@/engine/samples';
+import { HealthError, type ReadFailure } from '../source';
+
+export interface QuantityRow {
+  value: number;
+  startDate: string;
+  endDate: string;
+  sourceName: string;
+  sourceId: string;
+  metadata?: { HKWasUserEntered?: boolean | number };
+}
+
+export interface SleepRow extends Omit<QuantityRow, 'value' | 'metadata'> {
+  value: string;
+}
+
+export interface WorkoutRow {
+  id: string;
+  activityName: string;
+  start: string;
+  end: string;
+  sourceName: string;
+}
+
+interface Results {
+  initHealthKit: unknown;
+  getSleepSamples: SleepRow[];
+  /** In seconds, whatever unit is asked for. */
+  getHeartRateVariabilitySamples: QuantityRow[];
+  getRestingHeartRateSamples: QuantityRow[];
+  getHeartRateSamples: QuantityRow[];
+  getVo2MaxSamples: QuantityRow[];
+  /** Every workout, without its duration. */
+  getSamples: WorkoutRow[];
+  /** Durations in seconds, but it drops the workouts that have no metadata. */
+  getAnchoredWorkouts: { data: { id: string; duration: number }[] };
+  getDateOfBirth: { value: string | null };
+}
+
+interface NativeError {
+  code?: string;
+  message?: string;
+}
+
+type HealthKit = {
+  [Method in keyof Results]?: (
+    options: object,
+    callback: (error: NativeError | null, result: Results[Method]) => void,
+  ) => void;
+};
+
+function failureOf({ code, message = '' }: NativeError): ReadFailure {
+  // HealthKit's code 6 is a locked phone. Some calls give it as a code, the others only in text.
+  if (code === 'ECOM.APPLE.HEALTHKIT6' || /Code=6\b/.test(message)) return 'locked';
+  return message.includes('data is not available') ? 'unavailable' : 'failed';
+}
+
+export function call<Method extends keyof Results>(
+  method: Method,
+  options: object,
+): Promise<Results[Method]> {
+  const healthKit = library as unknown as HealthKit;
+  return new Promise((resolve, reject) => {
+    if (!healthKit[method]) throw new HealthError('unavailable');
+    healthKit[method](options, (error, result) =>
+      error ? reject(new HealthError(failureOf(error))) : resolve(result),
+    );
+  });
+}
+
+export function rangeOf({ start, end }: Span): {
+  startDate: string;
+  endDate: string;
+  ascending: true;
+} {
+  return {
+    startDate: new Date(start).toISOString(),
+    endDate: new Date(end).toISOString(),
+    ascending: true,
+  };
+}
