@@ -70,11 +70,15 @@ export function changeNote({ day }: Guidance, advice: Advice): string | null {
   return `You feel tired or sore, so this is one step down from ${sessionPhrase(advice.original)}. The verdict stays ${TIER_WORD[day.verdict.tier]}.`;
 }
 
-/** The caution that applies to the session as it stands, for a notification or a widget. */
-export function shortCaution({ alternative, cautions: [first] }: Advice): string | null {
-  return alternative && first
-    ? `${cautionText(first).short}, so an easy run may suit better.`
-    : null;
+/** One line under the session, for a notification or a widget: a caution, a change, or the frame. */
+export function shortNote({ day }: Guidance, advice: Advice): string {
+  const [caution] = advice.cautions;
+  if (advice.alternative && caution)
+    return `${cautionText(caution).short}, so an easy run may suit better.`;
+  if (advice.adjusted) return 'Your choice for today.';
+  const { feeling } = day.choice;
+  if (feeling === null || feeling === 'good') return 'A suggestion to start from.';
+  return `Eased, as you feel ${FEELING_LABEL[feeling].toLowerCase()}.`;
 }
 
 /** What the body's signals say about a session that is harder than the suggestion. */

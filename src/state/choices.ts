@@ -1,0 +1,71 @@
+/** What the runner does with today's session. */
+import type { DayNumber } from '@/engine/calendar';
+import type { Choice, Day } from '@/engine/day';
+import { guidanceFor } from '@/engine/guidance';
+import { HealthError, type SendFailure, type WatchWorkout } from '@/health/source';
+import { watchWorkoutOf } from '@/services/companion/build-snapshot';
+import { announce } from './announce';
+import type { Context } from './app-state';
+import { saveDays } from './days';
+import { withinPatience } from './tasks';
+
+export function changeChoice(
+  context: Context,
+  date: DayNumber,
+  change: (day: Day) => Choice,
+): Promise<void> {
+  return context.inTurn(async () => {
+    const { profile, history } = context.get();
+    const day = history.get(date);
+    if (!profile || !day) return;
+    await saveDays(context, profile.journal, [{ ...day, choice: change(day) }]);
+    await announce(context);
+  });
+}
+
+export type SendResult = { sent: WatchWorkout } | { failure: SendFailure };
+
+export async function sendToWatch(context: Context): Promise<SendResult> {
+  const { services, get } = context;
+  const { profile, history, today, settings } = get();
+  const session = guidanceFor(history, today, settings).advice?.session;
+  const workout = session && watchWorkoutOf(session);
+  if (!profile || !workout) return { failure: 'not-scheduled' };
+  const record = (sent: Choice['sent']): Promise<void> =>
+    changeChoice(context, today, ({ choice }) => ({ ...choice, sent }));
+  try {
+    await withinPatience(profile.source.sendWorkout(workout), 'not-scheduled');
+    if (get().profile !== profile) {
+      // Everything was deleted while the watch was answering, and that includes this workout.
+      await profile.source.clearWorkouts();
+      return { failure: 'not-scheduled' };
+    }
+  } catch (error) {
+    services.reports.send('send-failed');
+    return {
+      failure: error instanceof HealthError ? (error.reason as SendFailure) : 'not-scheduled',
+    };
+  }
+  const { activity, warmupMin, zoneMin, cooldownMin, hrZone } = workout;
+  const minutes = warmupMin + zoneMin + cooldownMin;
+  await record({
+    at: services.now(),
+    kind: activity === 'walk' ? 'walk' : 'easy',
+    minutes,
+    hrZone,
+  });
+  services.reports.send('workout-sent');
+  return { sent: workout };
+}
+
+/** Resolves to whether the watch was cleared. */
+export async function takeOffWatch(context: Context): Promise<boolean> {
+  const { profile, today } = context.get();
+  try {
+    await profile?.source.clearWorkouts();
+  } catch {
+    return false;
+  }
+  await changeChoice(context, today, ({ choice }) => ({ ...choice, sent: null }));
+  return true;
+}

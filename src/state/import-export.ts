@@ -1,0 +1,47 @@
+/** Opens a Health export in the preview. Loaded on demand, and never part of the iPhone bundle. */
+import { latestMorning, replayHistory } from '@/engine/replay';
+import { localDay } from '@/engine/zones';
+import { ExportError, readExport } from '@/health/export/read-export';
+import { journalNamed, NO_BOOKMARK } from '@/storage/journal';
+import { readPreview, writePreview } from '@/storage/preview';
+import { deviceNow, deviceZone } from './clock';
+import { HISTORY_DAYS } from './read-plan';
+
+/** Resolves to why the file could not be opened, or to null. What was stored changes only on success. */
+export async function importExport(
+  file: Blob,
+  options: { onProgress(fraction: number): void; signal: AbortSignal },
+): Promise<string | null> {
+  const name = `export-${deviceNow()}`;
+  const journal = journalNamed(name);
+  try {
+    const { samples, exportedAt, unreadableRows } = await readExport(file, options);
+    const zone = deviceZone();
+    const history = replayHistory(samples, {
+      zone,
+      through: localDay(exportedAt ?? deviceNow(), zone),
+    });
+    const morning = latestMorning(history);
+    if (!morning) return 'This export has no sleep, HRV, resting heart rate or workouts.';
+
+    const { day } = morning;
+    const before = await readPreview();
+    await journal.writeDays(history, day - HISTORY_DAYS + 1, day);
+    await journal.writeBookmark({ ...NO_BOOKMARK, birthYear: samples.birthYear });
+    await writePreview({
+      scenario: 'ready',
+      anchor: day,
+      ...before,
+      opened: { journal: name, day, unreadableRows },
+      showsExport: true,
+    });
+    if (before?.opened) void journalNamed(before.opened.journal).remove();
+    return null;
+  } catch (error) {
+    await journal.remove();
+    if (options.signal.aborted) return 'Cancelled.';
+    return error instanceof ExportError
+      ? error.message
+      : 'The browser could not read the file, or had no room to store the result.';
+  }
+}

@@ -1,0 +1,41 @@
+/** The running app's one advisor, and the hooks through which screens read it. */
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+
+import { guidanceFor, type Guidance } from '@/engine/guidance';
+import { isPro } from '@/services/billing/billing';
+import { localBilling } from '@/services/billing/local-billing';
+import { companion } from '@/services/companion/native';
+import { deviceNotifier } from '@/services/notifications/device-notifier';
+import { reports } from '@/services/reports';
+import { createAdvisor } from './advisor';
+import type { AppState } from './app-state';
+import { deviceNow, deviceZone } from './clock';
+import { openProfile } from './profile';
+
+export const billing = localBilling(deviceNow);
+
+export const advisor = createAdvisor({
+  now: deviceNow,
+  zone: deviceZone,
+  openProfile,
+  billing,
+  notifier: deviceNotifier,
+  companion,
+  reports,
+});
+
+export function useApp<T>(select: (state: AppState) => T): T {
+  return useStore(advisor.store, select);
+}
+
+export function usePro(): boolean {
+  return useApp((state) => isPro(state.entitlement, state.now));
+}
+
+export function useGuidance(): Guidance {
+  const history = useApp((state) => state.history);
+  const today = useApp((state) => state.today);
+  const settings = useApp((state) => state.settings);
+  return useMemo(() => guidanceFor(history, today, settings), [history, today, settings]);
+}

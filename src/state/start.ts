@@ -1,0 +1,6 @@
+import { refreshInBackground } from '@/services/background';
+import { reports } from '@/services/reports';
+import { advisor } from './instance';
+
+// Registering fails when Background App Refresh is off. Each foreground still refreshes.
+refreshInBackground(advisor.refresh).catch(() => reports.send('notification-failed'));

@@ -1,0 +1,37 @@
+import { HealthError } from '@/health/source';
+
+export function createQueue(): <T>(task: () => Promise<T>) => Promise<T> {
+  let last: Promise<unknown> = Promise.resolve();
+  return (task) => {
+    const result = last.then(task);
+    last = result.catch(() => {});
+    return result;
+  };
+}
+
+/** A call made while one with the same key is running joins it. */
+export function singleFlight<Args extends unknown[], T>(
+  task: (...args: Args) => Promise<T>,
+  keyOf: () => unknown = () => null,
+): (...args: Args) => Promise<T> {
+  const running = new Map<unknown, Promise<T>>();
+  return (...args) => {
+    const key = keyOf();
+    const flight = running.get(key) ?? task(...args).finally(() => running.delete(key));
+    running.set(key, flight);
+    return flight;
+  };
+}
+
+/** How long Health or the watch may take to answer. */
+export const PATIENCE_MS = 25_000;
+
+export function withinPatience<T>(
+  answer: Promise<T>,
+  reason: 'timeout' | 'not-scheduled',
+): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new HealthError(reason)), PATIENCE_MS);
+    answer.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
