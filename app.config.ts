@@ -78,7 +78,7 @@ const config: ExpoConfig = {
   },
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID || undefined } },
   plugins: [
-    ['expo-router', { asyncRoutes: { web: true } }],
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       { image: './assets/splash.png', imageWidth: 200, backgroundColor: color.page },

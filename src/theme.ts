@@ -92,6 +92,7 @@ export const typeScale = {
   lead: { fontFamily: typeface.text, fontSize: 16, lineHeight: 23 },
   strong: { fontFamily: typeface.bold, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: typeface.text, fontSize: 14, lineHeight: 20 },
+  control: { fontFamily: typeface.bold, fontSize: 14, lineHeight: 20 },
   small: { fontFamily: typeface.text, fontSize: 12, lineHeight: 17 },
   tag: { fontFamily: typeface.bold, fontSize: 12, lineHeight: 17 },
   label: {

@@ -74,3 +74,11 @@ export function normalBand({ hrvMean, hrvSd }: Baseline): [number, number] | nul
 export function nightsCollected(day: Day): number {
   return Math.min(RULES.hrv.baselineNights, day.baseline.nightsUsed + (day.hrv ? 1 : 0));
 }
+
+/** Several nights of sleep and never any HRV: a watch that does not write it, not a slow start. */
+export function sleepsWithoutHrv(day: Day, past: Past): boolean {
+  const needs = RULES.hrv.missingAfterNights;
+  return (
+    nightsCollected(day) === 0 && baselineDays([day, ...past], sleepOf, needs).length === needs
+  );
+}

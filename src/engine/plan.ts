@@ -17,10 +17,14 @@ export function stepsAbove(plan: Plan, other: Plan): number {
   return STEP[plan.kind] - STEP[other.kind];
 }
 
+/** Equal for equal plans: "quality-tempo", "easy-45", "off". */
+export function planKey(plan: Plan): string {
+  if (plan.kind === 'off') return plan.kind;
+  return `${plan.kind}-${plan.kind === 'quality' ? plan.style : plan.minutes}`;
+}
+
 export function samePlan(a: Plan, b: Plan): boolean {
-  const detail = (plan: Plan): unknown =>
-    plan.kind === 'quality' ? plan.style : plan.kind === 'off' ? null : plan.minutes;
-  return a.kind === b.kind && detail(a) === detail(b);
+  return planKey(a) === planKey(b);
 }
 
 function sized(kind: 'easy' | 'walk', score: number): Plan {
@@ -52,16 +56,16 @@ export function easyAlternative({ cautions }: Day): Plan {
   return { kind: 'easy', minutes: fresh ? easy.longMin : easy.shortMin };
 }
 
-/** Hardest first: every easier session, other lengths, and one step harder unless unwell. */
+/** Hardest kind first: every easier session, other lengths, and one step harder unless unwell. */
 export function planOptions(day: Day, style: QualityStyle): Plan[] {
   const suggested = suggestedPlan(day, style);
   if (!suggested) return [];
   if (day.choice.feeling === 'unwell') return [OFF];
   const all: Plan[] = [
     ...QUALITY_STYLES.map((each): Plan => ({ kind: 'quality', style: each })),
-    ...easyChoicesMin.map((minutes): Plan => ({ kind: 'easy', minutes })).reverse(),
-    { kind: 'walk', minutes: walk.longMin },
+    ...easyChoicesMin.map((minutes): Plan => ({ kind: 'easy', minutes })),
     { kind: 'walk', minutes: walk.shortMin },
+    { kind: 'walk', minutes: walk.longMin },
     OFF,
   ];
   return all.filter((plan) => {

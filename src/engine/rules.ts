@@ -45,6 +45,7 @@ export const RULES = {
     fallbackHours: [1, 6],
     watchOnlyDays: 60,
     baselineNights: 7,
+    missingAfterNights: 3,
     leastSdMs: 1,
     okFromZ: -1,
     badAtZ: -1.5,

@@ -77,3 +77,15 @@ export function sleepOwed(nights: readonly Day[]): number | null {
   const shortfalls = nights.map(sleepShortfall).filter(present);
   return shortfalls.length === 0 ? null : sum(shortfalls);
 }
+
+/** One mean for each run of seven days; null for a week without the metric. */
+export function weeklyMeans(days: readonly Day[], metric: Metric): (number | null)[] {
+  return Array.from({ length: Math.ceil(days.length / WEEK_DAYS) }, (_, week) =>
+    mean(
+      days
+        .slice(week * WEEK_DAYS, (week + 1) * WEEK_DAYS)
+        .map(metric)
+        .filter(present),
+    ),
+  );
+}

@@ -17,6 +17,9 @@ export const FEELING_LABEL: Record<Feeling, string> = {
   unwell: 'Unwell',
 };
 
+export const UNWELL_OPTIONS_TEXT =
+  'While you feel unwell, a day off is the only suggestion. If that changes, so can your answer on the card.';
+
 export function moveText({ day }: Guidance, advice: Advice): string {
   const quality = sessionTitle(advice.quality);
   const next = dayAhead(advice.nextQuality, day.day);

@@ -16,6 +16,7 @@ export const weekday = dateAs('dddd');
 export const weekdayLetter = (day: DayNumber): string => weekday(day).charAt(0);
 export const dayAndMonth = dateAs('D MMM');
 export const monthName = dateAs('MMM');
+export const monthAndYear = dateAs('MMM YYYY');
 export const shortDate = dateAs('ddd D MMM');
 export const longDate = dateAs('dddd D MMMM');
 export const fullDate = dateAs('dddd D MMMM YYYY');

@@ -9,7 +9,7 @@ import { cautionText } from './caution-text';
 import { factorOf } from './factor-text';
 import { fullDate } from './format';
 import { crossingText, roomText } from './load-text';
-import { ledgerOf } from './rule-text';
+import { heldText } from './rule-text';
 import {
   blockRows,
   feelText,
@@ -49,7 +49,7 @@ export function morningText(history: History, date: DayNumber): string {
       `${fullDate(date)} (${isoDate(date)})`,
       verdictLine(day.verdict),
       reasonOf(day),
-      ledgerOf(day)?.held ?? null,
+      heldText(day),
       doubt && doubtText(doubt),
     ],
     [...factors.map(({ chip, text }) => `  ${chip.padEnd(11)} ${text}`), roomText(guidance)],

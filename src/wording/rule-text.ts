@@ -3,7 +3,7 @@ import type { Day } from '@/engine/day';
 import { RULES } from '@/engine/rules';
 import { CO_SIGNALS, scoringOf, type FactorKind } from '@/engine/verdict';
 import { factorOf } from './factor-text';
-import { decimal, duration, percent, signed } from './format';
+import { duration, percent, signed } from './format';
 
 const { hrv, restingHr, sleep, load, score } = RULES;
 const COST = `costs ${score.penalty} points`;
@@ -42,8 +42,6 @@ export interface Ledger {
   /** Their points add up to the score. */
   lines: LedgerLine[];
   score: number;
-  /** Set when the tier is not the one that the score alone gives. */
-  held: string | null;
 }
 
 export function ledgerOf(day: Day): Ledger | null {
@@ -62,6 +60,11 @@ export function ledgerOf(day: Day): Ledger | null {
   ];
   const floor = lines.reduce((left, line) => left - line.points, scoring.score);
   if (floor > 0) lines.push({ points: floor, text: 'The score stops at zero' });
-  const held = `Under ${score.easyFrom} is usually Rest. But HRV is the only signal that is down, and by less than ${decimal(-hrv.badAtZ)} SD, so the verdict holds at Easy.`;
-  return { lines, score: scoring.score, held: scoring.heldAtEasy ? held : null };
+  return { lines, score: scoring.score };
+}
+
+/** Set when the tier is not the one that the score alone gives. */
+export function heldText(day: Day): string | null {
+  if (!scoringOf(day)?.heldAtEasy) return null;
+  return `Under ${score.easyFrom} is usually Rest, but only HRV is down, and not far enough for Rest on its own. So today holds at Easy.`;
 }

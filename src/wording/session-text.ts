@@ -4,7 +4,14 @@ import { blockBpm, type Block, type MainBlock, type Session } from '@/engine/ses
 import type { HeartRange } from '@/engine/workouts';
 import { duration } from './format';
 
-export function zoneText({ hrZone, hrZoneMax }: MainBlock): string {
+export const KIND_NAME: Record<Plan['kind'], string> = {
+  quality: 'Quality',
+  easy: 'Easy run',
+  walk: 'Walk',
+  off: 'Day off',
+};
+
+function zoneText({ hrZone, hrZoneMax }: MainBlock): string {
   return `Zone ${hrZone}${hrZoneMax ? `–${hrZoneMax}` : ''}`;
 }
 
@@ -14,7 +21,7 @@ function repeatsText({ minutes, repeats = 1 }: Block): string {
 
 export function sessionTitle({ plan, blocks: [, main] }: Session): string {
   if (plan.kind === 'quality' && main) return `${repeatsText(main)} ${plan.style}`;
-  return plan.kind === 'easy' ? 'Easy run' : plan.kind === 'walk' ? 'Walk' : 'Day off';
+  return KIND_NAME[plan.kind];
 }
 
 /** The session inside a sentence: "a 45 min easy run". */
@@ -22,7 +29,7 @@ export function sessionPhrase(session: Session): string {
   const { plan } = session;
   if (plan.kind === 'quality') return sessionTitle(session);
   if (plan.kind === 'off') return 'a day off';
-  return `a ${plan.minutes} min ${plan.kind === 'easy' ? 'easy run' : 'walk'}`;
+  return `a ${plan.minutes} min ${KIND_NAME[plan.kind].toLowerCase()}`;
 }
 
 export function sessionTags({ durationMin, blocks: [, main] }: Session): string[] {

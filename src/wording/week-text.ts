@@ -1,8 +1,9 @@
 import { WEEK_DAYS } from '@/engine/calendar';
 import { RULES } from '@/engine/rules';
 import { roundWhole } from '@/engine/stats';
-import type { WeekSummary } from '@/engine/week';
-import { count } from './format';
+import type { PeriodFigures, WeekSummary } from '@/engine/week';
+import type { FigureRow } from './factor-tables';
+import { count, duration, ms, orNone, whole } from './format';
 
 export function judgedDays({ hardDays, easyDays, restDays }: WeekSummary): number {
   return hardDays + easyDays + restDays;
@@ -25,4 +26,25 @@ export function recoveryText({ avgScore, prior }: WeekSummary): string | null {
   const relation =
     change === 0 ? 'level with' : `${Math.abs(change)} ${change < 0 ? 'below' : 'above'}`;
   return `Recovery averaged ${score}, ${relation} the ${RULES.week.comparedWeeks} weeks before.`;
+}
+
+export function breakdownRows(week: WeekSummary): FigureRow[] {
+  const row = (
+    name: string,
+    figure: keyof PeriodFigures,
+    format: (value: number) => string,
+  ): FigureRow => {
+    const before = week.prior[figure];
+    const detail =
+      before === null
+        ? undefined
+        : `${format(before)} in the ${RULES.week.comparedWeeks} weeks before`;
+    return { name, value: orNone(week[figure], format), detail };
+  };
+  return [
+    row('Average HRV', 'avgHrv', ms),
+    row('Load a week', 'load', whole),
+    row('Average sleep', 'avgSleepMin', duration),
+    row('Bedtime regularity', 'sleepRegularityMin', (minutes) => `± ${duration(minutes)}`),
+  ];
 }

@@ -23,3 +23,6 @@ export interface Billing {
 export function isPro({ pro, expiresAt }: Entitlement, now: Instant): boolean {
   return pro && expiresAt !== null && now < expiresAt;
 }
+
+/** How far back the free tier shows. Older days are kept, and appear on subscribing. */
+export const FREE_DAYS = { verdicts: 7, hrv: 14 } as const;

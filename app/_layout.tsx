@@ -1,0 +1,39 @@
+import { SplashScreen, Stack } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+
+import { useTypefaces } from '@/components/shell/fonts';
+import { Halted } from '@/components/shell/Halted';
+import { Toasts } from '@/components/ui/Toasts';
+import { advisor, useApp } from '@/state/instance';
+import { keepCurrent } from '@/state/keep-current';
+import { color } from '@/theme';
+import { STORAGE_PROBLEM } from '@/wording/status-text';
+
+export { RenderFailure as ErrorBoundary } from '@/components/shell/RenderFailure';
+
+void SplashScreen.preventAutoHideAsync();
+
+const SCREENS = { headerShown: false, contentStyle: { backgroundColor: color.page } };
+
+export default function RootLayout(): ReactElement | null {
+  const phase = useApp((state) => state.phase);
+  const ready = useTypefaces() && phase !== 'closed';
+  useEffect(keepCurrent, []);
+  useEffect(() => {
+    if (ready) SplashScreen.hide();
+  }, [ready]);
+
+  if (!ready) return null;
+  return (
+    <>
+      <StatusBar style="light" />
+      {phase === 'open' ? (
+        <Stack screenOptions={SCREENS} />
+      ) : (
+        <Halted {...STORAGE_PROBLEM[phase]} onRetry={advisor.refresh} />
+      )}
+      <Toasts />
+    </>
+  );
+}

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+
+import { normalBand } from '@/engine/baseline';
+import type { Day } from '@/engine/day';
+import { seriesSummary } from '@/wording/chart-text';
+import { ms, orNone } from '@/wording/format';
+import { Blank } from '../ui/Blank';
+import { Panel } from '../ui/Panel';
+import { Words } from '../ui/Words';
+import { endsOf, LineChart } from './LineChart';
+
+/** Overnight HRV, each night against the normal range that it was judged by. */
+export function HrvChart({
+  nights,
+  testID,
+}: {
+  nights: readonly Day[];
+  testID: string;
+}): ReactElement {
+  const title = `HRV · ${nights.length} nights`;
+  const readings = nights.map((night) => {
+    const [value, band] = [night.hrv?.ms ?? null, normalBand(night.baseline)];
+    return { value, band, flagged: value !== null && band !== null && value < band[0] };
+  });
+  if (readings.every(({ value }) => value === null)) {
+    return (
+      <Panel testID={testID} title={title}>
+        <Blank
+          icon="pulse"
+          title="No HRV yet"
+          text="Wear your Apple Watch to bed and each night appears here."
+        />
+      </Panel>
+    );
+  }
+  const { value, band } = readings[readings.length - 1] ?? {};
+  const caption = band
+    ? `The band is your normal range, now ${Math.round(band[0])}–${ms(band[1])}.`
+    : 'Your normal range appears once there is a baseline.';
+  return (
+    <Panel testID={testID} title={title} value={orNone(value, ms)}>
+      <LineChart
+        readings={readings}
+        ends={endsOf(nights)}
+        spoken={`${seriesSummary(title, readings, ms)} ${caption}`}
+      />
+      <Words kind="small">{caption}</Words>
+    </Panel>
+  );
+}

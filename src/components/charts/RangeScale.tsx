@@ -1,0 +1,78 @@
+import type { ReactElement } from 'react';
+import Svg, { Line, Path, Text } from 'react-native-svg';
+
+import { clamp } from '@/engine/stats';
+import { color, tone, typeScale } from '@/theme';
+import { ChartFrame, usePanelWidth } from './ChartFrame';
+import { boxPath, dotPath } from './paths';
+
+const HEIGHT = 46;
+const MIDDLE = 14;
+const INSET = 9;
+
+export type MarkShape = 'dot' | 'ring' | 'tick';
+
+interface Props {
+  /** The values at the two ends. */
+  extent: readonly [number, number];
+  /** The marked range, with a label for each of its edges. */
+  range: readonly [number, number];
+  rangeLabels: readonly [string, string];
+  marks: readonly { value: number; shape: MarkShape }[];
+  spoken: string;
+}
+
+/** One mark, centred on `x`. The shapes differ, so that colour is not alone. */
+export function Mark({ shape, x, y }: { shape: MarkShape; x: number; y: number }): ReactElement {
+  if (shape === 'tick') return <Path d={boxPath([x, y], 3, 18)} fill={color.text} />;
+  if (shape === 'dot')
+    return (
+      <Path d={dotPath([x, y], 5.5)} fill={color.text} stroke={color.card} strokeWidth={1.5} />
+    );
+  return <Path d={dotPath([x, y], 7)} fill="none" stroke={color.actionText} strokeWidth={2.5} />;
+}
+
+/** Where a few values lie against a range. */
+export function RangeScale({
+  extent: [least, most],
+  range,
+  rangeLabels,
+  marks,
+  spoken,
+}: Props): ReactElement {
+  const width = usePanelWidth();
+  const x = (value: number): number =>
+    INSET + clamp((value - least) / (most - least), 0, 1) * (width - 2 * INSET);
+  const bar = { y1: MIDDLE, y2: MIDDLE, strokeWidth: 8, strokeLinecap: 'round' } as const;
+  return (
+    <ChartFrame spoken={spoken}>
+      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`}>
+        <Line {...bar} x1={4} x2={width - 4} stroke={color.edge} />
+        <Line
+          {...bar}
+          x1={x(range[0])}
+          x2={Math.max(x(range[1]), x(range[0]) + 2)}
+          stroke={tone.green.fill}
+          strokeOpacity={0.45}
+          strokeLinecap="butt"
+        />
+        {marks.map(({ value, shape }) => (
+          <Mark key={shape} shape={shape} x={x(value)} y={MIDDLE} />
+        ))}
+        {rangeLabels.map((label, side) => (
+          <Text
+            key={side}
+            x={x(range[side] ?? 0) + (side === 0 ? -2 : 2)}
+            y={HEIGHT - 5}
+            textAnchor={side === 0 ? 'end' : 'start'}
+            fill={color.textMuted}
+            fontFamily={typeScale.small.fontFamily}
+            fontSize={typeScale.small.fontSize}
+          >
+            {label}
+          </Text>
+        ))}
+      </Svg>
+    </ChartFrame>
+  );
+}

@@ -1,0 +1,154 @@
+import { router } from 'expo-router';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { advisor, useApp } from '@/state/instance';
+import { readPreview, writePreview, type Preview } from '@/storage/preview';
+import { gap, tone } from '@/theme';
+import { count, percent } from '@/wording/format';
+import { Button } from '../ui/Button';
+import { layout } from '../ui/layout';
+import { Meter } from '../ui/Meter';
+import { Note } from '../ui/Note';
+import { Panel, SectionTitle } from '../ui/Panel';
+import { Pill } from '../ui/Pill';
+import { toast } from '../ui/Toasts';
+import { Words } from '../ui/Words';
+
+async function showToday(): Promise<void> {
+  await advisor.reopen();
+  router.navigate('/');
+}
+
+function switchData(preview: Preview): void {
+  writePreview({ ...preview, showsExport: !preview.showsExport }).then(showToday, () =>
+    toast('danger', 'Not switched', 'The browser could not store the change.'),
+  );
+}
+
+/** Says whose data the preview shows, and opens an export. `full` is the form for Settings. */
+export function PreviewBanner({ full = false }: { full?: boolean }): ReactElement {
+  const profile = useApp((state) => state.profile);
+  const input = useRef<HTMLInputElement>(null);
+  const [preview, setPreview] = useState<Preview | null>(null);
+  const [job, setJob] = useState<{ share: number; control: AbortController } | null>(null);
+  const [failure, setFailure] = useState<string | null>(null);
+  useEffect(() => void readPreview().then(setPreview, () => {}), [profile]);
+
+  async function open(file: File): Promise<void> {
+    const control = new AbortController();
+    const onProgress = (share: number): void => setJob({ share, control });
+    setFailure(null);
+    onProgress(0);
+    const problem = await import('@/state/import-export').then(
+      ({ importExport }) => importExport(file, { onProgress, signal: control.signal }),
+      () => 'The export reader could not be loaded. Please reload the page.',
+    );
+    setJob(null);
+    if (problem === null) await showToday();
+    else if (!control.signal.aborted) setFailure(problem);
+  }
+
+  const fromExport = profile?.source.kind === 'export';
+  const unreadable = (fromExport && preview?.opened?.unreadableRows) || 0;
+  const choose = (): void => input.current?.click();
+  const status = (
+    <>
+      <input
+        ref={input}
+        data-testid={full ? 'settings-export-file' : 'export-file'}
+        type="file"
+        accept=".zip,.xml"
+        hidden
+        onChange={({ target }) => {
+          const file = target.files?.[0];
+          target.value = '';
+          if (file) void open(file);
+        }}
+      />
+      {job && (
+        <View testID="export-progress" style={layout.tight}>
+          <View style={layout.ends}>
+            <Words>{`Reading your export, ${percent(job.share)}`}</Words>
+            <Button
+              testID="cancel-export"
+              look="quiet"
+              label="Cancel"
+              onPress={() => job.control.abort()}
+            />
+          </View>
+          <Meter share={job.share} label="Reading your export" />
+        </View>
+      )}
+      {failure && (
+        <Note
+          testID="export-error"
+          icon="alert-circle"
+          tone={tone.red}
+          title="That file did not open"
+        >
+          {failure}
+        </Note>
+      )}
+      {unreadable > 0 && (
+        <Note
+          testID="export-unreadable"
+          icon="information-circle"
+        >{`${count(unreadable, 'row')} in the export could not be read.`}</Note>
+      )}
+    </>
+  );
+
+  if (!full) {
+    return (
+      <View style={layout.stack}>
+        <View style={[layout.ends, styles.slim]}>
+          <Pill
+            text={fromExport ? 'Your export' : 'Sample data'}
+            icon={fromExport ? 'document' : 'flask'}
+          />
+          {!job && (
+            <Button
+              testID="open-export"
+              look="quiet"
+              label={fromExport ? 'Open another' : 'Open your export'}
+              onPress={choose}
+            />
+          )}
+        </View>
+        {status}
+      </View>
+    );
+  }
+  return (
+    <View style={layout.stack}>
+      <SectionTitle>Preview data</SectionTitle>
+      <Panel>
+        <Words>
+          To try your own data, tap your picture in the Health app, then Export All Health Data. The
+          file is read in this browser and goes nowhere.
+        </Words>
+        {!job && (
+          <Button
+            testID="settings-open-export"
+            look="second"
+            icon="document"
+            label="Open a Health export"
+            onPress={choose}
+          />
+        )}
+        {preview?.opened && (
+          <Button
+            testID="switch-data"
+            look="quiet"
+            label={fromExport ? 'Show the sample runner' : 'Show your export'}
+            onPress={() => switchData(preview)}
+          />
+        )}
+        {status}
+      </Panel>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ slim: { marginVertical: -gap.tight } });

@@ -1,0 +1,53 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { color, corner, size } from '@/theme';
+import { Icon, type IconName } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Tap } from '../ui/Tap';
+import { Words } from '../ui/Words';
+
+const TABS: { route: string; label: string; icon: IconName }[] = [
+  { route: 'index', label: 'Today', icon: 'today' },
+  { route: 'trends', label: 'Trends', icon: 'trending-up' },
+  { route: 'settings', label: 'Settings', icon: 'settings' },
+];
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const current = state.routes[state.index]?.name;
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      <View role="tablist" style={[layout.column, styles.tabs]}>
+        {TABS.map(({ route, label, icon }) => {
+          const active = route === current;
+          const ink = active ? color.action : color.textMuted;
+          return (
+            <Tap
+              key={route}
+              testID={`tab-${label.toLowerCase()}`}
+              role="tab"
+              aria-selected={active}
+              onPress={() => navigation.navigate(route)}
+              style={styles.tab}
+            >
+              <Icon name={icon} size={22} ink={ink} />
+              <View style={[styles.dot, active && styles.lit]} />
+              <Words kind="tag" ink={ink} maxScale={1.3}>
+                {label}
+              </Words>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { backgroundColor: color.card, borderTopWidth: 1, borderTopColor: color.edge },
+  tabs: { flexDirection: 'row', height: size.tabBar },
+  tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
+  dot: { width: 4, height: 4, borderRadius: corner.pill },
+  lit: { backgroundColor: color.action },
+});

@@ -1,0 +1,19 @@
+import { BarlowCondensed_600SemiBold } from '@expo-google-fonts/barlow-condensed/600SemiBold';
+import { Manrope_500Medium } from '@expo-google-fonts/manrope/500Medium';
+import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
+import { useFonts } from 'expo-font';
+import { Platform } from 'react-native';
+
+import { typeface } from '@/theme';
+
+const FILES = {
+  [typeface.figure]: BarlowCondensed_600SemiBold,
+  [typeface.text]: Manrope_500Medium,
+  [typeface.bold]: Manrope_700Bold,
+};
+
+/** A browser redraws text when its font arrives. iOS does not, so there the app waits for them. */
+export function useTypefaces(): boolean {
+  const [loaded, error] = useFonts(FILES);
+  return loaded || error !== null || Platform.OS === 'web';
+}

@@ -1,0 +1,116 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Guidance } from '@/engine/guidance';
+import { scoreChange } from '@/engine/verdict';
+import { useApp } from '@/state/instance';
+import { color, gap, tierTone } from '@/theme';
+import { NO_VALUE } from '@/wording/format';
+import { heldText } from '@/wording/rule-text';
+import {
+  changeText,
+  doubtText,
+  reasonOf,
+  revisedText,
+  ringFace,
+  TIER_LABEL,
+} from '@/wording/verdict-text';
+import { layout } from '../ui/layout';
+import { Note } from '../ui/Note';
+import { useLargeText, useMeasure, Words } from '../ui/Words';
+import { Ring } from './Ring';
+
+interface FrameProps {
+  ring: ReactNode;
+  label: string;
+  ink: string;
+  aside?: string | null;
+}
+
+function RingAndLabel({ ring, label, ink, aside }: FrameProps): ReactElement {
+  const stacked = useLargeText();
+  const narrow = useMeasure() < 360;
+  return (
+    <View style={[styles.hero, stacked && styles.stacked]}>
+      {ring}
+      <View style={[layout.tight, !stacked && layout.fill]}>
+        <Words
+          testID="verdict-label"
+          kind={narrow ? 'heading' : 'display'}
+          ink={ink}
+          role="heading"
+          aria-level={2}
+        >
+          {label}
+        </Words>
+        {aside ? (
+          <Words testID="verdict-change" ink={color.textMuted}>
+            {aside}
+          </Words>
+        ) : null}
+      </View>
+    </View>
+  );
+}
+
+export function LoadingHero(): ReactElement {
+  const face = { fill: 0, text: NO_VALUE, caption: 'Recovery', spoken: 'Recovery score, loading' };
+  const ring = <Ring testID="loading-ring" face={face} fill={color.raised} />;
+  return (
+    <RingAndLabel
+      ring={ring}
+      label="Reading Health"
+      ink={color.textSoft}
+      aside="Last night’s data is on its way."
+    />
+  );
+}
+
+export function Hero({
+  guidance: { day, past, doubt },
+  label,
+  reason,
+}: {
+  guidance: Guidance;
+  label?: string;
+  reason?: string;
+}): ReactElement {
+  const zone = useApp((state) => state.zone);
+  const { fill, ink } = tierTone[day.verdict.tier];
+  const change = past[0] ? scoreChange(day, past[0]) : null;
+  const held = heldText(day);
+  const revised = revisedText(day, zone);
+  return (
+    <View style={layout.loose}>
+      <RingAndLabel
+        ring={<Ring testID="verdict-ring" face={ringFace(day)} fill={fill} />}
+        label={label ?? TIER_LABEL[day.verdict.tier]}
+        ink={ink}
+        aside={change === null ? null : changeText(change)}
+      />
+      <Words testID="verdict-reason" kind="lead" ink={color.text}>
+        {reason ?? reasonOf(day)}
+      </Words>
+      {held && (
+        <Note testID="verdict-held" icon="information-circle">
+          {held}
+        </Note>
+      )}
+      {doubt && (
+        <Note testID="verdict-doubt" icon="help-circle">
+          {doubtText(doubt)}
+        </Note>
+      )}
+      {revised && (
+        <Note testID="verdict-revised" icon="sync">
+          {revised}
+        </Note>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { flexDirection: 'row', alignItems: 'center', gap: gap.gutter },
+  stacked: { flexDirection: 'column', alignItems: 'flex-start' },
+});

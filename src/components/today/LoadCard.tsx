@@ -1,0 +1,100 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg from 'react-native-svg';
+
+import { WEEK_DAYS } from '@/engine/calendar';
+import type { Guidance } from '@/engine/guidance';
+import { balancedRange } from '@/engine/verdict';
+import { dayLoad } from '@/engine/workouts';
+import { whole } from '@/wording/format';
+import {
+  BALANCED_TEXT,
+  loadStory,
+  partialHistoryText,
+  ratioText,
+  roomText,
+} from '@/wording/load-text';
+import { DayBars } from '../charts/DayBars';
+import { Mark, RangeScale, type MarkShape } from '../charts/RangeScale';
+import { layout } from '../ui/layout';
+import { Note } from '../ui/Note';
+import { Panel, SectionTitle } from '../ui/Panel';
+import { Words } from '../ui/Words';
+
+interface LoadMark {
+  shape: MarkShape;
+  name: string;
+  value: number;
+}
+
+function marksOf({ day, load }: Guidance): LoadMark[] {
+  const marks: LoadMark[] = [{ shape: 'tick', name: 'Last 7 days', value: day.sevenDayLoad }];
+  if (day.workouts.length > 0)
+    marks.push({ shape: 'dot', name: 'With today’s workouts', value: load.current });
+  if (load.projected !== null)
+    marks.push({ shape: 'ring', name: 'With today’s session', value: load.projected });
+  return marks;
+}
+
+function LoadScale({ marks, usual }: { marks: LoadMark[]; usual: number }): ReactElement {
+  const range = balancedRange(usual);
+  const most = Math.max(range[1] * 1.5, ...marks.map(({ value }) => value * 1.05));
+  const spoken = marks.map(
+    ({ name, value }) => `${name}: ${ratioText(value, usual)} your usual week.`,
+  );
+  return (
+    <View style={layout.tight}>
+      <RangeScale
+        extent={[0, most]}
+        range={range}
+        rangeLabels={[whole(range[0]), whole(range[1])]}
+        marks={marks}
+        spoken={`${spoken.join(' ')} Balanced is ${BALANCED_TEXT}.`}
+      />
+      {marks.map(({ shape, name, value }) => (
+        <View key={shape} testID={`load-${shape}`} accessible style={layout.row}>
+          <Svg width={18} height={18} aria-hidden>
+            <Mark shape={shape} x={9} y={9} />
+          </Svg>
+          <View style={[layout.ends, layout.fill]}>
+            <Words style={layout.shrink}>{name}</Words>
+            <Words kind="figure">{ratioText(value, usual)}</Words>
+          </View>
+        </View>
+      ))}
+      <Words kind="small">{`The green stretch is balanced: ${BALANCED_TEXT} your usual week.`}</Words>
+    </View>
+  );
+}
+
+export function LoadCard({ guidance }: { guidance: Guidance }): ReactElement {
+  const { day, past } = guidance;
+  const usual = day.baseline.usualWeekLoad;
+  const { headline, sentence } = loadStory(guidance);
+  const [room, partial] = [roomText(guidance), partialHistoryText(guidance)];
+  const bars = past
+    .slice(0, WEEK_DAYS)
+    .reverse()
+    .map((each) => ({ day: each.day, value: each.known ? dayLoad(each) : null }));
+  return (
+    <Panel
+      testID="load-card"
+      title="Training load"
+      value={ratioText(day.sevenDayLoad, usual) ?? undefined}
+    >
+      <View>
+        <Words kind="strong">{headline}</Words>
+        <Words>{sentence}</Words>
+      </View>
+      {usual ? <LoadScale marks={marksOf(guidance)} usual={usual} /> : null}
+      {day.sevenDayLoad > 0 && <DayBars name="Load on each of the last 7 days" bars={bars} />}
+      {room && (
+        <View testID="load-room" style={[layout.sunk, layout.tight]}>
+          <SectionTitle>Room today</SectionTitle>
+          <Words>{room}</Words>
+        </View>
+      )}
+      {partial && <Note icon="information-circle">{partial}</Note>}
+    </Panel>
+  );
+}

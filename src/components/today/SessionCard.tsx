@@ -1,0 +1,136 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { FEELINGS } from '@/engine/day';
+import type { Advice, Guidance } from '@/engine/guidance';
+import { advisor } from '@/state/instance';
+import { color, gap, tierTone, tone } from '@/theme';
+import {
+  changeNote,
+  FEELING_LABEL,
+  keepText,
+  movedTag,
+  moveText,
+  runsText,
+} from '@/wording/advice-text';
+import { crossingText } from '@/wording/load-text';
+import { feelText, sessionTags, sessionTitle, startingPointText } from '@/wording/session-text';
+import { Button } from '../ui/Button';
+import { Choices } from '../ui/Choices';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Note } from '../ui/Note';
+import { Panel, SectionTitle } from '../ui/Panel';
+import { Pill } from '../ui/Pill';
+import { Tap } from '../ui/Tap';
+import { Words } from '../ui/Words';
+import { AdjustSheet } from './AdjustSheet';
+import { Cautions } from './Cautions';
+import { SendToWatch } from './SendToWatch';
+import { SessionBlocks } from './SessionBlocks';
+
+const FEELING_OPTIONS = FEELINGS.map((value) => ({ value, label: FEELING_LABEL[value] }));
+
+export function SessionCard({
+  guidance,
+  advice,
+}: {
+  guidance: Guidance;
+  advice: Advice;
+}): ReactElement {
+  const [adjusting, setAdjusting] = useState(false);
+  const { day } = guidance;
+  const { session } = advice;
+  const { feeling } = day.choice;
+  const [moved, changed, ran, crossing] = [
+    movedTag(advice),
+    changeNote(guidance, advice),
+    runsText(guidance),
+    crossingText(guidance),
+  ];
+  return (
+    <Panel testID="session-card" style={{ borderColor: tierTone[day.verdict.tier].fill }}>
+      <View>
+        <View style={[layout.ends, styles.top]}>
+          <SectionTitle>Suggested today</SectionTitle>
+          <Tap testID="adjust" onPress={() => setAdjusting(true)} style={styles.adjust}>
+            <Icon name="options" size={16} ink={color.actionText} />
+            <Words kind="control" ink={color.actionText}>
+              Adjust
+            </Words>
+          </Tap>
+        </View>
+        <Words testID="session-title" kind="display" maxScale={1.5}>
+          {sessionTitle(session)}
+        </Words>
+      </View>
+      <View testID="session-tags" style={layout.wrap}>
+        {sessionTags(session).map((tag) => (
+          <Pill key={tag} text={tag} />
+        ))}
+        {moved && <Pill text={moved} icon="arrow-redo" />}
+      </View>
+
+      {ran && (
+        <Note testID="session-ran" icon="checkmark-circle" tone={tone.green}>
+          {ran}
+        </Note>
+      )}
+      {changed && (
+        <Note testID="session-changed" icon="swap-vertical" tone={tone.grey}>
+          {changed}
+        </Note>
+      )}
+      {advice.adjusted && (
+        <Button
+          testID="undo-adjust"
+          look="quiet"
+          icon="arrow-undo"
+          label="Back to the suggestion"
+          onPress={() => advisor.adjust(null)}
+        />
+      )}
+      {session.plan.kind === 'quality' && <Cautions advice={advice} decided={ran !== null} />}
+
+      <SessionBlocks guidance={guidance} session={session} />
+      <Words>{feelText(session)}</Words>
+      {crossing && (
+        <Note testID="session-crossing" icon="trending-up" tone={tone.amber}>
+          {crossing}
+        </Note>
+      )}
+      <SendToWatch advice={advice} secondary={ran !== null} />
+
+      <View style={[layout.divided, styles.part]}>
+        <SectionTitle>How do you feel?</SectionTitle>
+        <Choices
+          name="How do you feel?"
+          testID="feel"
+          options={FEELING_OPTIONS}
+          selected={feeling}
+          onSelect={(value) => advisor.checkIn(value === feeling ? null : value)}
+        />
+      </View>
+      <View style={[layout.divided, styles.part]}>
+        <Words testID="session-move">
+          <Words kind="control">Move </Words>
+          {moveText(guidance, advice)}
+        </Words>
+        <Words testID="session-keep">
+          <Words kind="control">Keep </Words>
+          {keepText(guidance, advice)}
+        </Words>
+        <Words kind="small">{startingPointText(session.plan)}</Words>
+      </View>
+      {adjusting && (
+        <AdjustSheet guidance={guidance} advice={advice} onClose={() => setAdjusting(false)} />
+      )}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  top: { marginTop: -gap.snug, marginBottom: -gap.hair },
+  adjust: { flexDirection: 'row', alignItems: 'center', gap: gap.hair },
+  part: { gap: gap.tight, paddingTop: gap.snug },
+});

@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import type { Day, Sleep } from '@/engine/day';
+import { sleepShortfall } from '@/engine/verdict';
+import { color } from '@/theme';
+import { sleepDetail, usualSleepText } from '@/wording/factor-text';
+import { capitalised, clockTime, duration } from '@/wording/format';
+import { RangeScale } from '../charts/RangeScale';
+import { Blank } from '../ui/Blank';
+import { layout } from '../ui/layout';
+import { Meter } from '../ui/Meter';
+import { Panel } from '../ui/Panel';
+import { Words } from '../ui/Words';
+
+const STAGES = [
+  ['rem', 'REM', color.restText],
+  ['core', 'Core', color.textMuted],
+  ['deep', 'Deep', color.rest],
+] as const;
+
+/** Room on the scale, on each side, for a label. */
+const MARGIN_SHARE = 0.3;
+
+function UsualScale({ day, sleep }: { day: Day; sleep: Sleep }): ReactElement | null {
+  const { usualSleepLow: low, usualSleepHigh: high } = day.baseline;
+  if (low === null || high === null) return null;
+  const [least, most] = [Math.min(low, sleep.minutes), Math.max(high, sleep.minutes)];
+  const margin = Math.max(60, (most - least) * MARGIN_SHARE);
+  return (
+    <RangeScale
+      extent={[least - margin, most + margin]}
+      range={[low, high]}
+      rangeLabels={[duration(low), duration(high)]}
+      marks={[{ value: sleep.minutes, shape: 'tick' }]}
+      spoken={`You slept ${duration(sleep.minutes)}. Your usual range is ${usualSleepText(day)}.`}
+    />
+  );
+}
+
+export function SleepCard({ day }: { day: Day }): ReactElement {
+  const { sleep } = day;
+  if (!sleep) {
+    return (
+      <Panel testID="sleep-card" title="Last night’s sleep">
+        <Blank
+          icon="bed"
+          title="No sleep recorded"
+          text="Turn on sleep tracking in the Watch app, and wear your watch to bed."
+        />
+      </Panel>
+    );
+  }
+  const { stages, minutes, start, end, zone } = sleep;
+  const owed = sleepShortfall(day);
+  return (
+    <Panel testID="sleep-card" title="Last night’s sleep" value={duration(minutes)}>
+      <View>
+        <Words kind="strong">{capitalised(sleepDetail(day))}</Words>
+        <Words testID="sleep-owed">
+          {`${clockTime(start, zone)} to ${clockTime(end, zone)}${owed === null ? '' : ` · Owed ${duration(owed)}`}`}
+        </Words>
+      </View>
+      <UsualScale day={day} sleep={sleep} />
+      {stages ? (
+        STAGES.map(([stage, name, fill]) => (
+          <View key={stage} accessible style={layout.tight}>
+            <View style={layout.ends}>
+              <Words>{name}</Words>
+              <Words kind="figure">{duration(stages[stage])}</Words>
+            </View>
+            <Meter share={stages[stage] / minutes} fill={fill} />
+          </View>
+        ))
+      ) : (
+        <Words kind="small">This night was recorded without sleep stages.</Words>
+      )}
+    </Panel>
+  );
+}

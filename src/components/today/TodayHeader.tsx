@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+
+import { clockMinutes } from '@/engine/zones';
+import { advisor, useApp } from '@/state/instance';
+import { color, corner } from '@/theme';
+import { fullDate, longDate } from '@/wording/format';
+import { greeting } from '@/wording/verdict-text';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Tap } from '../ui/Tap';
+import { Words } from '../ui/Words';
+
+export function TodayHeader(): ReactElement {
+  const today = useApp((state) => state.today);
+  const reading = useApp((state) => state.reading);
+  const fromExport = useApp((state) => state.profile?.source.kind === 'export');
+  const hello = useApp((state) => greeting(clockMinutes(state.now, state.zone)));
+  return (
+    <View style={layout.row}>
+      <View style={layout.fill}>
+        <Words kind="label" ink={color.action} maxScale={1.3}>
+          HR Advisor
+        </Words>
+        <Words kind="heading" role="heading" aria-level={1} maxScale={1.5}>
+          {fromExport ? fullDate(today) : hello}
+        </Words>
+        <Words testID="today-date" ink={color.textMuted}>
+          {fromExport ? 'The latest morning in your export' : longDate(today)}
+        </Words>
+      </View>
+      <Tap
+        testID="refresh"
+        aria-label={reading ? 'Reading Health' : 'Refresh'}
+        aria-busy={reading}
+        onPress={advisor.refresh}
+        style={styles.refresh}
+      >
+        {reading ? (
+          <ActivityIndicator testID="spinner" aria-hidden color={color.textSoft} />
+        ) : (
+          <Icon name="refresh" ink={color.textSoft} />
+        )}
+      </Tap>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  refresh: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: corner.pill,
+    backgroundColor: color.card,
+  },
+});

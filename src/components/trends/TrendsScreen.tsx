@@ -1,0 +1,140 @@
+import { router } from 'expo-router';
+import { Fragment, useEffect, useState, type ReactElement } from 'react';
+
+import { WEEK_DAYS, weekdayOf } from '@/engine/calendar';
+import { daysEnding, type Day } from '@/engine/day';
+import { RULES } from '@/engine/rules';
+import { lastClosedWeek, summariseWeek } from '@/engine/week';
+import { instantAt } from '@/engine/zones';
+import { FREE_DAYS } from '@/services/billing/billing';
+import { advisor, useApp, usePro } from '@/state/instance';
+import { color } from '@/theme';
+import { HrvChart } from '../charts/HrvChart';
+import { FillProgress } from '../shell/FillProgress';
+import { Blank } from '../ui/Blank';
+import { Choices } from '../ui/Choices';
+import { Icon } from '../ui/Icon';
+import { IconRow } from '../ui/IconRow';
+import { Page } from '../ui/Page';
+import { RowPanel } from '../ui/Panel';
+import { Tap } from '../ui/Tap';
+import { PAID_CARD_NAMES, PAID_CARDS, type PaidCard } from './paid-cards';
+import { HrvYear, LoadTrend, SleepOwed, Vo2Trend } from './TrendCharts';
+import { VerdictStrip } from './VerdictStrip';
+import { WeekBreakdown } from './WeekBreakdown';
+import { WeekSummaryCard } from './WeekSummaryCard';
+import { YearOfVerdicts } from './YearOfVerdicts';
+
+type Period = 'week' | 'year';
+
+const PERIODS = [
+  { value: 'week', label: 'Week' },
+  { value: 'year', label: 'Year' },
+] as const;
+
+const YEAR_WEEKS = 52;
+const PAID_HRV_NIGHTS = 60;
+
+function LockedCard({ name, onPress }: { name: PaidCard; onPress(): void }): ReactElement {
+  return (
+    <Tap
+      testID={`locked-${name}`}
+      aria-label={`${PAID_CARDS[name].title}, locked. ${PAID_CARDS[name].text}`}
+      onPress={onPress}
+    >
+      <RowPanel>
+        <IconRow {...PAID_CARDS[name]}>
+          <Icon name="lock-closed" ink={color.actionText} />
+        </IconRow>
+      </RowPanel>
+    </Tap>
+  );
+}
+
+export function TrendsScreen(): ReactElement {
+  const pro = usePro();
+  const history = useApp((state) => state.history);
+  const today = useApp((state) => state.today);
+  const profile = useApp((state) => state.profile);
+  // An export is seen from the morning that it is pinned to.
+  const closedWeek = useApp(({ now, zone }) =>
+    lastClosedWeek(profile?.pinnedDay == null ? now : instantAt(today, 12, zone), zone),
+  );
+  const [wanted, setWanted] = useState<Period>('week');
+  useEffect(() => void (pro && advisor.loadYear()), [pro, profile]);
+
+  if (history.size === 0) {
+    return (
+      <Page testID="trends" title="Trends">
+        <Blank
+          testID="trends-empty"
+          icon="trending-up"
+          title="Nothing here yet"
+          text="Trends fill in once Health has been read on the Today tab."
+        />
+      </Page>
+    );
+  }
+
+  const period = pro ? wanted : 'week';
+  const last = (count: number): Day[] => daysEnding(history, today, count);
+  const year = pro ? last((YEAR_WEEKS - 1) * WEEK_DAYS + weekdayOf(today) + 1) : [];
+  const week = summariseWeek(history, closedWeek);
+  const open: Record<PaidCard, () => ReactElement | false> = {
+    year: () => period === 'week' && <YearOfVerdicts days={year} />,
+    hrv: () => <HrvChart testID="hrv-60" nights={last(PAID_HRV_NIGHTS)} />,
+    load: () => (
+      <LoadTrend
+        period={period}
+        days={
+          period === 'week'
+            ? last(WEEK_DAYS)
+            : year.filter(({ day }) => (today - day) % WEEK_DAYS === 0)
+        }
+      />
+    ),
+    vo2: () => <Vo2Trend days={year} />,
+    sleep: () => <SleepOwed days={last(RULES.sleep.owedNights)} />,
+    week: () => <WeekBreakdown week={week} />,
+  };
+
+  function choose(next: Period): void {
+    setWanted(next);
+    if (next === 'year' && !pro) router.push('/paywall');
+  }
+
+  function unlock(): void {
+    setWanted('week');
+    router.push('/paywall');
+  }
+
+  return (
+    <Page testID="trends" title="Trends">
+      <FillProgress />
+      <WeekSummaryCard week={week} />
+      <Choices
+        name="Period"
+        testID="period"
+        options={PERIODS}
+        selected={period}
+        onSelect={choose}
+      />
+      {period === 'week' ? (
+        <>
+          <VerdictStrip days={last(FREE_DAYS.verdicts)} />
+          <HrvChart testID="trends-hrv" nights={last(FREE_DAYS.hrv)} />
+        </>
+      ) : (
+        <>
+          <YearOfVerdicts days={year} />
+          <HrvYear days={year} />
+        </>
+      )}
+      {PAID_CARD_NAMES.map((name) => (
+        <Fragment key={name}>
+          {pro ? open[name]() : <LockedCard name={name} onPress={unlock} />}
+        </Fragment>
+      ))}
+    </Page>
+  );
+}

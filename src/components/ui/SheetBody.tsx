@@ -1,0 +1,102 @@
+import BottomSheet, {
+  BottomSheetBackdrop,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import type { ReactElement, ReactNode } from 'react';
+import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { color, corner, duration, gap } from '@/theme';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { Tap } from './Tap';
+import { Words } from './Words';
+
+export interface SheetProps {
+  title: string;
+  testID: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+const ENTRY = { duration: duration.enter };
+
+function Shade(props: BottomSheetBackdropProps): ReactElement {
+  return (
+    <View aria-hidden style={StyleSheet.absoluteFill}>
+      <BottomSheetBackdrop
+        {...props}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        opacity={0.7}
+      />
+    </View>
+  );
+}
+
+function Grip(): ReactElement {
+  return <View style={styles.grip} />;
+}
+
+/** In a modal, so that it covers the tab bar and keeps the screen reader inside. */
+export default function SheetBody({ title, testID, onClose, children }: SheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
+      <GestureHandlerRootView style={layout.fill} onAccessibilityEscape={onClose}>
+        <BottomSheet
+          enablePanDownToClose
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          animationConfigs={ENTRY}
+          maxDynamicContentSize={height - insets.top - gap.far}
+          backdropComponent={Shade}
+          backgroundComponent={null}
+          handleComponent={Grip}
+          style={styles.sheet}
+          onClose={onClose}
+        >
+          <BottomSheetScrollView>
+            <View
+              testID={testID}
+              style={[layout.column, styles.content, { paddingBottom: insets.bottom + gap.wide }]}
+            >
+              <View style={layout.row}>
+                <Words kind="heading" role="heading" aria-level={2} style={layout.fill}>
+                  {title}
+                </Words>
+                <Tap testID="close-sheet" aria-label="Close" onPress={onClose} style={styles.close}>
+                  <Icon name="close" size={24} ink={color.textSoft} />
+                </Tap>
+              </View>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    backgroundColor: color.card,
+    borderTopLeftRadius: corner.card,
+    borderTopRightRadius: corner.card,
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginVertical: gap.tight,
+    borderRadius: corner.pill,
+    backgroundColor: color.edgeStrong,
+  },
+  content: { gap: gap.snug, paddingHorizontal: gap.gutter },
+  close: { alignItems: 'flex-end', justifyContent: 'center' },
+});

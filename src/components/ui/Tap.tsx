@@ -1,0 +1,50 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import {
+  Animated,
+  Platform,
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+import { duration, size } from '@/theme';
+import { unlessStill } from './motion';
+
+const Shrinking = Animated.createAnimatedComponent(Pressable);
+
+export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
+  style?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Every control: thumb-sized, with a role, and it shows that it is pressed. */
+export function Tap({ style, role = 'button', ...rest }: TapProps): ReactElement {
+  const [scale] = useState(() => new Animated.Value(1));
+  const [pressed, setPressed] = useState(false);
+  const show = (down: boolean): void => {
+    setPressed(down);
+    const length = unlessStill(duration.press);
+    if (length === 0) return;
+    Animated.timing(scale, {
+      toValue: down ? 0.97 : 1,
+      duration: length,
+      useNativeDriver: Platform.OS !== 'web',
+    }).start();
+  };
+  return (
+    <Shrinking
+      role={role}
+      onPressIn={() => show(true)}
+      onPressOut={() => show(false)}
+      style={[styles.target, style, pressed && styles.pressed, { transform: [{ scale }] }]}
+      {...rest}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.touch, minWidth: size.touch },
+  pressed: { opacity: 0.8 },
+});

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import FlashMessage, { showMessage, type MessageComponentProps } from 'react-native-flash-message';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { color, corner, duration, gap, tone } from '@/theme';
+import { layout } from './layout';
+import { unlessStill } from './motion';
+import { Note } from './Note';
+
+const SHOWN_MS = 5000;
+
+export function toast(kind: 'success' | 'danger', title: string, text: string): void {
+  showMessage({
+    type: kind,
+    message: title,
+    description: text,
+    animationDuration: unlessStill(duration.enter),
+  });
+  AccessibilityInfo.announceForAccessibility(`${title}. ${text}`);
+}
+
+function Toast({ message }: MessageComponentProps): ReactElement {
+  const { top } = useSafeAreaInsets();
+  const good = message.type === 'success';
+  return (
+    <View style={[layout.column, { padding: gap.tight, paddingTop: top + gap.tight }]}>
+      <View testID="toast" role="alert" style={styles.ground}>
+        <Note
+          icon={good ? 'checkmark-circle' : 'alert-circle'}
+          tone={good ? tone.green : tone.red}
+          title={message.message}
+        >
+          {message.description ?? ''}
+        </Note>
+      </View>
+    </View>
+  );
+}
+
+export function Toasts(): ReactElement {
+  return <FlashMessage position="top" duration={SHOWN_MS} MessageComponent={Toast} />;
+}
+
+const styles = StyleSheet.create({
+  ground: { backgroundColor: color.card, borderRadius: corner.box },
+});
