@@ -68,6 +68,7 @@ describe('a file that cannot be used is refused with its cause', () => {
     ['a picture', Buffer.from('89504e470d0a1a0a0000000d', 'hex'), 'not-an-export'],
     ['a route', '<?xml version="1.0"?><gpx><trk/></gpx>', 'not-an-export'],
     ['notes about exports', 'It starts with <HealthData> and so on', 'not-an-export'],
+    ['an archive of another kind', `<header>\0\0${EXPORT}`, 'not-an-export'],
     ['UTF-16', Buffer.from(`\ufeff${EXPORT}`, 'utf16le'), 'not-an-export'],
     ['the clinical copy', '<?xml version="1.0"?><ClinicalDocument/>', 'clinical-document'],
   ])('%s', async (_, content, problem) => {

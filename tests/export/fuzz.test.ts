@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { SAMPLE_TYPES } from '@/engine/samples';
 import { nextTag } from '@/health/export/bytes';

@@ -120,6 +120,7 @@ describe('an unreadable row is counted and costs no other row', () => {
     ['a lost closing tag', hrv({}, beats(1)).replace('</Record>', '')],
     ['a lost closing tag on a child', hrv({}, '<MetadataEntry key="a" value="b">')],
     ['half a tag', hrv().slice(0, 90)],
+    ['a garbled birthday', element('Me', { HKCharacteristicTypeIdentifierDateOfBirth: 'May' })],
     ['a garbled export date', element('ExportDate', { value: 'today' })],
   ])('%s', async (_, row) => {
     const { samples, unreadableRows } = await readRows(hrv({ value: 1 }), row, hrv({ value: 2 }));

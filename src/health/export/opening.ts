@@ -22,9 +22,9 @@ function rootOffset(opening: Uint8Array): number {
 export function findRoot(opening: Uint8Array): number | ExportProblem {
   const root = rootOffset(opening);
   const preamble = new TextDecoder().decode(root < 0 ? opening : opening.subarray(0, root)).trim();
-  if (root >= 0) return preamble === '' || preamble.startsWith('<') ? root : 'not-an-export';
-  if (preamble === '') return 'empty';
-  if (!preamble.startsWith('<')) return 'not-an-export';
+  if (preamble === '') return root >= 0 ? root : 'empty';
+  if (!preamble.startsWith('<') || preamble.includes('\0')) return 'not-an-export';
+  if (root >= 0) return root;
   if (preamble.includes('<ClinicalDocument')) return 'clinical-document';
   return preamble.includes('<!DOCTYPE HealthData') ? 'cut-off' : 'not-an-export';
 }

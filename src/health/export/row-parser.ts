@@ -8,6 +8,7 @@ import { LIMITS } from './limits';
 import { Names } from './names';
 import {
   birthYearOf,
+  dateOfBirth,
   hrvSample,
   isTimeAwake,
   RECORD_TYPES,
@@ -115,7 +116,7 @@ export class RowParser {
         return this.add(samples.workouts, workoutSample(row, names));
       case 'Me':
         samples.birthYear = birthYearOf(row);
-        return true;
+        return samples.birthYear !== null || dateOfBirth(row) === '';
       case 'ExportDate':
         result.exportedAt = parseInstant(text(row.attributes, 'value'));
         return result.exportedAt !== null;

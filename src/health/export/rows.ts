@@ -122,8 +122,12 @@ export function workoutSample(row: Row, names: Names): WorkoutSample | null {
   return { ...span, activity, durationMin, averageHr, source: sourceOf(row, names) };
 }
 
+/** Empty when the runner has not given one. */
+export function dateOfBirth(me: Row): string {
+  return text(me.attributes, 'HKCharacteristicTypeIdentifierDateOfBirth');
+}
+
 export function birthYearOf(me: Row): number | null {
-  const born = text(me.attributes, 'HKCharacteristicTypeIdentifierDateOfBirth');
-  const day = parseDate(born.slice(0, 'YYYY-MM-DD'.length));
+  const day = parseDate(dateOfBirth(me).slice(0, 'YYYY-MM-DD'.length));
   return day === null ? null : yearOf(day);
 }
