@@ -89,7 +89,7 @@ export const typeScale = {
   display: { fontFamily: typeface.figure, fontSize: 34, lineHeight: 38 },
   heading: { fontFamily: typeface.figure, fontSize: 26, lineHeight: 30 },
   figure: { fontFamily: typeface.figure, fontSize: 20, lineHeight: 24 },
-  lead: { fontFamily: typeface.text, fontSize: 16, lineHeight: 23 },
+  lead: { fontFamily: typeface.text, fontSize: 15, lineHeight: 22 },
   strong: { fontFamily: typeface.bold, fontSize: 15, lineHeight: 21 },
   body: { fontFamily: typeface.text, fontSize: 14, lineHeight: 20 },
   control: { fontFamily: typeface.bold, fontSize: 14, lineHeight: 20 },

@@ -5,7 +5,7 @@ import { hardEffortOf } from './cautions';
 import { dayOf, type Day, type Past } from './day';
 import { RULES } from './rules';
 import { blockMinutes, type Session } from './session';
-import { exact, mean } from './stats';
+import { exact, median } from './stats';
 import { balancedRange, loadPosition } from './verdict';
 import { dayLoad, intensityAt, runsOf, totalLoad } from './workouts';
 
@@ -38,14 +38,17 @@ export function easyPrice(past: Past): EasyPrice {
   const intensities = past
     .slice(0, LOAD.restingDays)
     .flatMap((day) => runsOf(day).filter((run) => run !== hardEffortOf(day)?.workout))
-    .filter(({ reserve, minutes }) => reserve !== null && minutes >= HARD.leastMin)
     .filter(
-      ({ reserve }) =>
-        (reserve ?? 0) >= LOAD.realWorkReserve && (reserve ?? 0) < LOAD.easyUnderReserve,
+      ({ reserve, minutes }) => minutes >= HARD.leastMin && (reserve ?? 0) >= LOAD.realWorkReserve,
     )
+    .filter(({ reserve }) => (reserve ?? 0) < HARD.reserve)
     .slice(0, LOAD.easyRunsPriced)
     .map((run) => run.intensity);
-  return { perMinute: mean(intensities) ?? LOAD.estimatedIntensity.run, runs: intensities.length };
+  // The median, since a brisk run or two will be among them.
+  return {
+    perMinute: median(intensities) ?? LOAD.estimatedIntensity.run,
+    runs: intensities.length,
+  };
 }
 
 /** Quality repeats are priced at the edge between their two zones, and the rest as easy running. */

@@ -76,7 +76,6 @@ export const RULES = {
     balanced: [0.8, 1.3],
     neverSpikeUpTo: 60,
     easyRunsPriced: 5,
-    easyUnderReserve: 0.75,
     roomStepMin: 5,
   },
   session: {

@@ -14,7 +14,7 @@ export interface PeriodFigures {
   avgScore: number | null;
   avgHrv: number | null;
   avgSleepMin: number | null;
-  /** For 7 days; null when none of the period is known. */
+  /** For 7 days; null when fewer than 7 are known. */
   load: number | null;
   /** The SD of bedtime. */
   sleepRegularityMin: number | null;
@@ -54,7 +54,7 @@ function figuresOf(days: Day[]): PeriodFigures {
     avgScore: average((day) => day.verdict.score ?? undefined),
     avgHrv: average(hrvOf),
     avgSleepMin: average(sleepOf),
-    load: known === 0 ? null : totalLoad(days) / Math.max(1, known / WEEK_DAYS),
+    load: known < WEEK_DAYS ? null : (totalLoad(days) * WEEK_DAYS) / known,
     sleepRegularityMin: sampleSd(bedtimes.filter(present)),
   };
 }

@@ -42,9 +42,10 @@ export async function sendToWatch(context: Context): Promise<SendResult> {
     }
   } catch (error) {
     services.reports.send('send-failed');
-    return {
-      failure: error instanceof HealthError ? (error.reason as SendFailure) : 'not-scheduled',
-    };
+    const failure = error instanceof HealthError ? (error.reason as SendFailure) : 'not-scheduled';
+    // The earlier workout is taken off first, so after this failure it may be gone too.
+    if (failure === 'not-scheduled') await record(null);
+    return { failure };
   }
   const { activity, warmupMin, zoneMin, cooldownMin, hrZone } = workout;
   const minutes = warmupMin + zoneMin + cooldownMin;

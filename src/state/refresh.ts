@@ -102,7 +102,8 @@ export async function refreshProfile(context: Context, profile: Profile): Promis
   const { get, set, inTurn, services } = context;
   const setIfCurrent: Context['set'] = (change) => get().profile === profile && set(change);
   let read = false;
-  set({ reading: true, unsaved: false });
+  // A failure is about the last attempt, but empty Health stays true until it answers otherwise.
+  set({ reading: true, unsaved: false, problem: get().problem === 'empty' ? 'empty' : null });
   try {
     const range = recentRange(get().bookmark, get());
     const hasRows = await syncRange(context, profile, range, (bookmark, samples) =>
@@ -110,10 +111,8 @@ export async function refreshProfile(context: Context, profile: Profile): Promis
     );
     read = true;
     // An export's samples are not kept, so there is never anything new in it.
-    setIfCurrent({
-      reading: false,
-      problem: hasRows || profile.source.kind === 'export' ? null : 'empty',
-    });
+    const complete = profile.source.kind === 'export' && get().history.has(range.last);
+    setIfCurrent({ reading: false, problem: hasRows || complete ? null : 'empty' });
     await inTurn(() => announce(context));
     if (hasRows) await fillHistory(context, profile);
   } catch (error) {

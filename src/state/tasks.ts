@@ -23,15 +23,15 @@ export function singleFlight<Args extends unknown[], T>(
   };
 }
 
-/** How long Health or the watch may take to answer. */
-export const PATIENCE_MS = 25_000;
+/** How long Health may take, and the watch, whose answer can wait on a permission sheet. */
+export const PATIENCE_MS = { timeout: 25_000, 'not-scheduled': 120_000 };
 
 export function withinPatience<T>(
   answer: Promise<T>,
-  reason: 'timeout' | 'not-scheduled',
+  reason: keyof typeof PATIENCE_MS,
 ): Promise<T> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new HealthError(reason)), PATIENCE_MS);
+    const timer = setTimeout(() => reject(new HealthError(reason)), PATIENCE_MS[reason]);
     answer.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

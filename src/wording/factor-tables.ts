@@ -14,6 +14,7 @@ import type { Guidance } from '@/engine/guidance';
 import { RULES } from '@/engine/rules';
 import { mean } from '@/engine/stats';
 import { balancedRange, hrvZ, type FactorKind } from '@/engine/verdict';
+import { heartRange } from '@/engine/workouts';
 import { hrvSourceText, usualSleepText } from './factor-text';
 import {
   bpm,
@@ -135,12 +136,14 @@ function usualWeekTable({ day, past }: Guidance): Table {
   };
 }
 
-function loadTables(guidance: Guidance): Table[] {
+function loadTables(guidance: Guidance, birthYear: number | null): Table[] {
   const { day, past, load } = guidance;
   const rows = workoutRows(past.slice(0, WEEK_DAYS));
+  const { resting, max } = heartRange(day.day, past, birthYear);
+  const reserve = `Your reserve now runs from a resting ${bpm(resting)} to a maximum of ${bpm(max)}, ${birthYear === null ? 'the default without a date of birth' : 'estimated from your age'}.`;
   const week =
     rows.length > 0
-      ? { rows: [...rows, { name: 'Total', value: whole(day.sevenDayLoad) }] }
+      ? { rows: [...rows, { name: 'Total', value: whole(day.sevenDayLoad) }], note: reserve }
       : { rows, note: 'No workouts are recorded in these days.' };
   return [
     { title: `Workouts, ${dateRange(day.day - WEEK_DAYS, day.day - 1)}`, ...week },
@@ -158,6 +161,10 @@ function loadTables(guidance: Guidance): Table[] {
 
 const TABLES = { hrv: hrvTables, rhr: restingTables, sleep: sleepTables, load: loadTables };
 
-export function factorTables(kind: FactorKind, guidance: Guidance): Table[] {
-  return TABLES[kind](guidance);
+export function factorTables(
+  kind: FactorKind,
+  guidance: Guidance,
+  birthYear: number | null,
+): Table[] {
+  return TABLES[kind](guidance, birthYear);
 }

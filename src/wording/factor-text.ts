@@ -28,7 +28,7 @@ export const FACTOR_NAME: Record<FactorKind, string> = {
   hrv: 'HRV',
   rhr: 'Resting heart rate',
   sleep: 'Sleep',
-  load: 'Training load',
+  load: '7-day load',
 };
 
 const CHIP: Record<FactorKind, Record<Exclude<Status, 'unknown'>, string>> = {
@@ -80,7 +80,7 @@ function describe(
     case 'sleep':
       return [day.sleep?.minutes ?? null, orNone(day.sleep?.minutes, duration), sleepDetail(day)];
     case 'load': {
-      const detail = `7 days to yesterday, ${loadRatioText(day.sevenDayLoad, day.baseline.usualWeekLoad)}`;
+      const detail = loadRatioText(day.sevenDayLoad, day.baseline.usualWeekLoad);
       return [day.sevenDayLoad, whole(day.sevenDayLoad), detail];
     }
   }

@@ -71,7 +71,7 @@ export function loadStory({ day, past, load }: Guidance): LoadStory {
         'The weeks before had no workouts, so there is no usual week to compare with. A few short, easy runs are a good start.',
     };
   }
-  const versus = `The last 7 days add up to ${whole(day.sevenDayLoad)}, against a usual week of ${whole(usual)}.`;
+  const versus = `The 7 days to yesterday add up to ${whole(day.sevenDayLoad)}, against a usual week of ${whole(usual)}.`;
   const headline = {
     below: 'Lighter than your usual week',
     inside: 'In your balanced range',

@@ -38,8 +38,8 @@ export function sessionTags({ durationMin, blocks: [, main] }: Session): string[
 
 function bpmText(main: MainBlock, heart: HeartRange): string {
   const [low, high] = blockBpm(main, heart);
-  if (low === null) return `under about ${high} bpm`;
-  return high === null ? `over about ${low} bpm` : `about ${low}–${high} bpm`;
+  if (low === null) return `up to about ${high} bpm`;
+  return high === null ? `from about ${low} bpm` : `about ${low}–${high} bpm`;
 }
 
 export interface BlockRow {

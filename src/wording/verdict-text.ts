@@ -74,8 +74,12 @@ export function reasonOf(day: Day): string {
   if (day.hrv && comparison) return `HRV ${ms(day.hrv.ms)}, ${comparison}`;
   if (day.verdict.tier === 'no_data') return 'No overnight reading yet';
   const nights = nightsCollected(day);
-  const when = nights === NIGHTS ? 'tomorrow' : `after ${NIGHTS + 1 - nights} more nights`;
-  return `Calibrating, ${nights} of ${NIGHTS} nights. Your first verdict comes ${when}.`;
+  const left = NIGHTS - nights;
+  const next =
+    left === 0
+      ? 'Your first verdict comes tomorrow.'
+      : `${left} to go, and verdicts start the morning after.`;
+  return `Calibrating, ${nights} of ${NIGHTS} nights. ${next}`;
 }
 
 export function changeText(points: number): string {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { FactorKind } from '@/engine/verdict';
-import { useGuidance } from '@/state/instance';
+import { useApp, useGuidance } from '@/state/instance';
 import { statusTone } from '@/theme';
 import { FACTOR_NAME, factorOf } from '@/wording/factor-text';
 import { factorTables } from '@/wording/factor-tables';
@@ -17,6 +17,7 @@ import { Words } from '../ui/Words';
 
 export function FactorScreen({ kind }: { kind: FactorKind }): ReactElement {
   const guidance = useGuidance();
+  const birthYear = useApp((state) => state.bookmark.birthYear);
   const { figure, chip, status, detail } = factorOf(kind, guidance.day);
   return (
     <Page testID="factor-detail" title={FACTOR_NAME[kind]} pushed>
@@ -29,7 +30,7 @@ export function FactorScreen({ kind }: { kind: FactorKind }): ReactElement {
         </View>
         <Words kind="lead">{capitalised(detail)}</Words>
       </View>
-      {factorTables(kind, guidance).map(({ title, rows, note }) => (
+      {factorTables(kind, guidance, birthYear).map(({ title, rows, note }) => (
         <Panel key={title} title={title}>
           {rows.length > 0 && <Figures rows={rows} />}
           {note && <Words kind={rows.length > 0 ? 'small' : 'body'}>{note}</Words>}

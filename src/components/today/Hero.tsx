@@ -19,21 +19,23 @@ import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
 import { useLargeText, useMeasure, Words } from '../ui/Words';
 import { Ring } from './Ring';
+import { WhyThisScore } from './WhyThisScore';
 
 interface FrameProps {
   ring: ReactNode;
   label: string;
   ink: string;
   aside?: string | null;
+  children?: ReactNode;
 }
 
-function RingAndLabel({ ring, label, ink, aside }: FrameProps): ReactElement {
+function RingAndLabel({ ring, label, ink, aside, children }: FrameProps): ReactElement {
   const stacked = useLargeText();
   const narrow = useMeasure() < 360;
   return (
     <View style={[styles.hero, stacked && styles.stacked]}>
       {ring}
-      <View style={[layout.tight, !stacked && layout.fill]}>
+      <View style={!stacked && layout.fill}>
         <Words
           testID="verdict-label"
           kind={narrow ? 'heading' : 'display'}
@@ -48,6 +50,7 @@ function RingAndLabel({ ring, label, ink, aside }: FrameProps): ReactElement {
             {aside}
           </Words>
         ) : null}
+        {children}
       </View>
     </View>
   );
@@ -87,7 +90,9 @@ export function Hero({
         label={label ?? TIER_LABEL[day.verdict.tier]}
         ink={ink}
         aside={change === null ? null : changeText(change)}
-      />
+      >
+        {day.verdict.score !== null && <WhyThisScore day={day} />}
+      </RingAndLabel>
       <Words testID="verdict-reason" kind="lead" ink={color.text}>
         {reason ?? reasonOf(day)}
       </Words>

@@ -6,7 +6,7 @@ import { WEEK_DAYS } from '@/engine/calendar';
 import type { Guidance } from '@/engine/guidance';
 import { balancedRange } from '@/engine/verdict';
 import { dayLoad } from '@/engine/workouts';
-import { whole } from '@/wording/format';
+import { decimal } from '@/wording/format';
 import {
   BALANCED_TEXT,
   loadStory,
@@ -28,26 +28,28 @@ interface LoadMark {
 }
 
 function marksOf({ day, load }: Guidance): LoadMark[] {
-  const marks: LoadMark[] = [{ shape: 'tick', name: 'Last 7 days', value: day.sevenDayLoad }];
+  const marks: LoadMark[] = [{ shape: 'tick', name: 'Up to yesterday', value: day.sevenDayLoad }];
   if (day.workouts.length > 0)
-    marks.push({ shape: 'dot', name: 'With today’s workouts', value: load.current });
+    marks.push({ shape: 'dot', name: 'Today, as recorded', value: load.current });
   if (load.projected !== null)
-    marks.push({ shape: 'ring', name: 'With today’s session', value: load.projected });
+    marks.push({ shape: 'ring', name: 'Today, with the session', value: load.projected });
   return marks;
 }
 
 function LoadScale({ marks, usual }: { marks: LoadMark[]; usual: number }): ReactElement {
   const range = balancedRange(usual);
-  const most = Math.max(range[1] * 1.5, ...marks.map(({ value }) => value * 1.05));
+  const values = marks.map(({ value }) => value);
+  const [least, most] = [Math.min(range[0] / 2, ...values), Math.max(range[1] * 1.3, ...values)];
+  const edge = (load: number): string => `${decimal(load / usual)}×`;
   const spoken = marks.map(
     ({ name, value }) => `${name}: ${ratioText(value, usual)} your usual week.`,
   );
   return (
     <View style={layout.tight}>
       <RangeScale
-        extent={[0, most]}
+        extent={[least, most]}
         range={range}
-        rangeLabels={[whole(range[0]), whole(range[1])]}
+        rangeLabels={[edge(range[0]), edge(range[1])]}
         marks={marks}
         spoken={`${spoken.join(' ')} Balanced is ${BALANCED_TEXT}.`}
       />
@@ -62,7 +64,7 @@ function LoadScale({ marks, usual }: { marks: LoadMark[]; usual: number }): Reac
           </View>
         </View>
       ))}
-      <Words kind="small">{`The green stretch is balanced: ${BALANCED_TEXT} your usual week.`}</Words>
+      <Words kind="small">Each mark is a 7-day total. Green is your balanced range.</Words>
     </View>
   );
 }

@@ -23,13 +23,25 @@ import { Note } from '../ui/Note';
 import { Panel, SectionTitle } from '../ui/Panel';
 import { Pill } from '../ui/Pill';
 import { Tap } from '../ui/Tap';
-import { Words } from '../ui/Words';
+import { useLargeText, Words } from '../ui/Words';
 import { AdjustSheet } from './AdjustSheet';
 import { Cautions } from './Cautions';
 import { SendToWatch } from './SendToWatch';
 import { SessionBlocks } from './SessionBlocks';
 
 const FEELING_OPTIONS = FEELINGS.map((value) => ({ value, label: FEELING_LABEL[value] }));
+
+function Aside({ name, text }: { name: 'Move' | 'Keep'; text: string }): ReactElement {
+  const stacked = useLargeText();
+  return (
+    <View testID={`session-${name.toLowerCase()}`} accessible style={!stacked && styles.aside}>
+      <Words kind="control" style={!stacked && styles.asideName}>
+        {name}
+      </Words>
+      <Words style={!stacked && layout.fill}>{text}</Words>
+    </View>
+  );
+}
 
 export function SessionCard({
   guidance,
@@ -112,14 +124,8 @@ export function SessionCard({
         />
       </View>
       <View style={[layout.divided, styles.part]}>
-        <Words testID="session-move">
-          <Words kind="control">Move </Words>
-          {moveText(guidance, advice)}
-        </Words>
-        <Words testID="session-keep">
-          <Words kind="control">Keep </Words>
-          {keepText(guidance, advice)}
-        </Words>
+        <Aside name="Move" text={moveText(guidance, advice)} />
+        <Aside name="Keep" text={keepText(guidance, advice)} />
         <Words kind="small">{startingPointText(session.plan)}</Words>
       </View>
       {adjusting && (
@@ -132,5 +138,7 @@ export function SessionCard({
 const styles = StyleSheet.create({
   top: { marginTop: -gap.snug, marginBottom: -gap.hair },
   adjust: { flexDirection: 'row', alignItems: 'center', gap: gap.hair },
+  aside: { flexDirection: 'row' },
+  asideName: { minWidth: gap.vast, paddingRight: gap.tight },
   part: { gap: gap.tight, paddingTop: gap.snug },
 });

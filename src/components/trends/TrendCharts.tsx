@@ -101,12 +101,12 @@ export function Vo2Trend({ days }: Days): ReactElement {
 export function LoadTrend({ days, period }: Days & { period: string }): ReactElement {
   const empty = {
     icon: 'barbell',
-    title: 'No workouts yet',
-    text: 'Record a workout on your watch and it counts here.',
+    title: 'No usual week yet',
+    text: 'The chart starts after a few weeks of recorded workouts.',
   } as const;
   const trained = days.some((day) => day.sevenDayLoad > 0);
-  const readings = days.map(({ known, sevenDayLoad, baseline: { usualWeekLoad: usual } }) => ({
-    value: known && trained ? sevenDayLoad : null,
+  const readings = days.map(({ sevenDayLoad, baseline: { usualWeekLoad: usual } }) => ({
+    value: usual !== null && trained ? sevenDayLoad : null,
     band: usual === null ? null : balancedRange(usual),
     flagged: usual !== null && loadPosition(sevenDayLoad, usual) === 'above',
   }));

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import FlashMessage, { showMessage, type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -39,7 +39,14 @@ function Toast({ message }: MessageComponentProps): ReactElement {
 }
 
 export function Toasts(): ReactElement {
-  return <FlashMessage position="top" duration={SHOWN_MS} MessageComponent={Toast} />;
+  return (
+    <FlashMessage
+      position="top"
+      duration={SHOWN_MS}
+      animated={Platform.OS !== 'web'}
+      MessageComponent={Toast}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -47,7 +47,7 @@ const wrap = (value: number, period: number): number => ((value % period) + peri
 /** Bell-shaped around 0 with an SD near 1, and the same for the same arguments. */
 function noise(offset: number, channel: number): number {
   const draw = (turn: number): number =>
-    wrap(Math.sin(offset * 12.9898 + channel * 78.233 + turn) * 43758.5453, 1);
+    wrap(Math.sin(offset * 12.9898 + channel * 31 + turn) * 43758.5453, 1);
   return (draw(0) + draw(1) + draw(2) - 1.5) * 2;
 }
 

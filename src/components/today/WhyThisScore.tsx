@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Day } from '@/engine/day';
@@ -9,13 +9,14 @@ import { TIER_LABEL } from '@/wording/verdict-text';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
 import { Sheet } from '../ui/Sheet';
+import { Tap } from '../ui/Tap';
 import { Words } from '../ui/Words';
 
 const inkOf = (points: number): string =>
   points === 0 ? color.textMuted : points > 0 ? tone.green.ink : tone.red.ink;
 
 /** Signed points that add up to the ring. */
-export function ScoreSheet({ day, onClose }: { day: Day; onClose(): void }): ReactElement | null {
+function ScoreSheet({ day, onClose }: { day: Day; onClose(): void }): ReactElement | null {
   const ledger = ledgerOf(day);
   if (!ledger) return null;
   const { ink } = tierTone[day.verdict.tier];
@@ -54,7 +55,22 @@ export function ScoreSheet({ day, onClose }: { day: Day; onClose(): void }): Rea
   );
 }
 
+export function WhyThisScore({ day }: { day: Day }): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Tap testID="why-score" onPress={() => setOpen(true)} style={styles.link}>
+        <Words kind="control" ink={color.actionText}>
+          Why this score?
+        </Words>
+      </Tap>
+      {open && <ScoreSheet day={day} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
+  link: { justifyContent: 'center', marginBottom: -gap.snug },
   points: { width: gap.vast, textAlign: 'right' },
   total: { paddingTop: gap.snug },
 });

@@ -1,0 +1,15 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const onPath = (process.env.PATH ?? '')
+  .split(delimiter)
+  .flatMap((folder) => NAMES.map((name) => join(folder, name)))
+  .find(existsSync);
+
+/** `CHROMIUM_PATH`, else the browser on the PATH, else the one that Playwright installs. */
+export const launchOptions = {
+  executablePath: process.env.CHROMIUM_PATH ?? onPath,
+  args: ['--disable-quic', '--disable-background-networking', '--disable-component-update'],
+};
