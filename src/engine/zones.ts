@@ -83,5 +83,6 @@ export function zoneAt(at: Instant, log: ZoneLog): Zone {
 /** What was read up to `readUntil` keeps its zone; what comes after takes the device's new one. */
 export function noteZone(log: ZoneLog, zone: Zone, readUntil: Instant): ZoneLog {
   if (log[log.length - 1]?.zone === zone) return log;
-  return [...log.filter((entry) => entry.from < readUntil), { from: readUntil, zone }];
+  if (log.length === 0) return [{ from: 0, zone }];
+  return [...log.filter((entry) => entry.from <= readUntil), { from: readUntil + 1, zone }];
 }

@@ -4,6 +4,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Feeling, Plan } from '@/engine/day';
 import { checkIn } from '@/engine/plan';
 import type { BillingPlan, Product } from '@/services/billing/billing';
+import { createQueue } from '@/services/queue';
 import type { Settings } from '@/storage/settings';
 import { CLOSED, type AppState, type Context, type Services } from './app-state';
 import { changeChoice, sendToWatch, takeOffWatch, type SendResult } from './choices';
@@ -13,7 +14,7 @@ import { haltOnStorage, openStorage, readClock } from './opening';
 import { HISTORY_DAYS } from './read-plan';
 import { refreshProfile } from './refresh';
 import { askStore, type StoreOutcome } from './subscription';
-import { createQueue, singleFlight } from './tasks';
+import { singleFlight } from './tasks';
 
 export interface Advisor {
   store: StoreApi<AppState>;
@@ -47,7 +48,7 @@ export function createAdvisor(services: Services): Advisor {
 
   async function open(): Promise<void> {
     await openStorage(context);
-    void askStore(context, billing.getEntitlement);
+    void askStore(context, () => billing.getEntitlement());
   }
 
   const refreshOnce = singleFlight(
@@ -100,7 +101,11 @@ export function createAdvisor(services: Services): Advisor {
       inTurn(async () => {
         const { profile, today } = get();
         if (profile) await loadDays(context, profile.journal, today - HISTORY_DAYS, today);
-      }).catch((error: unknown) => haltOnStorage(context, error)),
+      }).then(
+        // A damaged page leaves days to fill in.
+        () => void (get().bookmark.fillFrom !== null && refresh()),
+        (error: unknown) => haltOnStorage(context, error),
+      ),
     checkIn: (feeling) => changeChoice(context, get().today, (day) => checkIn(day, feeling)),
     adjust: (plan) => changeChoice(context, get().today, ({ choice }) => ({ ...choice, plan })),
     sendToWatch: singleFlight(() => sendToWatch(context)),
@@ -113,7 +118,7 @@ export function createAdvisor(services: Services): Advisor {
         reports.send(outcome === 'subscribed' ? 'purchase-made' : 'purchase-failed');
       return outcome;
     }),
-    restore: () => askStore(context, billing.restore),
+    restore: () => askStore(context, () => billing.restore()),
     deleteAll: () => deleteAll(context),
   };
 }

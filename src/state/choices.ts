@@ -35,11 +35,6 @@ export async function sendToWatch(context: Context): Promise<SendResult> {
     changeChoice(context, today, ({ choice }) => ({ ...choice, sent }));
   try {
     await withinPatience(profile.source.sendWorkout(workout), 'not-scheduled');
-    if (get().profile !== profile) {
-      // Everything was deleted while the watch was answering, and that includes this workout.
-      await profile.source.clearWorkouts();
-      return { failure: 'not-scheduled' };
-    }
   } catch (error) {
     services.reports.send('send-failed');
     const failure = error instanceof HealthError ? (error.reason as SendFailure) : 'not-scheduled';

@@ -4,6 +4,7 @@ import { writeSettings, type Settings } from '@/storage/settings';
 import { announce } from './announce';
 import type { Context } from './app-state';
 import { openStorage } from './opening';
+import { withinPatience } from './tasks';
 
 export async function changeSettings(
   context: Context,
@@ -37,12 +38,13 @@ export async function changeSettings(
 export function deleteAll(context: Context): Promise<boolean> {
   const { services, get, inTurn } = context;
   return inTurn(async () => {
+    const { profile } = get();
     const steps = await Promise.allSettled([
       removeRecords(APP_PREFIX),
       services.notifier.clear(),
       services.companion.clear(),
       services.reports.setEnabled(false),
-      get().profile?.source.clearWorkouts(),
+      profile && withinPatience(profile.source.clearWorkouts(), 'timeout'),
     ]);
     await openStorage(context);
     return steps.every((step) => step.status === 'fulfilled');

@@ -1,7 +1,7 @@
 /** Opens a Health export in the preview. Loaded on demand, and never part of the iPhone bundle. */
 import { latestMorning, replayHistory } from '@/engine/replay';
-import { localDay } from '@/engine/zones';
-import { ExportError, readExport } from '@/health/export/read-export';
+
+import { ExportError, lastDayOf, readExport } from '@/health/export/read-export';
 import { journalNamed, NO_BOOKMARK } from '@/storage/journal';
 import { readPreview, writePreview } from '@/storage/preview';
 import { deviceNow, deviceZone } from './clock';
@@ -15,11 +15,12 @@ export async function importExport(
   const name = `export-${deviceNow()}`;
   const journal = journalNamed(name);
   try {
-    const { samples, exportedAt, unreadableRows } = await readExport(file, options);
+    const found = await readExport(file, options);
+    const { samples, unreadableRows } = found;
     const zone = deviceZone();
     const history = replayHistory(samples, {
       zone,
-      through: localDay(exportedAt ?? deviceNow(), zone),
+      through: lastDayOf(found, zone),
     });
     const morning = latestMorning(history);
     if (!morning) return 'This export has no sleep, HRV, resting heart rate or workouts.';

@@ -4,7 +4,7 @@ import { localDay } from '@/engine/zones';
 import { CACHE_KEY, readEntitlement } from '@/storage/entitlement';
 import { NO_BOOKMARK } from '@/storage/journal';
 import { NewerFormatError } from '@/storage/records';
-import { DEFAULT_SETTINGS, readSettings } from '@/storage/settings';
+import { DEFAULT_SETTINGS, readSettings, writeSettings } from '@/storage/settings';
 import { CLOSED, type Context } from './app-state';
 import { loadDays } from './days';
 
@@ -29,12 +29,14 @@ export async function openStorage(context: Context): Promise<void> {
       profile.journal.readBookmark(),
       readEntitlement(CACHE_KEY),
     ]);
+    // Damaged settings were still written by someone who has been through onboarding.
+    const current = settings.value ?? { ...DEFAULT_SETTINGS, onboarded: settings.damaged };
+    if (settings.damaged) await writeSettings(current);
     set({
       ...CLOSED,
       profile,
       entitlement,
-      // Damaged settings were still written by someone who has been through onboarding.
-      settings: settings.value ?? { ...DEFAULT_SETTINGS, onboarded: settings.damaged },
+      settings: current,
       bookmark: bookmark.value ?? NO_BOOKMARK,
       repaired: settings.damaged || bookmark.damaged,
     });

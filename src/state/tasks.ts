@@ -1,14 +1,5 @@
 import { HealthError } from '@/health/source';
 
-export function createQueue(): <T>(task: () => Promise<T>) => Promise<T> {
-  let last: Promise<unknown> = Promise.resolve();
-  return (task) => {
-    const result = last.then(task);
-    last = result.catch(() => {});
-    return result;
-  };
-}
-
 /** A call made while one with the same key is running joins it. */
 export function singleFlight<Args extends unknown[], T>(
   task: (...args: Args) => Promise<T>,

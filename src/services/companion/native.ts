@@ -1,6 +1,7 @@
 import { HealthError, type WatchWorkout } from '@/health/source';
 
 import { companionModule, type ScheduleOutcome } from '../../../modules/companion';
+import { createQueue } from '../queue';
 import type { Snapshot } from './snapshot';
 
 const HIGHEST_ZONE = 5;
@@ -16,14 +17,8 @@ export const companion = {
   },
 };
 
-let lastChange: Promise<unknown> = Promise.resolve();
-
 /** A send is several native steps. Run side by side, it could outlive a later clear. */
-function inTurn<Result>(change: () => Promise<Result>): Promise<Result> {
-  const result = lastChange.then(change);
-  lastChange = result.catch(() => undefined);
-  return result;
-}
+const inTurn = createQueue();
 
 /** WorkoutKit crashes on an invalid plan instead of throwing. */
 function isValid({ warmupMin, zoneMin, cooldownMin, hrZone }: WatchWorkout): boolean {
