@@ -55,14 +55,20 @@ function hardYesterday(_: Day, [yesterday]: Past): Caution | null {
   return effort ? { kind: 'hard-yesterday', effort } : null;
 }
 
-function backFromBreak(_: Day, past: Past): Caution | null {
+/** The days since a regular runner's last run, if they are at least `leastDays`. */
+export function lastBreak(past: Past, leastDays: number): number | null {
   const ran = (day: Day): boolean =>
     day.workouts.some((w) => w.activity === 'run' && w.minutes >= RULE.breakRunMin);
   const last = past.findIndex(ran);
   const daysSinceRun = last + 1;
-  if (daysSinceRun < RULE.breakDays[0] || daysSinceRun > RULE.breakDays[1]) return null;
+  if (daysSinceRun < leastDays || daysSinceRun > RULE.breakDays[1]) return null;
   const habit = past.slice(last, last + RULE.habitDays).filter(ran).length >= RULE.habitRuns;
-  return habit ? { kind: 'back-from-break', daysSinceRun } : null;
+  return habit ? daysSinceRun : null;
+}
+
+function backFromBreak(_: Day, past: Past): Caution | null {
+  const daysSinceRun = lastBreak(past, RULE.breakDays[0]);
+  return daysSinceRun === null ? null : { kind: 'back-from-break', daysSinceRun };
 }
 
 function lowWeek({ hrv, baseline: { hrvMean: weekMean } }: Day, past: Past): Caution | null {

@@ -14,6 +14,7 @@ import {
   suggestedPlan,
   verdictPlan,
 } from './plan';
+import { reminderOf, type Reminder } from './reminders';
 import { RULES } from './rules';
 import type { Instant } from './samples';
 import { buildSession, weeklyRunMinutes, type Preferences, type Session } from './session';
@@ -30,6 +31,7 @@ export interface Advice {
   options: Session[];
   /** What speaks against quality today, whatever the session is. */
   cautions: Caution[];
+  reminder: Reminder | null;
   /** Set when a caution puts the easy run first, until the runner decides. */
   alternative: Session | null;
   /** The quality session that the Move and Keep lines speak of. */
@@ -63,6 +65,7 @@ function adviceFor(day: Day, past: Past, { qualityPref, easyZone }: Preferences)
   const picked = pickedPlan(day);
   const session = build(picked ?? suggested);
   const isQuality = session.plan.kind === 'quality';
+  const reminder = reminderOf(past);
   const { sent } = day.choice;
   const onWatch =
     sent?.kind === session.plan.kind &&
@@ -75,12 +78,14 @@ function adviceFor(day: Day, past: Past, { qualityPref, easyZone }: Preferences)
     adjusted: !samePlan(session.plan, suggested),
     options: planOptions(day, qualityPref).map(build),
     cautions: cautionsOf(day, past),
+    reminder,
     alternative:
       isQuality && !picked && day.cautions.length > 0 ? build(easyAlternative(day)) : null,
     quality: isQuality ? session : build({ kind: 'quality', style: qualityPref }),
     qualityDue: qualityWasDue(past),
     nextQuality: nextQualityDay(day, past),
-    movedFrom: movedFrom(past),
+    // During a break there was no session to move.
+    movedFrom: reminder && reminder.kind !== 'long-run' ? null : movedFrom(past),
     sentToWatchAt: onWatch ? sent.at : null,
     staleOnWatch: sent !== null && !onWatch,
   };

@@ -18,7 +18,7 @@ export interface EasyPrice {
 }
 
 export type Room =
-  | { kind: 'reach'; minutes: number; upToMinutes: number }
+  | { kind: 'reach'; minutes: number }
   | { kind: 'spare'; minutes: number }
   | { kind: 'over'; backOn: DayNumber };
 
@@ -85,7 +85,7 @@ function roomOf(today: Day, past: Past, current: number, { perMinute }: EasyPric
   const minutes = Math.floor(exact((high - current) / perMinute / step)) * step;
   if (position === 'inside') return { kind: 'spare', minutes };
   const toReach = Math.ceil(exact((low - current) / perMinute / step)) * step;
-  return { kind: 'reach', minutes: toReach, upToMinutes: minutes };
+  return { kind: 'reach', minutes: toReach };
 }
 
 export function loadOutlook(today: Day, past: Past, pending: Session | null): LoadOutlook {

@@ -77,6 +77,7 @@ export const RULES = {
     neverSpikeUpTo: 60,
     easyRunsPriced: 5,
     roomStepMin: 5,
+    roomInOneRunMin: 60,
   },
   session: {
     easy: { warmupMin: 10, cooldownMin: 5, shortMin: 30, longMin: 45, longFromScore: 50 },
@@ -108,6 +109,7 @@ export const RULES = {
     recentDays: 6,
     recentHardDays: 2,
   },
+  reminder: { breakDays: 8, lingeringRunMin: 180 },
   doubt: { spreadDays: 14, edgePoints: 3, sleepShortMin: 15 },
   week: { closesHour: 18, comparedWeeks: 3 },
   waking: { nights: 14, defaultHour: 7, earlyMin: 90, graceMin: 30 },

@@ -1,12 +1,12 @@
 /** What surrounds the session: what moves, what stays, and what the runner changed. */
-import type { Feeling } from '@/engine/day';
+import type { CautionKind, Feeling } from '@/engine/day';
 import type { Advice, Guidance } from '@/engine/guidance';
 import { stepsAbove } from '@/engine/plan';
 import type { Session } from '@/engine/session';
 import { sum } from '@/engine/stats';
 import { costsOf, hrvDeltaPct } from '@/engine/verdict';
-import { cautionText } from './caution-text';
-import { factorOf, FACTOR_NAME } from './factor-text';
+import { cautionText, COST_PHRASE } from './caution-text';
+
 import { capitalised, count, dayAhead, duration, listOf, weekday } from './format';
 import { sessionPhrase, sessionTitle } from './session-text';
 import { TIER_WORD } from './verdict-text';
@@ -23,6 +23,8 @@ export const UNWELL_OPTIONS_TEXT =
 export function moveText({ day }: Guidance, advice: Advice): string {
   const quality = sessionTitle(advice.quality);
   const next = dayAhead(advice.nextQuality, day.day);
+  if (advice.reminder?.kind === 'on-break')
+    return `The ${quality} can wait until you have a few easy runs behind you.`;
   if (advice.alternative)
     return `If you run easy, the ${quality} can wait until ${next} at the earliest.`;
   if (advice.session.plan.kind === 'quality')
@@ -34,20 +36,55 @@ export function moveText({ day }: Guidance, advice: Advice): string {
     : `Nothing, so soon after hard work. The next ${quality} would fit from ${next}, on a Ready day.`;
 }
 
-export function keepText({ day }: Guidance, advice: Advice): string {
+export function keepText({ day, load }: Guidance, advice: Advice): string {
   if (day.choice.feeling === 'unwell')
     return 'Fluids, food and sleep. Your fitness keeps for a good while.';
+  const rebuilding = advice.reminder !== null && advice.reminder.kind !== 'long-run';
+  if (rebuilding && advice.session.plan.kind !== 'off')
+    return 'This week’s other runs short and easy.';
   switch (advice.session.plan.kind) {
     case 'quality':
       return advice.alternative
         ? 'The easy runs around it, whichever you choose today.'
         : `Tomorrow easy. The next quality session would fit from ${dayAhead(advice.nextQuality, day.day)}.`;
     case 'easy':
-      return 'The rest of your week as planned, long run included.';
+      return load.room?.kind === 'over'
+        ? 'Your easy runs. The long run could be a shorter one this week.'
+        : 'The rest of your week as planned, long run included.';
     case 'walk':
       return 'Your easy runs later in the week, and your usual bedtime.';
     case 'off':
       return 'Your usual bedtime. There is nothing to make up afterwards.';
+  }
+}
+
+/** For a session that involves running, unless a caution on the card says it already. */
+export function reminderText(
+  { day, runs }: Guidance,
+  { reminder, session, cautions }: Advice,
+): string | null {
+  const { kind } = session.plan;
+  if (!reminder || runs.length > 0 || kind === 'walk' || kind === 'off') return null;
+  const cautioned = (name: CautionKind): boolean =>
+    kind === 'quality' && cautions.some((caution) => caution.kind === name);
+  const gentler =
+    kind === 'quality'
+      ? 'an easy run would do just as well'
+      : 'a shorter run or a walk would do just as well';
+  switch (reminder.kind) {
+    case 'on-break':
+      return cautioned('back-from-break')
+        ? null
+        : `Your last run was ${reminder.daysSinceRun} days ago, so ${gentler}.`;
+    case 'just-back':
+      return kind === 'quality'
+        ? `You are just back from ${reminder.daysOff} days off, so ${gentler}.`
+        : null;
+    case 'long-run': {
+      const yesterday = reminder.day.day === day.day - 1;
+      if (yesterday && cautioned('hard-yesterday')) return null;
+      return `You ran ${duration(reminder.minutes)} ${yesterday ? 'yesterday' : `on ${weekday(reminder.day.day)}`}, so ${gentler}.`;
+    }
   }
 }
 
@@ -91,9 +128,7 @@ export function harderText({ day }: Guidance, advice: Advice, option: Session): 
   const signs = [
     day.choice.feeling === 'tired' && 'you feel tired or sore',
     delta < 0 && `HRV is ${-delta}% below your average`,
-    ...costsOf(day).map(
-      (kind) => `${FACTOR_NAME[kind].toLowerCase()} is marked ${factorOf(kind, day).chip}`,
-    ),
+    ...costsOf(day).map((kind) => COST_PHRASE[kind]),
   ].filter((sign) => sign !== false);
   const body =
     signs.length > 0 ? capitalised(listOf(signs)) : 'Your signals are ordinary today, not strong';

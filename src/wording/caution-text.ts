@@ -10,7 +10,7 @@ export interface CautionText {
   why: string;
 }
 
-const COST_PHRASE: Record<CoSignal, string> = {
+export const COST_PHRASE: Record<CoSignal, string> = {
   rhr: 'your resting rate is high',
   sleep: 'your sleep was short',
   load: 'your week is heavier than usual',

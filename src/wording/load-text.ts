@@ -87,25 +87,30 @@ export function partialHistoryText({ day, past }: Guidance): string | null {
   return `Health shares only the last ${usualWeekProgress(past).days} days, so your usual week rests on those. Earlier days count as unknown, not as rest.`;
 }
 
-export function roomText({ day, load: { room, current } }: Guidance): string | null {
+export function roomText({ day, advice, load: { room, current } }: Guidance): string | null {
   if (!room || (day.baseline.usualWeekLoad === 0 && current === 0)) return null;
-  const more = day.workouts.length > 0 ? ' more' : '';
   if (room.kind === 'over') {
     const when = dayAhead(room.backOn, day.day);
-    return `The 7 days ending today are above your range. With rest they are back inside it ${when === 'tomorrow' ? when : `on ${when}`}.`;
-  }
-  if (room.kind === 'reach') {
-    const spread = room.minutes > RULES.session.easy.longMin * 2;
-    return spread
-      ? `The 7 days ending today are about ${duration(room.minutes)} of easy running short of your range. That is one to build back over several days.`
-      : `About ${duration(room.minutes)}${more} of easy running brings the 7 days ending today up to your range.`;
+    return `The 7 days ending today are above your range. Easing off brings them back inside it, ${when} at the earliest.`;
   }
   if (room.minutes === 0) return 'The 7 days ending today are at the top of your range.';
-  return `Up to about ${duration(room.minutes)}${more} of easy running keeps the 7 days ending today inside your range.`;
+  const running = `${duration(room.minutes)}${day.workouts.length > 0 ? ' more' : ''} of easy running`;
+  // On a day without running, the figure must not read as an invitation.
+  const resting = advice?.session.plan.kind === 'walk' || advice?.session.plan.kind === 'off';
+  if (room.kind === 'spare') {
+    return resting
+      ? `Your range has room for about ${running}, which keeps for another day.`
+      : `Up to about ${running} keeps the 7 days ending today inside your range.`;
+  }
+  return resting || room.minutes > RULES.load.roomInOneRunMin
+    ? `The 7 days ending today are about ${running} under your range. There is no need to make that up at once.`
+    : `About ${running} brings the 7 days ending today up to your range.`;
 }
 
-export function crossingText({ day, load }: Guidance): string | null {
+export function crossingText({ day, load, advice }: Guidance): string | null {
   if (!load.crossesTop || load.projected === null) return null;
+  // A walk on a week that is over already is the easing off, not the cause.
+  if (load.room?.kind === 'over' && advice?.session.plan.kind === 'walk') return null;
   const ratio = ratioText(load.projected, day.baseline.usualWeekLoad);
   const verb = load.room?.kind === 'over' ? 'leaves' : 'takes';
   return ratio

@@ -4,7 +4,7 @@ import type { History } from '@/engine/day';
 import { guidanceFor, type Advice, type Guidance } from '@/engine/guidance';
 import { DEFAULT_PREFERENCES } from '@/engine/session';
 import { FACTORS } from '@/engine/verdict';
-import { keepText, movedTag, moveText, runsText } from './advice-text';
+import { keepText, movedTag, moveText, reminderText, runsText } from './advice-text';
 import { cautionText } from './caution-text';
 import { factorOf } from './factor-text';
 import { fullDate } from './format';
@@ -35,6 +35,7 @@ function sessionLines(guidance: Guidance, advice: Advice): Line[] {
     `  Move: ${moveText(guidance, advice)}`,
     `  Keep: ${keepText(guidance, advice)}`,
     runsText(guidance),
+    reminderText(guidance, advice),
     crossingText(guidance),
     startingPointText(session.plan),
   ];

@@ -11,6 +11,7 @@ import {
   keepText,
   movedTag,
   moveText,
+  reminderText,
   runsText,
 } from '@/wording/advice-text';
 import { crossingText } from '@/wording/load-text';
@@ -54,12 +55,11 @@ export function SessionCard({
   const { day } = guidance;
   const { session } = advice;
   const { feeling } = day.choice;
-  const [moved, changed, ran, crossing] = [
-    movedTag(advice),
-    changeNote(guidance, advice),
-    runsText(guidance),
-    crossingText(guidance),
-  ];
+  const moved = movedTag(advice);
+  const changed = changeNote(guidance, advice);
+  const ran = runsText(guidance);
+  const reminder = reminderText(guidance, advice);
+  const crossing = crossingText(guidance);
   return (
     <Panel testID="session-card" style={{ borderColor: tierTone[day.verdict.tier].fill }}>
       <View>
@@ -106,6 +106,11 @@ export function SessionCard({
 
       <SessionBlocks guidance={guidance} session={session} />
       <Words>{feelText(session)}</Words>
+      {reminder && (
+        <Note testID="session-reminder" icon="information-circle" tone={tone.grey}>
+          {reminder}
+        </Note>
+      )}
       {crossing && (
         <Note testID="session-crossing" icon="trending-up" tone={tone.amber}>
           {crossing}
