@@ -5,7 +5,7 @@ const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 const onPath = (process.env.PATH ?? '')
   .split(delimiter)
-  .flatMap((folder) => NAMES.map((name) => join(folder, name)))
+  .flatMap((folder: string) => NAMES.map((name) => join(folder, name)))
   .find(existsSync);
 
 /** `CHROMIUM_PATH`, else the browser on the PATH, else the one that Playwright installs. */

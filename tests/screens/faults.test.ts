@@ -1,0 +1,216 @@
+/** What the runner sees when something goes wrong. */
+import {
+  advisor,
+  billing,
+  centre,
+  disk,
+  fakeCompanion,
+  health,
+  install,
+  setClock,
+  state,
+  today,
+} from '../support/phone';
+import { openApp, openAppWith, press, reopenApp, shown, textOf, wait } from '../support/screens';
+
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { AppState, RefreshControl } from 'react-native';
+
+import { PurchaseCancelled } from '@/services/billing/billing';
+import { reports } from '@/services/reports';
+import * as verdictText from '@/wording/verdict-text';
+import { SEND_FAILURE } from '@/wording/status-text';
+import { companionModule } from '../../modules/companion';
+import { diary } from '../support/diary';
+
+const spies: jest.SpyInstance[] = [];
+const spy = (target: any, method: string) => spies[spies.push(jest.spyOn(target, method)) - 1];
+afterEach(() => spies.splice(0).forEach((each) => each.mockRestore()));
+
+describe('Health', () => {
+  test('slow: the stored verdict stays up with a spinner, then says that it is from earlier', async () => {
+    await install(diary(-30, { 0: { hrv: 53 } }));
+    health.failure = 'hanging';
+    await openApp();
+    expect(textOf('verdict-ring')).toContain('65');
+    expect(screen.getByLabelText('Reading Health')).toBeBusy();
+    await wait(30_000);
+    expect(textOf('stale-verdict')).toContain('Health is not answering');
+    expect(textOf('verdict-ring')).toContain('65');
+  });
+
+  test('slow on a new day: no score is shown, neither 0 nor yesterday’s', async () => {
+    await install(diary(-30));
+    setClock(1, 7.2);
+    health.failure = 'hanging';
+    await openApp();
+    expect([shown('loading-ring'), shown('verdict-ring'), shown('session-card')]).toEqual([
+      true,
+      false,
+      false,
+    ]);
+    expect(textOf('loading-ring')).not.toMatch(/\d/);
+  });
+
+  test.each([
+    ['locked', 'Health is locked'],
+    ['broken', 'Health could not be read'],
+  ] as const)('%s: it says so, and the next foreground recovers', async (failure, title) => {
+    health.failure = failure;
+    await openAppWith(diary(-30));
+    expect(textOf('health-problem')).toContain(title);
+    health.failure = null;
+    const listeners = jest.mocked(AppState.addEventListener).mock.calls.slice(-5);
+    act(() => listeners.forEach(([event, listener]) => event === 'change' && listener('active')));
+    await wait();
+    expect(shown('session-card')).toBe(true);
+  });
+
+  test('sleep but never HRV: it says which watches write it', async () => {
+    await openAppWith(diary(-20, () => ({ hrv: null })));
+    expect(textOf('verdict-label')).toBe('No HRV');
+    expect(textOf('no-verdict')).toContain('Apple Watch writes it');
+  });
+
+  test('late samples: pulling to refresh updates the verdict and says so', async () => {
+    await openAppWith(diary(-30, { 0: { hrv: 50 } }));
+    health.samples = diary(-30, { 0: { hrv: 56 } });
+    act(() => screen.UNSAFE_getByType(RefreshControl).props.onRefresh());
+    await wait();
+    expect(textOf('verdict-label')).toBe('Ready to train');
+    expect(textOf('verdict-revised')).toContain('Earlier: Easy run, 50');
+  });
+});
+
+test('midnight while open: yesterday’s verdict and choice give way to the new day', async () => {
+  setClock(0, 23.9);
+  await openAppWith(diary(-30));
+  await press('feel-tired');
+  await wait(7 * 60_000);
+  expect(textOf('today-date')).toBe('Thursday 18 June');
+  expect(textOf('verdict-reason')).toBe('No overnight reading yet');
+  expect(today().choice.feeling).toBeNull();
+  expect(fakeCompanion.snapshot).toMatchObject({
+    date: '2026-06-18',
+    tier: 'no_data',
+    session: null,
+  });
+});
+
+describe('Send to watch', () => {
+  test.each(['unsupported', 'no-watch', 'refused', 'not-scheduled'] as const)(
+    '%s: its own message, and nothing is marked sent',
+    async (failure) => {
+      await openAppWith(diary(-7, { 0: { hrv: 50 } }));
+      fakeCompanion.sendFailure = failure;
+      await press('send-to-watch');
+      expect(textOf('toast')).toContain(SEND_FAILURE[failure]);
+      expect(textOf('send-to-watch')).toContain('Send to watch');
+      expect(today().choice.sent).toBeNull();
+    },
+  );
+
+  test('a double tap sends once', async () => {
+    await openAppWith(diary(-7, { 0: { hrv: 50 } }));
+    const schedule = spy(companionModule, 'scheduleWorkout');
+    const button = screen.getByTestId('send-to-watch');
+    act(() => [1, 2].forEach(() => fireEvent.press(button)));
+    await wait();
+    expect(schedule).toHaveBeenCalledTimes(1);
+  });
+
+  test('a session changed after sending can be sent again, or taken off the watch', async () => {
+    await openAppWith(diary(-7, { 0: { hrv: 50 } }));
+    await press('send-to-watch', 'adjust', 'option-walk-20');
+    expect(textOf('send-to-watch')).toContain('Send again');
+    expect(fakeCompanion.snapshot).toMatchObject({ session: { title: 'Walk' }, sentWorkout: null });
+    await press('send-to-watch');
+    expect(fakeCompanion.workout).toMatchObject({ activity: 'walk', zoneMin: 10, hrZone: 1 });
+    await press('feel-unwell', 'take-off-watch');
+    expect(fakeCompanion.workout).toBeNull();
+    expect(shown('stale-on-watch')).toBe(false);
+  });
+});
+
+describe('the Paywall', () => {
+  beforeEach(async () => {
+    await openAppWith(diary(-30));
+    await press('tab-trends', 'locked-vo2');
+  });
+
+  test('a double tap buys once and goes back once', async () => {
+    const purchase = spy(billing, 'purchase');
+    const button = screen.getByTestId('buy');
+    act(() => [1, 2].forEach(() => fireEvent.press(button)));
+    await wait();
+    expect(purchase).toHaveBeenCalledTimes(1);
+    expect(screen).toHavePathname('/trends');
+    expect(shown('vo2-trend')).toBe(true);
+  });
+
+  test('cancelling stays without an error, and a refusal shows one', async () => {
+    spy(billing, 'purchase')
+      .mockRejectedValueOnce(new PurchaseCancelled())
+      .mockRejectedValueOnce(new Error('refused'));
+    await press('buy');
+    expect([shown('paywall'), shown('paywall-error')]).toEqual([true, false]);
+    await press('buy');
+    expect(textOf('paywall-error')).toContain('could not be reached');
+    expect(state().entitlement.pro).toBe(false);
+  });
+});
+
+describe('storage', () => {
+  test('unreadable: not onboarding, and trying again opens everything', async () => {
+    await install(diary(-30));
+    disk.readsFail = true;
+    await openApp();
+    expect(textOf('halted')).toContain('could not be opened');
+    disk.readsFail = false;
+    await press('try-again');
+    expect(shown('session-card')).toBe(true);
+  });
+
+  test('full: the verdict shows with a note, and a setting that was not saved stays off', async () => {
+    await openAppWith(diary(-30));
+    disk.writesLeft = 0;
+    await press('feel-tired');
+    expect(shown('unsaved')).toBe(true);
+    await press('tab-settings', 'reports');
+    expect(textOf('toast')).toContain('Not saved');
+    expect(screen.getByTestId('reports')).not.toBeChecked();
+    disk.writesLeft = Infinity;
+    await press('tab-today', 'refresh');
+    expect(shown('unsaved')).toBe(false);
+    await reopenApp();
+    expect(screen.getByTestId('feel-tired')).toBeChecked();
+  });
+});
+
+test('a refused notification permission shows in Settings, with a way to fix it', async () => {
+  centre.answer = 'denied';
+  await openAppWith(diary(-30));
+  await press('tab-settings', 'morning-notify');
+  expect([shown('notifications-refused'), shown('allow-notifications')]).toEqual([true, true]);
+  expect(centre.delivered).toEqual([]);
+  centre.status = 'granted';
+  act(() => void advisor.refresh());
+  await wait();
+  expect(shown('notifications-refused')).toBe(false);
+});
+
+test('a render error shows a screen that recovers, and reports only a code', async () => {
+  await install(diary(-30));
+  spy(console, 'error').mockImplementation(() => {});
+  const send = spy(reports, 'send');
+  const greeting = spy(verdictText, 'greeting').mockImplementation(() => {
+    throw new Error('HRV 45 ms');
+  });
+  await openApp();
+  expect(textOf('halted')).toContain('could not be drawn');
+  expect(textOf('halted')).not.toContain('45');
+  expect(send).toHaveBeenCalledWith('render-failed');
+  greeting.mockRestore();
+  await press('try-again');
+  expect(shown('session-card')).toBe(true);
+});
