@@ -12,7 +12,7 @@ export function Halted({
   ...explanation
 }: Explanation & { onRetry(): void }): ReactElement {
   return (
-    <Page testID="halted">
+    <Page testID="halted" title="HR Advisor">
       <View style={styles.middle}>
         <Blank icon="alert-circle" {...explanation}>
           <Button testID="try-again" label="Try again" onPress={onRetry} />

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
-import { Fragment, useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { View, type LayoutRectangle, type ScrollView } from 'react-native';
 
 import { WEEK_DAYS, weekdayOf } from '@/engine/calendar';
 import { daysEnding, type Day } from '@/engine/day';
@@ -8,7 +9,7 @@ import { lastClosedWeek, summariseWeek } from '@/engine/week';
 import { instantAt } from '@/engine/zones';
 import { FREE_DAYS } from '@/services/billing/billing';
 import { advisor, useApp, usePro } from '@/state/instance';
-import { color } from '@/theme';
+import { color, gap } from '@/theme';
 import { HrvChart } from '../charts/HrvChart';
 import { FillProgress } from '../shell/FillProgress';
 import { Blank } from '../ui/Blank';
@@ -61,6 +62,8 @@ export function TrendsScreen(): ReactElement {
     lastClosedWeek(profile?.pinnedDay == null ? now : instantAt(today, 12, zone), zone),
   );
   const [wanted, setWanted] = useState<Period>('week');
+  const scroller = useRef<ScrollView>(null);
+  const tapped = useRef<PaidCard | null>(null);
   useEffect(() => void (pro && advisor.loadYear()), [pro, profile]);
 
   if (history.size === 0) {
@@ -99,17 +102,26 @@ export function TrendsScreen(): ReactElement {
   };
 
   function choose(next: Period): void {
+    tapped.current = null;
     setWanted(next);
     if (next === 'year' && !pro) router.push('/paywall');
   }
 
-  function unlock(): void {
+  /** The cards above it open too, and would push the one that was tapped off the screen. */
+  function keepInView(name: PaidCard, { y, height }: LayoutRectangle): void {
+    if (tapped.current !== name || height === 0) return;
+    tapped.current = null;
+    scroller.current?.scrollTo({ y: y - gap.gutter, animated: false });
+  }
+
+  function unlock(name: PaidCard): void {
+    tapped.current = name;
     setWanted('week');
     router.push('/paywall');
   }
 
   return (
-    <Page testID="trends" title="Trends">
+    <Page testID="trends" title="Trends" scroller={scroller}>
       <FillProgress />
       <WeekSummaryCard week={week} />
       <Choices
@@ -130,11 +142,17 @@ export function TrendsScreen(): ReactElement {
           <HrvYear days={year} />
         </>
       )}
-      {PAID_CARD_NAMES.map((name) => (
-        <Fragment key={name}>
-          {pro ? open[name]() : <LockedCard name={name} onPress={unlock} />}
-        </Fragment>
-      ))}
+      {PAID_CARD_NAMES.map((name) => {
+        if (!pro) return <LockedCard key={name} name={name} onPress={() => unlock(name)} />;
+        const card = open[name]();
+        return (
+          card && (
+            <View key={name} onLayout={({ nativeEvent }) => keepInView(name, nativeEvent.layout)}>
+              {card}
+            </View>
+          )
+        );
+      })}
     </Page>
   );
 }

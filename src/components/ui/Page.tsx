@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -11,6 +11,7 @@ import { Words } from './Words';
 
 interface Props extends Pick<ScrollViewProps, 'refreshControl'> {
   testID: string;
+  scroller?: Ref<ScrollView>;
   title?: string;
   /** A pushed screen: it has a way back, and no tab bar above the home bar. */
   pushed?: boolean;
@@ -30,6 +31,7 @@ export function Page({
   title,
   pushed,
   footer,
+  scroller,
   refreshControl,
   children,
 }: Props): ReactElement {
@@ -61,6 +63,7 @@ export function Page({
         </View>
       )}
       <ScrollView
+        ref={scroller}
         tabIndex={0}
         refreshControl={refreshControl}
         contentContainerStyle={[layout.column, styles.content]}

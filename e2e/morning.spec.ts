@@ -1,0 +1,109 @@
+import { expect, test, type Page } from '@playwright/test';
+
+import { open, settled, tap } from './views';
+
+const title = (page: Page) => page.getByTestId('session-title');
+
+test.describe('each scenario opens straight on Today', () => {
+  for (const [scenario, testId, text] of [
+    ['ready', 'verdict-label', 'Ready to train'],
+    ['easy', 'verdict-label', 'Easy run'],
+    ['rest', 'verdict-label', 'Rest day'],
+    ['calibrating', 'verdict-reason', 'Calibrating, 4 of 7'],
+    ['no-reading', 'verdict-reason', 'No overnight reading yet'],
+    ['denied', 'access-needed', 'Health access needed'],
+    ['load-spike', 'factor-load', 'Spike'],
+    ['hard-yesterday', 'caution-hard-yesterday', 'You ran 2 h 05 yesterday'],
+  ]) {
+    test(scenario, async ({ page }) => {
+      await open(page, scenario);
+      await expect(page.getByTestId(testId)).toContainText(text);
+      await expect(page.getByText('Sample data')).toBeVisible();
+    });
+  }
+});
+
+test('onboarding leads to Today, whose verdict, reason and session fit the first screen', async ({
+  page,
+}) => {
+  await page.goto('/');
+  for (const step of ['next', 'next', 'finish']) await tap(page, `onboarding-${step}`);
+  for (const testId of ['verdict-ring', 'verdict-reason', 'session-title']) {
+    await expect(page.getByTestId(testId)).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('a check-in steps the session down, leaves the verdict, and can be taken back', async ({
+  page,
+}) => {
+  await open(page, 'ready');
+  await tap(page, 'feel-tired');
+  await expect(title(page)).toHaveText('Easy run');
+  await expect(page.getByTestId('verdict-label')).toHaveText('Ready to train');
+  await tap(page, 'feel-unwell');
+  await expect(title(page)).toHaveText('Day off');
+  await expect(page.getByTestId('session-changed')).toContainText('clinician');
+  await tap(page, 'feel-unwell');
+  await expect(title(page)).toHaveText('5 × 3 min intervals');
+});
+
+test('adjust, send, adjust again, relaunch, undo', async ({ page }) => {
+  await open(page, 'easy');
+  const landing = await page.getByTestId('load-ring').innerText();
+  await tap(page, 'adjust');
+  await tap(page, 'option-easy-60');
+  await expect(page.getByTestId('load-ring')).not.toHaveText(landing, { useInnerText: true });
+  await tap(page, 'send-to-watch');
+  await expect(page.getByTestId('would-send')).toContainText(/no watch attached.*45 min in zone 2/);
+
+  await tap(page, 'adjust');
+  await tap(page, 'option-walk-30');
+  await expect(page.getByTestId('send-to-watch')).toContainText('Send again');
+  await tap(page, 'send-to-watch');
+  await expect(page.getByTestId('would-send')).toContainText('Walk');
+
+  await page.reload();
+  await settled(page);
+  await tap(page, 'refresh');
+  await expect(title(page)).toHaveText('Walk');
+  await expect(page.getByTestId('send-to-watch')).toContainText(/Sent 07:1\d/);
+  await tap(page, 'undo-adjust');
+  await expect(title(page)).toHaveText('Easy run');
+});
+
+test('a caution leads with the easy run, which can then be sent', async ({ page }) => {
+  await open(page, 'many-cautions');
+  await expect(page.getByTestId(/^caution-/)).toHaveCount(1);
+  await tap(page, 'more-cautions');
+  await expect(page.getByTestId(/^caution-/)).toHaveCount(3);
+  await tap(page, 'run-easy');
+  await expect(title(page)).toHaveText('Easy run');
+  await expect(page.getByTestId('send-to-watch')).toBeVisible();
+});
+
+test('the next day starts without yesterday’s choices', async ({ page }) => {
+  await open(page, 'easy');
+  await tap(page, 'feel-tired');
+  await tap(page, 'send-to-watch');
+  await expect(page.getByTestId('would-send')).toBeVisible();
+  await page.clock.fastForward('24:00:00');
+  await expect(page.getByTestId('today-date')).toHaveText('Thursday 18 June');
+  await expect(page.getByTestId('feel-tired')).not.toBeChecked();
+  await expect(page.getByTestId(/^(session-changed|would-send|stale-on-watch)$/)).toHaveCount(0);
+});
+
+test('a purchase returns to the card that was tapped, and outlives Delete all data', async ({
+  page,
+}) => {
+  await open(page, 'ready');
+  for (const step of ['tab-trends', 'locked-sleep', 'buy']) await tap(page, step);
+  await expect(page.getByTestId('sleep-owed-week')).toBeInViewport();
+  for (const step of ['tab-settings', 'delete-all', 'confirm-delete']) await tap(page, step);
+  await expect(page.getByTestId('onboarding')).toBeVisible();
+  await page.goto('/trends');
+  await expect(page.getByTestId('trends-empty')).toBeVisible();
+  await page.goto('/settings');
+  for (const step of ['onboarding-next', 'onboarding-next', 'onboarding-finish', 'tab-settings'])
+    await tap(page, step);
+  await expect(page.getByTestId('manage-subscription')).toContainText('Yearly');
+});

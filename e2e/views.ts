@@ -1,0 +1,78 @@
+import { expect, type Page } from '@playwright/test';
+
+import { SCENARIO_NAMES } from '../src/health/sample/scenarios';
+
+export const MORNING = new Date('2026-06-17T07:12:00+01:00');
+
+export const tap = (page: Page, testId: string) => page.getByTestId(testId).click();
+
+/** Opens a scenario at a fixed morning, and waits for its history to be filled in. */
+export async function open(page: Page, scenario: string) {
+  await page.clock.install({ time: MORNING });
+  await page.goto(`/?scenario=${scenario}`);
+  await settled(page);
+}
+
+export async function settled(page: Page) {
+  await expect(page.getByTestId(/^(week-card|access-needed|health-problem)$/)).toBeAttached();
+  await expect(page.getByTestId('spinner')).toHaveCount(0);
+  await expect(page.getByTestId('fill-progress')).toHaveCount(0);
+}
+
+const after =
+  (scenario: string, ...taps: string[]) =>
+  async (page: Page) => {
+    await open(page, scenario);
+    for (const testId of taps) await tap(page, testId);
+  };
+
+const onboarding = (steps: number) => async (page: Page) => {
+  await page.goto('/');
+  await expect(page.getByTestId('onboarding')).toBeVisible();
+  for (let step = 0; step < steps; step++) await tap(page, 'onboarding-next');
+};
+
+const SUBSCRIBE = ['tab-trends', 'locked-year', 'buy', 'period-week'];
+
+/** Every screen and state, and how to reach it. */
+export const VIEWS: Record<string, (page: Page) => Promise<void>> = {
+  ...Object.fromEntries([0, 1, 2].map((step) => [`onboarding-${step + 1}`, onboarding(step)])),
+  ...Object.fromEntries(SCENARIO_NAMES.map((name) => [`today-${name}`, after(name)])),
+  'today-sent': after('easy', 'send-to-watch'),
+  'today-tired': after('ready', 'feel-tired'),
+  'today-unwell': after('easy', 'send-to-watch', 'feel-unwell'),
+  'today-adjusted': after('easy', 'send-to-watch', 'adjust', 'option-easy-60'),
+  'today-all-cautions': after('many-cautions', 'more-cautions'),
+  'sheet-adjust': after('easy', 'adjust'),
+  'sheet-score': after('low-hrv', 'why-score'),
+  'sheet-delete': after('ready', 'tab-settings', 'delete-all'),
+  ...Object.fromEntries(
+    ['hrv', 'rhr', 'sleep', 'load'].map((kind) => [
+      `factor-${kind}`,
+      after('rest', `factor-${kind}`),
+    ]),
+  ),
+  'factor-learning': after('calibrating', 'factor-load'),
+  'trends-free': after('ready', 'tab-trends'),
+  'trends-empty': after('denied', 'tab-trends'),
+  'trends-paid': after('ready', ...SUBSCRIBE),
+  'trends-year': after('ready', ...SUBSCRIBE, 'period-year'),
+  'trends-paid-new': after('calibrating', ...SUBSCRIBE),
+  paywall: after('ready', 'tab-trends', 'period-year'),
+  'paywall-error': after('ready', 'tab-trends', 'period-year', 'restore'),
+  settings: after('ready', 'tab-settings', 'morning-notify'),
+  'export-error': async (page) => {
+    await open(page, 'ready');
+    await page
+      .getByTestId('export-file')
+      .setInputFiles({ name: 'notes.xml', mimeType: 'text/xml', buffer: Buffer.from('hello') });
+    await expect(page.getByTestId('export-error')).toBeVisible();
+  },
+  'storage-too-new': async (page) => {
+    await page.addInitScript(() =>
+      localStorage.setItem('advisor/settings', '{"version":99,"data":{}}'),
+    );
+    await page.goto('/');
+    await expect(page.getByTestId('halted')).toBeVisible();
+  },
+};
