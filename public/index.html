@@ -18,10 +18,18 @@
       #root {
         display: flex;
       }
+      #loading {
+        margin: auto;
+        font: 14px system-ui;
+      }
     </style>
   </head>
   <body>
     <noscript>The preview needs JavaScript.</noscript>
-    <div id="root"></div>
+    <div id="root"><p id="loading">Loading</p></div>
+    <script>
+      // The browser's first layout, time zone and storage calls are slow. Here they overlap the download.
+      void [document.body.offsetHeight, new Intl.DateTimeFormat().format(), localStorage.length];
+    </script>
   </body>
 </html>

@@ -22,8 +22,8 @@ import {
 } from './read-plan';
 import { withinPatience } from './tasks';
 
-/** Between steps of filling in history, so that the screen can draw and answer touches. */
-const FILL_PAUSE_MS = 50;
+/** Filling in history waits for the verdict to be drawn, and lets touches through between steps. */
+const FILL_PAUSE_MS = { first: 1000, later: 50 };
 
 /** The data was deleted, or another profile opened, while Health was answering. */
 class Superseded extends Error {}
@@ -88,7 +88,9 @@ async function fillHistory(context: Context, profile: Profile): Promise<void> {
   const ranges = fillRanges(bookmark.fillFrom, today);
   for (const [index, range] of ranges.entries()) {
     set({ filling: index / ranges.length });
-    await new Promise((resume) => setTimeout(resume, FILL_PAUSE_MS));
+    await new Promise((resume) =>
+      setTimeout(resume, FILL_PAUSE_MS[index === 0 ? 'first' : 'later']),
+    );
     await syncRange(context, profile, range, (current, samples) => {
       // Access may have been taken away midway, which only an empty last step can show.
       const done = range.last === today && typesWithRows(samples).length > 0 && !get().unsaved;

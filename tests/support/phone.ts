@@ -31,7 +31,7 @@ export const setClock = (offset: number, hour: number, zone?: string) =>
   jest.setSystemTime(at(offset, hour, zone));
 
 /** Lets everything in flight finish, the filling in of history included. */
-export const settle = () => jest.advanceTimersByTimeAsync(1000);
+export const settle = () => jest.advanceTimersByTimeAsync(2000);
 
 /** Forgets everything that is not on disk. */
 export const killApp = () => advisor.store.setState(CLOSED, true);

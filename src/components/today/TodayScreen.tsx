@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
 import { daysEnding } from '@/engine/day';
@@ -10,7 +10,7 @@ import { HrvChart } from '../charts/HrvChart';
 import { PreviewBanner } from '../preview/PreviewBanner';
 import { FillProgress } from '../shell/FillProgress';
 import { Page } from '../ui/Page';
-import { prepareSheets } from '../ui/Sheet';
+import { SheetRehearsal } from '../ui/Sheet';
 import { Factors } from './Factors';
 import { HealthProblem } from './HealthProblem';
 import { Hero, LoadingHero } from './Hero';
@@ -26,9 +26,6 @@ import { WeekCard } from './WeekCard';
 function Evidence({ guidance }: { guidance: Guidance }): ReactElement | null {
   const history = useApp((state) => state.history);
   const drawn = useDeferredValue(true, false);
-  useEffect(() => {
-    if (drawn) prepareSheets();
-  }, [drawn]);
   if (!drawn) return null;
   const { day } = guidance;
   return (
@@ -39,6 +36,7 @@ function Evidence({ guidance }: { guidance: Guidance }): ReactElement | null {
       <SleepCard day={day} />
       <WeekCard />
       <FillProgress />
+      <SheetRehearsal />
     </>
   );
 }

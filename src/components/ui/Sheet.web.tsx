@@ -1,21 +1,35 @@
-import { lazy, Suspense, useState, type ComponentType, type ReactElement } from 'react';
+/** The sheet's animation and gesture libraries are two fifths of the preview, so they load later. */
+import { lazy, Suspense, useEffect, useState, type ComponentType, type ReactElement } from 'react';
 
-import type { SheetProps } from './SheetBody';
+import type * as Parts from './SheetBody';
 
-// The sheet's animation and gesture libraries outweigh the rest of the app, so they load later.
-const load = (): Promise<{ default: ComponentType<SheetProps> }> => import('./SheetBody');
+const REHEARSE_AFTER_MS = 200;
 
-let Body: ComponentType<SheetProps> = lazy(load);
+const load = (): Promise<typeof Parts> => import('./SheetBody');
 
-/** Call once the verdict is on screen, so that the first sheet opens without a wait. */
-export function prepareSheets(): void {
-  load().then(
-    (module) => (Body = module.default),
-    () => {},
+let Body: ComponentType<Parts.SheetProps> = lazy(load);
+
+/** Once the verdict is up, draws a sheet out of sight, so that the first real one opens at once. */
+export function SheetRehearsal(): ReactElement | null {
+  const [parts, setParts] = useState<typeof Parts | null>(null);
+  useEffect(() => {
+    const rehearse = (loaded: typeof Parts): void => {
+      Body = loaded.default;
+      setParts(loaded);
+    };
+    const timer = setTimeout(() => load().then(rehearse, () => {}), REHEARSE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return (
+    parts && (
+      <div hidden>
+        <parts.Drawer onClose={() => {}} />
+      </div>
+    )
   );
 }
 
-export function Sheet(props: SheetProps): ReactElement {
+export function Sheet(props: Parts.SheetProps): ReactElement {
   const [Loaded] = useState(() => Body);
   return (
     <Suspense>

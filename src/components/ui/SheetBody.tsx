@@ -41,44 +41,54 @@ function Grip(): ReactElement {
   return <View style={styles.grip} />;
 }
 
-/** In a modal, so that it covers the tab bar and keeps the screen reader inside. */
-export default function SheetBody({ title, testID, onClose, children }: SheetProps): ReactElement {
-  const insets = useSafeAreaInsets();
+export function Drawer({
+  onClose,
+  children,
+}: {
+  onClose(): void;
+  children?: ReactNode;
+}): ReactElement {
+  const { top } = useSafeAreaInsets();
   const { height } = useWindowDimensions();
   return (
+    <GestureHandlerRootView style={layout.fill} onAccessibilityEscape={onClose}>
+      <BottomSheet
+        enablePanDownToClose
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        animationConfigs={ENTRY}
+        maxDynamicContentSize={height - top - gap.far}
+        backdropComponent={Shade}
+        backgroundComponent={null}
+        handleComponent={Grip}
+        style={styles.sheet}
+        onClose={onClose}
+      >
+        <BottomSheetScrollView>{children}</BottomSheetScrollView>
+      </BottomSheet>
+    </GestureHandlerRootView>
+  );
+}
+
+/** In a modal, so that it covers the tab bar and keeps the screen reader inside. */
+export default function SheetBody({ title, testID, onClose, children }: SheetProps): ReactElement {
+  const paddingBottom = useSafeAreaInsets().bottom + gap.wide;
+  return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
-      <GestureHandlerRootView style={layout.fill} onAccessibilityEscape={onClose}>
-        <BottomSheet
-          enablePanDownToClose
-          accessible={false}
-          accessibilityRole={null}
-          accessibilityLabel={null}
-          animationConfigs={ENTRY}
-          maxDynamicContentSize={height - insets.top - gap.far}
-          backdropComponent={Shade}
-          backgroundComponent={null}
-          handleComponent={Grip}
-          style={styles.sheet}
-          onClose={onClose}
-        >
-          <BottomSheetScrollView>
-            <View
-              testID={testID}
-              style={[layout.column, styles.content, { paddingBottom: insets.bottom + gap.wide }]}
-            >
-              <View style={layout.row}>
-                <Words kind="heading" role="heading" aria-level={2} style={layout.fill}>
-                  {title}
-                </Words>
-                <Tap testID="close-sheet" aria-label="Close" onPress={onClose} style={styles.close}>
-                  <Icon name="close" size={24} ink={color.textSoft} />
-                </Tap>
-              </View>
-              {children}
-            </View>
-          </BottomSheetScrollView>
-        </BottomSheet>
-      </GestureHandlerRootView>
+      <Drawer onClose={onClose}>
+        <View testID={testID} style={[layout.column, styles.content, { paddingBottom }]}>
+          <View style={layout.row}>
+            <Words kind="heading" role="heading" aria-level={2} style={layout.fill}>
+              {title}
+            </Words>
+            <Tap testID="close-sheet" aria-label="Close" onPress={onClose} style={styles.close}>
+              <Icon name="close" size={24} ink={color.textSoft} />
+            </Tap>
+          </View>
+          {children}
+        </View>
+      </Drawer>
     </Modal>
   );
 }
