@@ -72,6 +72,8 @@ export function statusOf(kind: FactorKind, morning: Morning): Status {
       );
     case 'load':
       return graded(morning.baseline.usualWeekLoad, (usual) => {
+        // Not one workout in six weeks is missing data, not a balanced week.
+        if (usual === 0 && morning.sevenDayLoad === 0) return 'unknown';
         const position = loadPosition(morning.sevenDayLoad, usual);
         return position === 'above' ? 'bad' : position === 'below' ? 'warn' : 'ok';
       });

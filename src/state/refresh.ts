@@ -105,12 +105,14 @@ export async function refreshProfile(context: Context, profile: Profile): Promis
   const setIfCurrent: Context['set'] = (change) => get().profile === profile && set(change);
   let read = false;
   // A failure is about the last attempt, but empty Health stays true until it answers otherwise.
-  set({ reading: true, unsaved: false, problem: get().problem === 'empty' ? 'empty' : null });
+  set({ reading: true, problem: get().problem === 'empty' ? 'empty' : null });
   try {
     const range = recentRange(get().bookmark, get());
-    const hasRows = await syncRange(context, profile, range, (bookmark, samples) =>
-      afterRecentRead(bookmark, samples, range, get().now),
-    );
+    const hasRows = await syncRange(context, profile, range, (bookmark, samples) => {
+      // These days are about to be stored again, with whatever failed to be stored before.
+      set({ unsaved: false });
+      return afterRecentRead(bookmark, samples, range, get().now);
+    });
     read = true;
     // An export's samples are not kept, so there is never anything new in it.
     const complete = profile.source.kind === 'export' && get().history.has(range.last);

@@ -90,7 +90,10 @@ export function factorOf(kind: FactorKind, day: Day): Factor {
   const [value, figure, detail] = describe(kind, day);
   const status = statusOf(kind, day);
   const aboveBand = kind === 'hrv' && (hrvZ(day) ?? 0) > 1;
-  const unknown = value === null ? 'No data' : 'Learning';
+  const unknown =
+    value === null || (kind === 'load' && day.baseline.usualWeekLoad === 0)
+      ? 'No data'
+      : 'Learning';
   return {
     kind,
     value,

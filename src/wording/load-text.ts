@@ -91,7 +91,9 @@ export function roomText({ day, advice, load: { room, current } }: Guidance): st
   if (!room || (day.baseline.usualWeekLoad === 0 && current === 0)) return null;
   if (room.kind === 'over') {
     const when = dayAhead(room.backOn, day.day);
-    return `The 7 days ending today are above your range. Easing off brings them back inside it, ${when} at the earliest.`;
+    const over =
+      day.baseline.usualWeekLoad === 0 ? 'more than a gentle first week' : 'above your range';
+    return `The 7 days ending today are ${over}. Easing off brings them back, ${when} at the earliest.`;
   }
   if (room.minutes === 0) return 'The 7 days ending today are at the top of your range.';
   const running = `${duration(room.minutes)}${day.workouts.length > 0 ? ' more' : ''} of easy running`;

@@ -1,10 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FEELINGS } from '@/engine/day';
 import type { Advice, Guidance } from '@/engine/guidance';
 import { advisor } from '@/state/instance';
-import { color, gap, tierTone, tone } from '@/theme';
+import { gap, tierTone, tone } from '@/theme';
 import {
   changeNote,
   FEELING_LABEL,
@@ -18,14 +18,12 @@ import { crossingText } from '@/wording/load-text';
 import { feelText, sessionTags, sessionTitle, startingPointText } from '@/wording/session-text';
 import { Button } from '../ui/Button';
 import { Choices } from '../ui/Choices';
-import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
 import { Panel, SectionTitle } from '../ui/Panel';
 import { Pill } from '../ui/Pill';
-import { Tap } from '../ui/Tap';
 import { useLargeText, Words } from '../ui/Words';
-import { AdjustSheet } from './AdjustSheet';
+import { Adjust } from './Adjust';
 import { Cautions } from './Cautions';
 import { SendToWatch } from './SendToWatch';
 import { SessionBlocks } from './SessionBlocks';
@@ -51,7 +49,6 @@ export function SessionCard({
   guidance: Guidance;
   advice: Advice;
 }): ReactElement {
-  const [adjusting, setAdjusting] = useState(false);
   const { day } = guidance;
   const { session } = advice;
   const { feeling } = day.choice;
@@ -65,12 +62,7 @@ export function SessionCard({
       <View>
         <View style={[layout.ends, styles.top]}>
           <SectionTitle>Suggested today</SectionTitle>
-          <Tap testID="adjust" onPress={() => setAdjusting(true)} style={styles.adjust}>
-            <Icon name="options" size={16} ink={color.actionText} />
-            <Words kind="control" ink={color.actionText}>
-              Adjust
-            </Words>
-          </Tap>
+          <Adjust guidance={guidance} advice={advice} />
         </View>
         <Words testID="session-title" kind="display" maxScale={1.5}>
           {sessionTitle(session)}
@@ -133,16 +125,12 @@ export function SessionCard({
         <Aside name="Keep" text={keepText(guidance, advice)} />
         <Words kind="small">{startingPointText(session.plan)}</Words>
       </View>
-      {adjusting && (
-        <AdjustSheet guidance={guidance} advice={advice} onClose={() => setAdjusting(false)} />
-      )}
     </Panel>
   );
 }
 
 const styles = StyleSheet.create({
   top: { marginTop: -gap.snug, marginBottom: -gap.hair },
-  adjust: { flexDirection: 'row', alignItems: 'center', gap: gap.hair },
   aside: { flexDirection: 'row' },
   asideName: { minWidth: gap.vast, paddingRight: gap.tight },
   part: { gap: gap.tight, paddingTop: gap.snug },

@@ -86,5 +86,5 @@ const styles = StyleSheet.create({
   },
   back: { alignItems: 'center', justifyContent: 'center' },
   content: { flexGrow: 1, gap: gap.gutter, padding: gap.gutter, paddingBottom: gap.wide },
-  footer: { gap: gap.hair, paddingHorizontal: gap.gutter, paddingVertical: gap.snug },
+  footer: { gap: gap.tight, paddingHorizontal: gap.gutter, paddingVertical: gap.snug },
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { groupBy } from '@/engine/collections';
 import type { Plan } from '@/engine/day';
@@ -7,7 +7,7 @@ import type { Advice, Guidance } from '@/engine/guidance';
 import { planKey, samePlan } from '@/engine/plan';
 import type { Session } from '@/engine/session';
 import { advisor } from '@/state/instance';
-import { color, tone } from '@/theme';
+import { color, gap, tone } from '@/theme';
 import { harderText, UNWELL_OPTIONS_TEXT } from '@/wording/advice-text';
 import { KIND_NAME, sessionPhrase, sessionTitle } from '@/wording/session-text';
 import { Button } from '../ui/Button';
@@ -16,13 +16,13 @@ import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { SectionTitle } from '../ui/Panel';
 import { Sheet } from '../ui/Sheet';
+import { Tap } from '../ui/Tap';
 import { Words } from '../ui/Words';
 import { PLAN_ICON } from './icons';
 
 interface Props {
   guidance: Guidance;
   advice: Advice;
-  onClose(): void;
 }
 
 function optionOf(session: Session): Option<string> {
@@ -36,7 +36,7 @@ function optionOf(session: Session): Option<string> {
   };
 }
 
-export function AdjustSheet({ guidance, advice, onClose }: Props): ReactElement {
+function AdjustSheet({ guidance, advice, onClose }: Props & { onClose(): void }): ReactElement {
   const { options, session, suggested } = advice;
   function choose(plan: Plan | null): void {
     onClose();
@@ -93,3 +93,22 @@ export function AdjustSheet({ guidance, advice, onClose }: Props): ReactElement 
     </Sheet>
   );
 }
+
+export function Adjust(props: Props): ReactElement {
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <Tap testID="adjust" onPress={() => setOpen(true)} style={styles.link}>
+        <Icon name="options" size={16} ink={color.actionText} />
+        <Words kind="control" ink={color.actionText}>
+          Adjust
+        </Words>
+      </Tap>
+      {open && <AdjustSheet {...props} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { flexDirection: 'row', alignItems: 'center', gap: gap.hair },
+});
