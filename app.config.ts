@@ -89,6 +89,7 @@ const config: ExpoConfig = {
       { ios: { enableSceneSupport: true, ...(firebaseFile && { useFrameworks: 'dynamic' }) } },
     ],
     './plugins/without-push.ts',
+    './plugins/with-source-map.ts',
     ...(firebaseFile ? firebasePlugins : []),
     ['./plugins/with-shared-swift.ts', { appGroup }],
     '@bacons/apple-targets',

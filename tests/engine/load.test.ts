@@ -161,6 +161,7 @@ test('each thin state has its own words', () => {
     '21 days of history, and Health has shared 12',
   );
   expect(loadStory(guide(diary(-45))).headline).toBe('No workouts in 7 days');
+  expect(statusOf('load', guide(diary(-45)).day)).toBe('unknown');
   expect(partialHistoryText(guide(diary(-40)))).toContain('only the last 40 days');
   expect(partialHistoryText(guide(diary(-41)))).toBeNull();
 });

@@ -51,6 +51,13 @@ describe.each([
   });
   afterAll(() => ios?.remove());
 
+  it('keeps debug information out of the release bundle', () => {
+    const maps = ios.targets.HRAdvisor.configurations.map(
+      (settings: any) => settings.SOURCEMAP_FILE,
+    );
+    expect(maps).toEqual([undefined, '$(TARGET_TEMP_DIR)/main.jsbundle.map']);
+  });
+
   it('has four targets, each embedded in its parent', () => {
     const embeds = Object.entries(ios.targets).map(([name, target]) => [name, target.embeds]);
     expect(Object.fromEntries(embeds)).toEqual({
