@@ -38,6 +38,10 @@ const SUBSCRIBE = ['tab-trends', 'locked-year', 'buy', 'period-week'];
 export const VIEWS: Record<string, (page: Page) => Promise<void>> = {
   ...Object.fromEntries([0, 1, 2].map((step) => [`onboarding-${step + 1}`, onboarding(step)])),
   ...Object.fromEntries(SCENARIO_NAMES.map((name) => [`today-${name}`, after(name)])),
+  'today-slow': async (page) => {
+    await page.goto('/?scenario=slow');
+    await expect(page.getByTestId('loading-ring')).toBeVisible();
+  },
   'today-sent': after('easy', 'send-to-watch'),
   'today-tired': after('ready', 'feel-tired'),
   'today-unwell': after('easy', 'send-to-watch', 'feel-unwell'),

@@ -34,7 +34,7 @@ export interface LoadOutlook {
   crossesTop: boolean;
 }
 
-export function easyPrice(past: Past): EasyPrice {
+function easyPrice(past: Past): EasyPrice {
   const intensities = past
     .slice(0, LOAD.restingDays)
     .flatMap((day) => runsOf(day).filter((run) => run !== hardEffortOf(day)?.workout))
@@ -52,10 +52,7 @@ export function easyPrice(past: Past): EasyPrice {
 }
 
 /** Quality repeats are priced at the edge between their two zones, and the rest as easy running. */
-export function sessionLoad(
-  { plan, durationMin, blocks: [, main] }: Session,
-  price: EasyPrice,
-): number {
+function sessionLoad({ plan, durationMin, blocks: [, main] }: Session, price: EasyPrice): number {
   if (!main || durationMin === null) return 0;
   if (plan.kind === 'walk') return durationMin * LOAD.estimatedIntensity.walk;
   if (plan.kind === 'easy') return durationMin * price.perMinute;

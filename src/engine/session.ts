@@ -46,7 +46,7 @@ export function blockMinutes({ minutes, repeats = 1, jogMinutes = 0 }: Block): n
   return repeats * minutes + (repeats - 1) * jogMinutes;
 }
 
-export function qualityBlock(style: QualityStyle, weeklyMin: number): MainBlock {
+function qualityBlock(style: QualityStyle, weeklyMin: number): MainBlock {
   const row = RULE.qualityByVolume.reduce((fit, next) =>
     weeklyMin >= next.fromWeeklyMin ? next : fit,
   );

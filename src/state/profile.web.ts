@@ -69,5 +69,6 @@ export async function openProfile(): Promise<Profile> {
     };
     return sampleLists(soFar, anchor, days, deviceZone());
   });
+  if (scenario === 'slow') source.read = () => new Promise(() => {});
   return { source, journal: sampleJournal, pinnedDay: null };
 }

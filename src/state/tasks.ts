@@ -15,7 +15,7 @@ export function singleFlight<Args extends unknown[], T>(
 }
 
 /** How long Health may take, and the watch, whose answer can wait on a permission sheet. */
-export const PATIENCE_MS = { timeout: 25_000, 'not-scheduled': 120_000 };
+const PATIENCE_MS = { timeout: 25_000, 'not-scheduled': 120_000 };
 
 export function withinPatience<T>(
   answer: Promise<T>,

@@ -15,7 +15,6 @@ const dateAs = (pattern: string) => (day: DayNumber) => dayjs.utc(day * DAY).for
 export const weekday = dateAs('dddd');
 export const weekdayLetter = (day: DayNumber): string => weekday(day).charAt(0);
 export const dayAndMonth = dateAs('D MMM');
-export const monthName = dateAs('MMM');
 export const monthAndYear = dateAs('MMM YYYY');
 export const shortDate = dateAs('ddd D MMM');
 export const longDate = dateAs('dddd D MMMM');

@@ -57,7 +57,7 @@ function AdjustSheet({ guidance, advice, onClose }: Props & { onClose(): void })
           const harder = sessions[0] && harderText(guidance, advice, sessions[0]);
           return (
             <View key={kind} style={layout.stack}>
-              <View style={layout.wrap}>
+              <View style={layout.row}>
                 <Icon name={PLAN_ICON[kind]} size={14} ink={color.textMuted} />
                 <SectionTitle>
                   {harder ? `${KIND_NAME[kind]} · a step harder` : KIND_NAME[kind]}

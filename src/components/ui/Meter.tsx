@@ -4,7 +4,7 @@ import { StyleSheet, View, type DimensionValue } from 'react-native';
 import { clamp } from '@/engine/stats';
 import { color, corner } from '@/theme';
 
-export function asPercent(share: number): DimensionValue {
+function asPercent(share: number): DimensionValue {
   return `${clamp(share, 0, 1) * 100}%`;
 }
 

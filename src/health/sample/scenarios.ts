@@ -48,6 +48,8 @@ export const SCENARIOS = {
   calibrating: startingAt(-3, runnerWith(0)),
   'no-reading': runnerWith(0, on(0, { hrvMs: null, sleepMin: null })),
   'no-hrv': runnerWith(0, () => ({ hrvMs: null })),
+  /** The preview never gets an answer for this one. */
+  slow: runnerWith(0),
   denied: () => null,
   locked: () => {
     throw new HealthError('locked');
