@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View, type LayoutRectangle, type ScrollView } from 'react-native';
 
 import { WEEK_DAYS, weekdayOf } from '@/engine/calendar';
@@ -66,6 +66,20 @@ export function TrendsScreen(): ReactElement {
   const tapped = useRef<PaidCard | null>(null);
   useEffect(() => void (pro && advisor.loadYear()), [pro, profile]);
 
+  // The same elements each time, so that switching the period draws only the cards that it changes.
+  const { last, year, week, forAnyPeriod } = useMemo(() => {
+    const last = (count: number): Day[] => daysEnding(history, today, count);
+    const year = last((YEAR_WEEKS - 1) * WEEK_DAYS + weekdayOf(today) + 1);
+    const week = summariseWeek(history, closedWeek);
+    const forAnyPeriod = {
+      hrv: <HrvChart testID="hrv-60" nights={last(PAID_HRV_NIGHTS)} />,
+      vo2: <Vo2Trend days={year} />,
+      sleep: <SleepOwed days={last(RULES.sleep.owedNights)} />,
+      week: <WeekBreakdown week={week} />,
+    };
+    return { last, year, week, forAnyPeriod };
+  }, [history, today, closedWeek]);
+
   if (history.size === 0) {
     return (
       <Page testID="trends" title="Trends">
@@ -80,25 +94,12 @@ export function TrendsScreen(): ReactElement {
   }
 
   const period = pro ? wanted : 'week';
-  const last = (count: number): Day[] => daysEnding(history, today, count);
-  const year = pro ? last((YEAR_WEEKS - 1) * WEEK_DAYS + weekdayOf(today) + 1) : [];
-  const week = summariseWeek(history, closedWeek);
-  const open: Record<PaidCard, () => ReactElement | false> = {
-    year: () => period === 'week' && <YearOfVerdicts days={year} />,
-    hrv: () => <HrvChart testID="hrv-60" nights={last(PAID_HRV_NIGHTS)} />,
-    load: () => (
-      <LoadTrend
-        period={period}
-        days={
-          period === 'week'
-            ? last(WEEK_DAYS)
-            : year.filter(({ day }) => (today - day) % WEEK_DAYS === 0)
-        }
-      />
-    ),
-    vo2: () => <Vo2Trend days={year} />,
-    sleep: () => <SleepOwed days={last(RULES.sleep.owedNights)} />,
-    week: () => <WeekBreakdown week={week} />,
+  const loadDays =
+    period === 'week' ? last(WEEK_DAYS) : year.filter(({ day }) => (today - day) % WEEK_DAYS === 0);
+  const open: Record<PaidCard, ReactElement | false> = {
+    ...forAnyPeriod,
+    year: period === 'week' && <YearOfVerdicts days={year} />,
+    load: <LoadTrend period={period} days={loadDays} />,
   };
 
   function choose(next: Period): void {
@@ -144,7 +145,7 @@ export function TrendsScreen(): ReactElement {
       )}
       {PAID_CARD_NAMES.map((name) => {
         if (!pro) return <LockedCard key={name} name={name} onPress={() => unlock(name)} />;
-        const card = open[name]();
+        const card = open[name];
         return (
           card && (
             <View key={name} onLayout={({ nativeEvent }) => keepInView(name, nativeEvent.layout)}>
