@@ -156,8 +156,12 @@ const UNKNOWN_DAY: Omit<Day, 'day'> = {
   choice: { feeling: null, plan: null, sent: null },
 };
 
+export function unknownDay(day: DayNumber): Day {
+  return { ...UNKNOWN_DAY, day };
+}
+
 export function dayOf(history: History, day: DayNumber): Day {
-  return history.get(day) ?? { ...UNKNOWN_DAY, day };
+  return history.get(day) ?? unknownDay(day);
 }
 
 /** The `count` days that end on `last`, oldest first. */

@@ -14,7 +14,7 @@ import {
   suggestedPlan,
   verdictPlan,
 } from './plan';
-import { reminderOf, type Reminder } from './reminders';
+import { isRebuilding, reminderOf, type Reminder } from './reminders';
 import { RULES } from './rules';
 import type { Instant } from './samples';
 import { buildSession, weeklyRunMinutes, type Preferences, type Session } from './session';
@@ -85,7 +85,7 @@ function adviceFor(day: Day, past: Past, { qualityPref, easyZone }: Preferences)
     qualityDue: qualityWasDue(past),
     nextQuality: nextQualityDay(day, past),
     // During a break there was no session to move.
-    movedFrom: reminder && reminder.kind !== 'long-run' ? null : movedFrom(past),
+    movedFrom: isRebuilding(reminder) ? null : movedFrom(past),
     sentToWatchAt: onWatch ? sent.at : null,
     staleOnWatch: sent !== null && !onWatch,
   };

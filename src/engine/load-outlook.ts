@@ -2,7 +2,7 @@
 import { usualWeekLoad } from './baseline';
 import { WEEK_DAYS, type DayNumber } from './calendar';
 import { hardEffortOf } from './cautions';
-import { dayOf, type Day, type Past } from './day';
+import { unknownDay, type Day, type Past } from './day';
 import { RULES } from './rules';
 import { blockMinutes, type Session } from './session';
 import { exact, median } from './stats';
@@ -66,7 +66,7 @@ function backInRange(today: Day, past: Past): DayNumber {
   const days = [today, ...past];
   for (let day = today.day + 1; ; day++) {
     const usual = usualWeekLoad(days) ?? 0;
-    days.unshift({ ...dayOf(new Map(), day), known: true });
+    days.unshift({ ...unknownDay(day), known: true });
     if (loadPosition(totalLoad(days.slice(0, WEEK_DAYS)), usual) !== 'above') return day;
   }
 }

@@ -13,6 +13,10 @@ const { easy, walk, easyChoicesMin, offUnderScore } = RULES.session;
 const STEP: Record<Plan['kind'], number> = { off: 0, walk: 1, easy: 2, quality: 3 };
 const OFF: Plan = { kind: 'off' };
 
+export function isRun({ kind }: Plan): boolean {
+  return kind === 'quality' || kind === 'easy';
+}
+
 export function stepsAbove(plan: Plan, other: Plan): number {
   return STEP[plan.kind] - STEP[other.kind];
 }

@@ -11,6 +11,11 @@ export type Reminder =
   | { kind: 'just-back'; daysOff: number }
   | { kind: 'long-run'; day: Day; minutes: number };
 
+/** On a break, or in the first week back from one. */
+export function isRebuilding(reminder: Reminder | null): boolean {
+  return reminder !== null && reminder.kind !== 'long-run';
+}
+
 export function reminderOf(past: Past): Reminder | null {
   const recent = past.slice(0, RULES.caution.recentDays);
   for (const [index, day] of recent.entries()) {

@@ -1,7 +1,8 @@
 /** What surrounds the session: what moves, what stays, and what the runner changed. */
 import type { CautionKind, Feeling } from '@/engine/day';
 import type { Advice, Guidance } from '@/engine/guidance';
-import { stepsAbove } from '@/engine/plan';
+import { isRun, stepsAbove } from '@/engine/plan';
+import { isRebuilding } from '@/engine/reminders';
 import type { Session } from '@/engine/session';
 import { sum } from '@/engine/stats';
 import { costsOf, hrvDeltaPct } from '@/engine/verdict';
@@ -39,8 +40,7 @@ export function moveText({ day }: Guidance, advice: Advice): string {
 export function keepText({ day, load }: Guidance, advice: Advice): string {
   if (day.choice.feeling === 'unwell')
     return 'Fluids, food and sleep. Your fitness keeps for a good while.';
-  const rebuilding = advice.reminder !== null && advice.reminder.kind !== 'long-run';
-  if (rebuilding && advice.session.plan.kind !== 'off')
+  if (isRebuilding(advice.reminder) && advice.session.plan.kind !== 'off')
     return 'This week’s other runs short and easy.';
   switch (advice.session.plan.kind) {
     case 'quality':
@@ -64,7 +64,7 @@ export function reminderText(
   { reminder, session, cautions }: Advice,
 ): string | null {
   const { kind } = session.plan;
-  if (!reminder || runs.length > 0 || kind === 'walk' || kind === 'off') return null;
+  if (!reminder || runs.length > 0 || !isRun(session.plan)) return null;
   const cautioned = (name: CautionKind): boolean =>
     kind === 'quality' && cautions.some((caution) => caution.kind === name);
   const gentler =

@@ -1,6 +1,7 @@
 import type { Workout } from '@/engine/day';
 import type { Guidance } from '@/engine/guidance';
 import { usualWeekProgress, type EasyPrice } from '@/engine/load-outlook';
+import { isRun } from '@/engine/plan';
 import { RULES } from '@/engine/rules';
 import type { Activity } from '@/engine/samples';
 import { usualWeekSums } from '@/engine/baseline';
@@ -98,7 +99,7 @@ export function roomText({ day, advice, load: { room, current } }: Guidance): st
   if (room.minutes === 0) return 'The 7 days ending today are at the top of your range.';
   const running = `${duration(room.minutes)}${day.workouts.length > 0 ? ' more' : ''} of easy running`;
   // On a day without running, the figure must not read as an invitation.
-  const resting = advice?.session.plan.kind === 'walk' || advice?.session.plan.kind === 'off';
+  const resting = advice !== null && !isRun(advice.session.plan);
   if (room.kind === 'spare') {
     return resting
       ? `Your range has room for about ${running}, which keeps for another day.`

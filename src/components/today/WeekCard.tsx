@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { mondayOf } from '@/engine/calendar';
-import { dayOf } from '@/engine/day';
+import { unknownDay } from '@/engine/day';
 import { weekOf } from '@/engine/week';
 import { useApp } from '@/state/instance';
 import { gap } from '@/theme';
@@ -15,7 +15,7 @@ export function WeekCard(): ReactElement {
   const today = useApp((state) => state.today);
   // After a flight over the date line, stored days can lie ahead of today.
   const days = weekOf(history, mondayOf(today)).map((day) =>
-    day.day > today ? dayOf(new Map(), day.day) : day,
+    day.day > today ? unknownDay(day.day) : day,
   );
   const spoken = days.filter(({ day }) => day <= today).map(spokenDay);
   return (

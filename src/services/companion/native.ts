@@ -1,10 +1,9 @@
+import { ZONES } from '@/engine/session';
 import { HealthError, type WatchWorkout } from '@/health/source';
 
 import { companionModule, type ScheduleOutcome } from '../../../modules/companion';
 import { createQueue } from '../queue';
 import type { Snapshot } from './snapshot';
-
-const HIGHEST_ZONE = 5;
 
 export const companion = {
   /** Shows it on the widgets and the watch. */
@@ -24,7 +23,7 @@ const inTurn = createQueue();
 function isValid({ warmupMin, zoneMin, cooldownMin, hrZone }: WatchWorkout): boolean {
   const figures = [warmupMin, zoneMin, cooldownMin, hrZone];
   return (
-    figures.every((figure) => Number.isInteger(figure) && figure > 0) && hrZone <= HIGHEST_ZONE
+    figures.every((figure) => Number.isInteger(figure) && figure > 0) && ZONES.includes(hrZone)
   );
 }
 
