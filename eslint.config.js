@@ -22,7 +22,7 @@ module.exports = defineConfig([
   {
     files: ['src/engine/**'],
     rules: {
-      ...forbid('The engine imports only itself.', '@*', '../*', 'react*', 'expo*', 'node:*'),
+      ...forbid('The engine imports only itself.', '@*', 'react*', 'expo*', 'node:*'),
       'no-restricted-properties': [
         'error',
         { object: 'Date', property: 'now', message: 'The engine takes the clock as a parameter.' },

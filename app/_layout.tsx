@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 
 import { useTypefaces } from '@/components/shell/fonts';
-import { Halted } from '@/components/shell/Halted';
+import { Halted } from '@/components/shell/ErrorScreen';
 import { Toasts } from '@/components/ui/Toasts';
 import { advisor, useApp } from '@/state/instance';
 import { keepCurrent } from '@/state/keep-current';

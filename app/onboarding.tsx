@@ -1,1 +1,1 @@
-export { OnboardingScreen as default } from '@/components/shell/OnboardingScreen';
+export { OnboardingScreen as default } from '@/components/onboarding/OnboardingScreen';

@@ -1,6 +1,6 @@
 import { expect, type Page } from '@playwright/test';
 
-import { SCENARIO_NAMES } from '../src/health/sample/scenarios';
+import { SCENARIO_NAMES } from '../src/preview/sample/scenarios';
 
 export const MORNING = new Date('2026-06-17T07:12:00+01:00');
 

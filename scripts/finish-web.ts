@@ -2,7 +2,7 @@
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname, join, sep } from 'node:path';
 
-import { FACTORS } from '../src/engine/verdict';
+import { FACTORS } from '../src/engine/verdict/verdict';
 
 const DIST = 'dist';
 const ROUTES = [

@@ -1,9 +1,9 @@
 /** The `replay` command: the app's engine, run on an Apple Health export. */
-import { HELP, parseRequest } from '@/cli/arguments';
-import { CommandError } from '@/cli/command-error';
-import { readExportAt } from '@/cli/disk-file';
-import { outputFor, unreadableNote } from '@/cli/output';
-import { ExportError } from '@/health/export/read-export';
+import { HELP, parseRequest } from '@/preview/cli/arguments';
+import { CommandError } from '@/preview/cli/command-error';
+import { readExportAt } from '@/preview/cli/disk-file';
+import { outputFor, unreadableNote } from '@/preview/cli/output';
+import { ExportError } from '@/preview/export/read-export';
 
 function say(message: string): void {
   process.stderr.write(`replay: ${message}\n`);

@@ -2,7 +2,7 @@ import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { FactorScreen } from '@/components/factor/FactorScreen';
-import { FACTORS } from '@/engine/verdict';
+import { FACTORS } from '@/engine/verdict/verdict';
 
 export default function Factor(): ReactElement {
   const params = useLocalSearchParams();

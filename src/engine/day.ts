@@ -1,7 +1,7 @@
 /** What is known and decided about one local calendar day. Text is added in `src/wording`. */
-import { daysFrom, type DayNumber } from './calendar';
-import type { Activity, Instant, Span } from './samples';
-import type { Zone } from './zones';
+import { daysFrom, type DayNumber } from './support/calendar';
+import type { Activity, Instant, Span } from './readings/samples';
+import type { Zone } from './support/time-zones';
 
 /** The night that ended on this day. `start` and `end` are falling asleep and waking. */
 export interface Sleep extends Span {

@@ -1,11 +1,11 @@
 /** Everything that the app has to say about one day, before it is put into words. */
-import type { DayNumber } from './calendar';
-import { cautionsOf, type Caution } from './cautions';
+import type { DayNumber } from './support/calendar';
+import { cautionsOf, type Caution } from './session/cautions';
 import { dayOf, type Day, type History, type Past, type Plan, type Workout } from './day';
-import { doubtOf, type Doubt } from './doubt';
+import { doubtOf, type Doubt } from './verdict/doubt';
 import { pastOf } from './history';
-import { loadOutlook, type LoadOutlook } from './load-outlook';
-import { movedFrom, nextQualityDay, qualityWasDue } from './moves';
+import { loadOutlook, type LoadOutlook } from './load/outlook';
+import { movedFrom, nextQualityDay, qualityWasDue } from './session/moves';
 import {
   easyAlternative,
   pickedPlan,
@@ -13,12 +13,12 @@ import {
   samePlan,
   suggestedPlan,
   verdictPlan,
-} from './plan';
-import { isRebuilding, reminderOf, type Reminder } from './reminders';
+} from './session/outline';
+import { isRebuilding, reminderOf, type Reminder } from './session/reminders';
 import { RULES } from './rules';
-import type { Instant } from './samples';
-import { buildSession, weeklyRunMinutes, type Preferences, type Session } from './session';
-import { runsOf } from './workouts';
+import type { Instant } from './readings/samples';
+import { buildSession, weeklyRunMinutes, type Preferences, type Session } from './session/session';
+import { runsOf } from './readings/workouts';
 
 export interface Advice {
   /** What to do: after the check-in and any adjustment. */

@@ -1,12 +1,12 @@
 /** The one path from samples to assessed days. Each day sees only the days before it. */
-import { baselineOf } from './baseline';
-import { WEEK_DAYS, type DayNumber } from './calendar';
-import { cautionsOf } from './cautions';
+import { baselineOf } from './verdict/baseline';
+import { WEEK_DAYS, type DayNumber } from './support/calendar';
+import { cautionsOf } from './session/cautions';
 import { dayOf, daysEnding, type Day, type History, type Past, type Readings } from './day';
-import type { Read } from './readings';
+import type { Read } from './readings/readings';
 import { LOOK_BACK_DAYS } from './rules';
-import { verdictOf } from './verdict';
-import { totalLoad } from './workouts';
+import { verdictOf } from './verdict/verdict';
+import { totalLoad } from './readings/workouts';
 
 export interface Rebuild {
   first: DayNumber;

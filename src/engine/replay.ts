@@ -1,9 +1,9 @@
-import type { DayNumber } from './calendar';
+import type { DayNumber } from './support/calendar';
 import { hasVerdict, type Day, type History } from './day';
 import { rebuildDays, withDays } from './history';
-import { indexSamples } from './readings';
-import type { Samples } from './samples';
-import type { Zone } from './zones';
+import { indexSamples } from './readings/readings';
+import type { Samples } from './readings/samples';
+import type { Zone } from './support/time-zones';
 
 /** Every day from the start of known history to `through`, as the app would have judged it. */
 export function replayHistory(

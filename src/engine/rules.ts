@@ -1,4 +1,4 @@
-import type { Activity } from './samples';
+import type { Activity } from './readings/samples';
 
 const ESTIMATED_INTENSITY: Record<Activity, number> = {
   run: 1.5,

@@ -1,4 +1,4 @@
-import type { Activity } from '@/engine/samples';
+import type { Activity } from '@/engine/readings/samples';
 
 const BY_HEALTHKIT_NAME = new Map<string, Activity>([
   ['Running', 'run'],

@@ -1,4 +1,4 @@
-import type { Samples, Span } from '@/engine/samples';
+import type { Samples, Span } from '@/engine/readings/samples';
 import type { HealthSource } from './source';
 
 function startingIn(samples: Samples, span: Span): Samples {

@@ -1,4 +1,4 @@
-import type { Samples, Span } from '@/engine/samples';
+import type { Samples, Span } from '@/engine/readings/samples';
 
 /** An easy run or a walk, as the watch's Workout app takes it. */
 export interface WatchWorkout {

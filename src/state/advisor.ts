@@ -2,14 +2,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { Feeling, Plan } from '@/engine/day';
-import { checkIn } from '@/engine/plan';
+import { checkIn } from '@/engine/session/outline';
 import type { BillingPlan, Product } from '@/services/billing/billing';
 import { createQueue } from '@/services/queue';
 import type { Settings } from '@/storage/settings';
 import { CLOSED, type AppState, type Context, type Services } from './app-state';
 import { changeChoice, sendToWatch, takeOffWatch, type SendResult } from './choices';
 import { loadDays } from './days';
-import { changeSettings, deleteAll } from './housekeeping';
+import { changeSettings, deleteAll } from './settings';
 import { haltOnStorage, openStorage, readClock } from './opening';
 import { HISTORY_DAYS } from './read-plan';
 import { refreshProfile } from './refresh';

@@ -1,9 +1,9 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { DayNumber } from '@/engine/calendar';
+import type { DayNumber } from '@/engine/support/calendar';
 import type { History } from '@/engine/day';
-import type { Instant } from '@/engine/samples';
-import type { Zone } from '@/engine/zones';
+import type { Instant } from '@/engine/readings/samples';
+import type { Zone } from '@/engine/support/time-zones';
 import type { HealthSource, ReadFailure } from '@/health/source';
 import type { Billing } from '@/services/billing/billing';
 import type { companion } from '@/services/companion/native';

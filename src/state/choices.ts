@@ -1,10 +1,10 @@
 /** What the runner does with today's session. */
-import type { DayNumber } from '@/engine/calendar';
+import type { DayNumber } from '@/engine/support/calendar';
 import type { Choice, Day } from '@/engine/day';
 import { guidanceFor } from '@/engine/guidance';
 import { HealthError, type SendFailure, type WatchWorkout } from '@/health/source';
 import { watchWorkoutOf } from '@/services/companion/build-snapshot';
-import { announce } from './announce';
+import { announce } from './publish';
 import type { Context } from './app-state';
 import { saveDays } from './days';
 import { withinPatience } from './tasks';

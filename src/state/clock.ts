@@ -1,5 +1,5 @@
-import type { Instant } from '@/engine/samples';
-import type { Zone } from '@/engine/zones';
+import type { Instant } from '@/engine/readings/samples';
+import type { Zone } from '@/engine/support/time-zones';
 
 export const deviceNow = (): Instant => Date.now();
 

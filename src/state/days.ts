@@ -1,5 +1,5 @@
 /** Moves days between the journal and the state. Every function here must run in turn. */
-import type { DayNumber } from '@/engine/calendar';
+import type { DayNumber } from '@/engine/support/calendar';
 import type { Day } from '@/engine/day';
 import { withDays } from '@/engine/history';
 import { firstDayOf, pagesOver, type Bookmark, type Journal } from '@/storage/journal';

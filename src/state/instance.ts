@@ -11,7 +11,7 @@ import { reports } from '@/services/reports';
 import { createAdvisor } from './advisor';
 import type { AppState } from './app-state';
 import { deviceNow, deviceZone } from './clock';
-import { openProfile } from './profile';
+import { openProfile } from './data-source';
 
 export const billing = localBilling(deviceNow);
 

@@ -1,6 +1,6 @@
 import { AppState } from 'react-native';
 
-import { MINUTE } from '@/engine/calendar';
+import { MINUTE } from '@/engine/support/calendar';
 import { reports } from '@/services/reports';
 import { deviceNow } from './clock';
 import { advisor } from './instance';

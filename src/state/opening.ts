@@ -1,6 +1,6 @@
 /** From storage to a state that the screens can show. */
 import { LOOK_BACK_DAYS } from '@/engine/rules';
-import { localDay } from '@/engine/zones';
+import { localDay } from '@/engine/support/time-zones';
 import { CACHE_KEY, readEntitlement } from '@/storage/entitlement';
 import { NO_BOOKMARK } from '@/storage/journal';
 import { NewerFormatError } from '@/storage/records';

@@ -1,13 +1,13 @@
 /** Which days to ask Health for, and where the bookmark stands afterwards. */
-import { DAY, WEEK_DAYS, type DayNumber } from '@/engine/calendar';
+import { DAY, WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
 import {
   SAMPLE_TYPES,
   type Instant,
   type Samples,
   type SampleType,
   type Span,
-} from '@/engine/samples';
-import { localDay, noteZone, type Zone } from '@/engine/zones';
+} from '@/engine/readings/samples';
+import { localDay, noteZone, type Zone } from '@/engine/support/time-zones';
 import type { Bookmark } from '@/storage/journal';
 
 /** The longest look-back behind a verdict. */

@@ -1,13 +1,13 @@
 /** The one refresh, for the screen and the background task alike: Health → engine → storage. */
 import { dayOf, type Day, type History } from '@/engine/day';
 import { rebuildDays } from '@/engine/history';
-import { indexSamples } from '@/engine/readings';
+import { indexSamples } from '@/engine/readings/readings';
 import { LOOK_BACK_DAYS } from '@/engine/rules';
-import type { Instant, Samples } from '@/engine/samples';
-import { DAY } from '@/engine/calendar';
+import type { Instant, Samples } from '@/engine/readings/samples';
+import { DAY } from '@/engine/support/calendar';
 import { HealthError, type KnownHeartRate, type ReadFailure } from '@/health/source';
 import type { Bookmark } from '@/storage/journal';
-import { announce } from './announce';
+import { announce } from './publish';
 import type { Context, Profile } from './app-state';
 import { loadDays, saveDays } from './days';
 import { haltOnStorage } from './opening';

@@ -12,7 +12,7 @@ import {
 } from 'valibot';
 
 import { CAUTIONS, FEELINGS, HRV_WINDOWS, QUALITY_STYLES, TIERS, type Day } from '@/engine/day';
-import { ACTIVITIES } from '@/engine/samples';
+import { ACTIVITIES } from '@/engine/readings/samples';
 
 const amount = number();
 const unknownOrAmount = nullable(amount);

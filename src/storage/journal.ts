@@ -14,10 +14,10 @@ import {
   type InferOutput,
 } from 'valibot';
 
-import { daysFrom, type DayNumber } from '@/engine/calendar';
-import { present } from '@/engine/collections';
+import { daysFrom, type DayNumber } from '@/engine/support/calendar';
+import { present } from '@/engine/support/collections';
 import type { Day, History } from '@/engine/day';
-import { SAMPLE_TYPES } from '@/engine/samples';
+import { SAMPLE_TYPES } from '@/engine/readings/samples';
 import { DaySchema } from './day-schema';
 import { APP_PREFIX, readRecord, removeRecords, writeRecord, type Stored } from './records';
 

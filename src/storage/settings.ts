@@ -1,7 +1,7 @@
 import { boolean, object, picklist, type InferOutput } from 'valibot';
 
 import { QUALITY_STYLES } from '@/engine/day';
-import { DEFAULT_PREFERENCES, ZONES } from '@/engine/session';
+import { DEFAULT_PREFERENCES, ZONES } from '@/engine/session/session';
 import { APP_PREFIX, readRecord, writeRecord, type Stored } from './records';
 
 const KEY = `${APP_PREFIX}settings`;

@@ -1,5 +1,5 @@
-import type { Caution, HardEffort } from '@/engine/cautions';
-import type { CoSignal } from '@/engine/verdict';
+import type { Caution, HardEffort } from '@/engine/session/cautions';
+import type { CoSignal } from '@/engine/verdict/verdict';
 import { capitalised, duration, listOf, ms, percent, weekday, whole } from './format';
 import { ACTIVITY_NAME } from './load-text';
 

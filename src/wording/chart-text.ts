@@ -1,4 +1,4 @@
-import { present } from '@/engine/collections';
+import { present } from '@/engine/support/collections';
 
 /** What a screen reader says in place of a line chart that has at least one value. */
 export function seriesSummary(

@@ -7,14 +7,14 @@ import {
   sleepOf,
   usualWeekSums,
   type Metric,
-} from '@/engine/baseline';
-import { WEEK_DAYS } from '@/engine/calendar';
+} from '@/engine/verdict/baseline';
+import { WEEK_DAYS } from '@/engine/support/calendar';
 import type { Day } from '@/engine/day';
 import type { Guidance } from '@/engine/guidance';
 import { RULES } from '@/engine/rules';
-import { mean } from '@/engine/stats';
-import { balancedRange, hrvZ, type FactorKind } from '@/engine/verdict';
-import { heartRange } from '@/engine/workouts';
+import { mean } from '@/engine/support/stats';
+import { balancedRange, hrvZ, type FactorKind } from '@/engine/verdict/verdict';
+import { heartRange } from '@/engine/readings/workouts';
 import { hrvSourceText, usualSleepText } from './factor-text';
 import {
   bpm,

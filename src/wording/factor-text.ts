@@ -7,7 +7,7 @@ import {
   statusOf,
   type FactorKind,
   type Status,
-} from '@/engine/verdict';
+} from '@/engine/verdict/verdict';
 import { bpm, decimal, duration, ms, orNone, whole } from './format';
 import { loadRatioText } from './load-text';
 import { FALLBACK_WINDOW, hrvAgainstAverage } from './verdict-text';

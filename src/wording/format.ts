@@ -1,10 +1,10 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
-import { DAY, MINUTE, type DayNumber } from '@/engine/calendar';
-import type { Instant } from '@/engine/samples';
-import { roundWhole } from '@/engine/stats';
-import { clockMinutes, type Zone } from '@/engine/zones';
+import { DAY, MINUTE, type DayNumber } from '@/engine/support/calendar';
+import type { Instant } from '@/engine/readings/samples';
+import { roundWhole } from '@/engine/support/stats';
+import { clockMinutes, type Zone } from '@/engine/support/time-zones';
 
 dayjs.extend(utc);
 

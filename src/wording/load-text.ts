@@ -1,12 +1,12 @@
 import type { Workout } from '@/engine/day';
 import type { Guidance } from '@/engine/guidance';
-import { usualWeekProgress, type EasyPrice } from '@/engine/load-outlook';
-import { isRun } from '@/engine/plan';
+import { usualWeekProgress, type EasyPrice } from '@/engine/load/outlook';
+import { isRun } from '@/engine/session/outline';
 import { RULES } from '@/engine/rules';
-import type { Activity } from '@/engine/samples';
-import { usualWeekSums } from '@/engine/baseline';
-import { loadPosition } from '@/engine/verdict';
-import { loadOf } from '@/engine/workouts';
+import type { Activity } from '@/engine/readings/samples';
+import { usualWeekSums } from '@/engine/verdict/baseline';
+import { loadPosition } from '@/engine/verdict/verdict';
+import { loadOf } from '@/engine/readings/workouts';
 import { count, dayAhead, decimal, duration, percent, whole } from './format';
 
 const { balanced, usualEndsDaysAgo } = RULES.load;

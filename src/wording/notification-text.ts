@@ -1,7 +1,7 @@
-import { weekdayOf, WEEK_DAYS, type DayNumber } from '@/engine/calendar';
+import { weekdayOf, WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
 import type { Advice, Guidance } from '@/engine/guidance';
-import type { WeekSummary } from '@/engine/week';
-import { shortNote } from './advice-text';
+import type { WeekSummary } from '@/engine/week/summary';
+import { shortNote } from './recommendation-text';
 import { weekday } from './format';
 import { sessionPhrase } from './session-text';
 import { reasonOf, verdictLine } from './verdict-text';

@@ -1,7 +1,7 @@
 /** The rules in sentences. Every number comes from the engine's table. */
 import type { Day } from '@/engine/day';
 import { RULES } from '@/engine/rules';
-import { CO_SIGNALS, scoringOf, type FactorKind } from '@/engine/verdict';
+import { CO_SIGNALS, scoringOf, type FactorKind } from '@/engine/verdict/verdict';
 import { factorOf } from './factor-text';
 import { duration, percent, signed } from './format';
 

@@ -1,7 +1,7 @@
 /** The session is always a suggestion: calm, specific, and never an order. */
 import type { Plan } from '@/engine/day';
-import { blockBpm, type Block, type MainBlock, type Session } from '@/engine/session';
-import type { HeartRange } from '@/engine/workouts';
+import { blockBpm, type Block, type MainBlock, type Session } from '@/engine/session/session';
+import type { HeartRange } from '@/engine/readings/workouts';
 import { duration } from './format';
 
 export const KIND_NAME: Record<Plan['kind'], string> = {

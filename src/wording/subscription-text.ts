@@ -1,5 +1,5 @@
-import type { Instant } from '@/engine/samples';
-import { localDay, type Zone } from '@/engine/zones';
+import type { Instant } from '@/engine/readings/samples';
+import { localDay, type Zone } from '@/engine/support/time-zones';
 import { dateWithYear } from './format';
 
 type Plan = 'monthly' | 'yearly';

@@ -1,10 +1,10 @@
-import { nightsCollected } from '@/engine/baseline';
+import { nightsCollected } from '@/engine/verdict/baseline';
 import type { Day, Tier, Verdict } from '@/engine/day';
-import type { Doubt } from '@/engine/doubt';
+import type { Doubt } from '@/engine/verdict/doubt';
 import { RULES } from '@/engine/rules';
-import { hrvDeltaPct } from '@/engine/verdict';
+import { hrvDeltaPct } from '@/engine/verdict/verdict';
 import { clockTime, count, ms, NO_VALUE, signed } from './format';
-import type { Zone } from '@/engine/zones';
+import type { Zone } from '@/engine/support/time-zones';
 
 const { baselineNights: NIGHTS, fallbackHours } = RULES.hrv;
 

@@ -1,7 +1,7 @@
-import { WEEK_DAYS } from '@/engine/calendar';
+import { WEEK_DAYS } from '@/engine/support/calendar';
 import { RULES } from '@/engine/rules';
-import { roundWhole } from '@/engine/stats';
-import type { PeriodFigures, WeekSummary } from '@/engine/week';
+import { roundWhole } from '@/engine/support/stats';
+import type { PeriodFigures, WeekSummary } from '@/engine/week/summary';
 import type { FigureRow } from './factor-tables';
 import { count, duration, ms, orNone, whole } from './format';
 

@@ -1,6 +1,6 @@
-import { checkIn, planKey } from '@/engine/plan';
-import { blockBpm } from '@/engine/session';
-import { changeNote, harderText, movedTag, moveText } from '@/wording/advice-text';
+import { checkIn, planKey } from '@/engine/session/outline';
+import { blockBpm } from '@/engine/session/session';
+import { changeNote, harderText, movedTag, moveText } from '@/wording/recommendation-text';
 import { sessionTitle } from '@/wording/session-text';
 import { diary, guide, TODAY, type Entry } from '../support/diary';
 

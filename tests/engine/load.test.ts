@@ -1,5 +1,5 @@
-import { statusOf } from '@/engine/verdict';
-import { dayLoad } from '@/engine/workouts';
+import { statusOf } from '@/engine/verdict/verdict';
+import { dayLoad } from '@/engine/readings/workouts';
 import { crossingText, loadStory, partialHistoryText, roomText } from '@/wording/load-text';
 import { at, dayFrom, diary, guide, replay, TODAY, trained } from '../support/diary';
 

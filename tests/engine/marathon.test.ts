@@ -1,7 +1,7 @@
-import { daysFrom } from '@/engine/calendar';
+import { daysFrom } from '@/engine/support/calendar';
 import { guidanceFor } from '@/engine/guidance';
-import { DEFAULT_PREFERENCES } from '@/engine/session';
-import { morningText } from '@/wording/morning-text';
+import { DEFAULT_PREFERENCES } from '@/engine/session/session';
+import { morningText } from '@/preview/cli/morning-text';
 import { replay, TODAY } from '../support/diary';
 import {
   COLD,

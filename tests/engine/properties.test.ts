@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { SAMPLE_TYPES } from '@/engine/samples';
+import { SAMPLE_TYPES } from '@/engine/readings/samples';
 import { ledgerOf } from '@/wording/rule-text';
-import { reportDay } from '@/wording/report';
+import { reportDay } from '@/preview/cli/report';
 import { messySamples } from '../support/arbitrary-samples';
 import { at, replay, TODAY } from '../support/diary';
 

@@ -1,8 +1,8 @@
-import { HOUR, isoDate, mondayOf, parseDate } from '@/engine/calendar';
+import { HOUR, isoDate, mondayOf, parseDate } from '@/engine/support/calendar';
 import { daysEnding } from '@/engine/day';
-import { nightIsOver } from '@/engine/waking';
-import { lastClosedWeek, sleepOwed, summariseWeek } from '@/engine/week';
-import { instantAt, localDay, offsetAt } from '@/engine/zones';
+import { nightIsOver } from '@/engine/verdict/waking';
+import { lastClosedWeek, sleepOwed, summariseWeek } from '@/engine/week/summary';
+import { instantAt, localDay, offsetAt } from '@/engine/support/time-zones';
 import { at, diary, guide, replay, slept, TODAY } from '../support/diary';
 
 const day = (date: string) => parseDate(date)!;

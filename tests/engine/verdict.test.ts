@@ -1,6 +1,6 @@
-import { nightsCollected } from '@/engine/baseline';
-import { roundWhole } from '@/engine/stats';
-import { hrvDeltaPct, scoreChange, statusOf } from '@/engine/verdict';
+import { nightsCollected } from '@/engine/verdict/baseline';
+import { roundWhole } from '@/engine/support/stats';
+import { hrvDeltaPct, scoreChange, statusOf } from '@/engine/verdict/verdict';
 import { dayFrom, diary, replay, TODAY, type Entry } from '../support/diary';
 
 /** The baseline is 50 ± 5 ms, 50 bpm and 480 min. */

@@ -1,6 +1,6 @@
 import { TextReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js/index-native.cjs';
 
-import { ExportError, readExport } from '@/health/export/read-export';
+import { ExportError, readExport } from '@/preview/export/read-export';
 
 export const HRV = 'HKQuantityTypeIdentifierHeartRateVariabilitySDNN';
 export const SLEEP = 'HKCategoryTypeIdentifierSleepAnalysis';

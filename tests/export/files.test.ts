@@ -1,6 +1,6 @@
-import { noSamples } from '@/engine/samples';
-import { LIMITS } from '@/health/export/limits';
-import { readExport } from '@/health/export/read-export';
+import { noSamples } from '@/engine/readings/samples';
+import { LIMITS } from '@/preview/export/limits';
+import { readExport } from '@/preview/export/read-export';
 
 import {
   EXPORT,

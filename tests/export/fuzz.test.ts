@@ -1,10 +1,10 @@
 import * as fc from 'fast-check';
 
-import { SAMPLE_TYPES } from '@/engine/samples';
-import { nextTag } from '@/health/export/bytes';
-import { ExportError } from '@/health/export/read-export';
-import { RowFilter } from '@/health/export/row-filter';
-import { RowParser } from '@/health/export/row-parser';
+import { SAMPLE_TYPES } from '@/engine/readings/samples';
+import { nextTag } from '@/preview/export/bytes';
+import { ExportError } from '@/preview/export/read-export';
+import { RowFilter } from '@/preview/export/row-filter';
+import { RowParser } from '@/preview/export/row-parser';
 
 import * as build from './builders';
 

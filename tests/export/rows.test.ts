@@ -1,5 +1,5 @@
-import { parseDate } from '@/engine/calendar';
-import { lastDayOf } from '@/health/export/read-export';
+import { parseDate } from '@/engine/support/calendar';
+import { lastDayOf } from '@/preview/export/read-export';
 
 import {
   beats,

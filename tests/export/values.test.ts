@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { parseInstant, parseNumber } from '@/health/export/values';
+import { parseInstant, parseNumber } from '@/preview/export/values';
 
 const seed = 20260617;
 

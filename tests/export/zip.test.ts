@@ -1,4 +1,4 @@
-import { LIMITS } from '@/health/export/limits';
+import { LIMITS } from '@/preview/export/limits';
 
 import { EXPORT, healthData, hrv, problemOf, read, zipOf } from './builders';
 

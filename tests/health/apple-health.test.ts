@@ -1,6 +1,6 @@
 import { health } from '../support/phone';
 
-import { noSamples } from '@/engine/samples';
+import { noSamples } from '@/engine/readings/samples';
 import { appleHealth } from '@/health/apple/apple-health';
 import { at, measured, slept, trained } from '../support/diary';
 

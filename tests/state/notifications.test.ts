@@ -15,7 +15,7 @@ import {
 import { BackgroundFetchResult, registerTaskAsync } from 'expo-background-fetch';
 import { defineTask } from 'expo-task-manager';
 
-import { parseDate } from '@/engine/calendar';
+import { parseDate } from '@/engine/support/calendar';
 import { at, diary, measured, slept, TODAY } from '../support/diary';
 
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));

@@ -12,7 +12,7 @@ import {
   today,
 } from '../support/phone';
 
-import { DAY } from '@/engine/calendar';
+import { DAY } from '@/engine/support/calendar';
 import { at, diary, measured, replay, slept, TODAY } from '../support/diary';
 
 const training = (offset: number) => ({ run: offset % 2 ? 40 : 0, reserve: 0.6 });

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { MINUTE } from '@/engine/calendar';
+import { MINUTE } from '@/engine/support/calendar';
 import { at, diary } from './diary';
 
 const FIRST = -24;

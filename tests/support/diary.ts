@@ -1,13 +1,13 @@
 /** Builds raw samples from short descriptions of days. Offsets count from TODAY. */
-import { daysFrom, MINUTE, parseDate } from '@/engine/calendar';
+import { daysFrom, MINUTE, parseDate } from '@/engine/support/calendar';
 import type { Choice } from '@/engine/day';
 import { guidanceFor } from '@/engine/guidance';
 import { rebuildDays, withDays } from '@/engine/history';
-import { indexSamples } from '@/engine/readings';
+import { indexSamples } from '@/engine/readings/readings';
 import { replayHistory } from '@/engine/replay';
-import { noSamples, type Samples } from '@/engine/samples';
-import { DEFAULT_PREFERENCES } from '@/engine/session';
-import { instantAt } from '@/engine/zones';
+import { noSamples, type Samples } from '@/engine/readings/samples';
+import { DEFAULT_PREFERENCES } from '@/engine/session/session';
+import { instantAt } from '@/engine/support/time-zones';
 
 export const ZONE = 'Europe/London';
 /** A Wednesday. */

@@ -1,7 +1,7 @@
 /** The native half of react-native-health, with the shapes that its Objective-C source gives. */
 import dayjs from 'dayjs';
 
-import { noSamples } from '@/engine/samples';
+import { noSamples } from '@/engine/readings/samples';
 
 const stamp = (at: number) => dayjs(at).format('YYYY-MM-DDTHH:mm:ss.SSSZZ');
 

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 
 import { gap, size } from '@/theme';
 import { layout } from '../ui/layout';
-import { Words } from '../ui/Words';
+import { Words } from '../ui/AppText';
 
 /** The width inside a panel. Working it out saves the second render that measuring would take. */
 export function usePanelWidth(): number {

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DayNumber } from '@/engine/calendar';
+import type { DayNumber } from '@/engine/support/calendar';
 import { color, corner, gap } from '@/theme';
 import { NO_VALUE, weekday, weekdayLetter, whole } from '@/wording/format';
-import { Words } from '../ui/Words';
+import { Words } from '../ui/AppText';
 import { ChartFrame } from './ChartFrame';
 
 const TALLEST = 56;

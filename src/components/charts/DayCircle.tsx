@@ -5,7 +5,7 @@ import { hasVerdict, type Day } from '@/engine/day';
 import { color, corner, gap, tierTone } from '@/theme';
 import { NO_VALUE, weekday, weekdayLetter } from '@/wording/format';
 import { TIER_WORD, verdictLine } from '@/wording/verdict-text';
-import { Words } from '../ui/Words';
+import { Words } from '../ui/AppText';
 
 export function spokenDay(day: Day): string {
   return `${weekday(day.day)}: ${hasVerdict(day.verdict.tier) ? verdictLine(day.verdict) : 'no verdict'}`;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { normalBand } from '@/engine/baseline';
+import { normalBand } from '@/engine/verdict/baseline';
 import type { Day } from '@/engine/day';
 import { seriesSummary } from '@/wording/chart-text';
 import { ms, orNone } from '@/wording/format';
-import { Blank } from '../ui/Blank';
-import { Panel } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { Blank } from '../ui/EmptyState';
+import { Panel } from '../ui/Card';
+import { Words } from '../ui/AppText';
 import { endsOf, LineChart } from './LineChart';
 
 /** Overnight HRV, each night against the normal range that it was judged by. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 
-import { present } from '@/engine/collections';
+import { present } from '@/engine/support/collections';
 import { color, tone, typeScale } from '@/theme';
 import { dayAndMonth, monthAndYear, whole } from '@/wording/format';
 import { ChartFrame, usePanelWidth } from './ChartFrame';

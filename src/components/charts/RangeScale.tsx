@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Line, Path, Text } from 'react-native-svg';
 
-import { clamp } from '@/engine/stats';
+import { clamp } from '@/engine/support/stats';
 import { color, tone, typeScale } from '@/theme';
 import { ChartFrame, usePanelWidth } from './ChartFrame';
 import { boxPath, dotPath } from './paths';

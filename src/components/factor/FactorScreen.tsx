@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { FactorKind } from '@/engine/verdict';
+import type { FactorKind } from '@/engine/verdict/verdict';
 import { useApp, useGuidance } from '@/state/instance';
 import { statusTone } from '@/theme';
 import { FACTOR_NAME, factorOf } from '@/wording/factor-text';
 import { factorTables } from '@/wording/factor-tables';
 import { capitalised } from '@/wording/format';
 import { RULE_TEXT } from '@/wording/rule-text';
-import { Figures } from '../ui/Figures';
+import { Figures } from '../ui/FigureTable';
 import { layout } from '../ui/layout';
-import { Page } from '../ui/Page';
-import { Panel } from '../ui/Panel';
+import { Page } from '../ui/Screen';
+import { Panel } from '../ui/Card';
 import { Pill } from '../ui/Pill';
-import { Words } from '../ui/Words';
+import { Words } from '../ui/AppText';
 
 export function FactorScreen({ kind }: { kind: FactorKind }): ReactElement {
   const guidance = useGuidance();

@@ -3,17 +3,17 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { advisor, useApp } from '@/state/instance';
-import { readPreview, writePreview, type Preview } from '@/storage/preview';
+import { readPreview, writePreview, type Preview } from '@/preview/preview-record';
 import { gap, tone } from '@/theme';
 import { count, percent } from '@/wording/format';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
-import { Meter } from '../ui/Meter';
+import { Meter } from '../ui/ProgressBar';
 import { Note } from '../ui/Note';
-import { Panel, SectionTitle } from '../ui/Panel';
+import { Panel, SectionTitle } from '../ui/Card';
 import { Pill } from '../ui/Pill';
 import { toast } from '../ui/Toasts';
-import { Words } from '../ui/Words';
+import { Words } from '../ui/AppText';
 
 async function showToday(): Promise<void> {
   await advisor.reopen();
@@ -40,7 +40,7 @@ export function PreviewBanner({ full = false }: { full?: boolean }): ReactElemen
     const onProgress = (share: number): void => setJob({ share, control });
     setFailure(null);
     onProgress(0);
-    const problem = await import('@/state/import-export').then(
+    const problem = await import('@/preview/import-export').then(
       ({ importExport }) => importExport(file, { onProgress, signal: control.signal }),
       () => 'The export reader could not be loaded. Please reload the page.',
     );

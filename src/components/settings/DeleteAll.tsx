@@ -5,9 +5,9 @@ import { color } from '@/theme';
 import { Button } from '../ui/Button';
 import { IconRow } from '../ui/IconRow';
 import { Sheet } from '../ui/Sheet';
-import { Tap } from '../ui/Tap';
+import { Tap } from '../ui/Touchable';
 import { toast } from '../ui/Toasts';
-import { Words } from '../ui/Words';
+import { Words } from '../ui/AppText';
 
 export function DeleteAll(): ReactElement {
   const [step, setStep] = useState<'idle' | 'asking' | 'deleting'>('idle');

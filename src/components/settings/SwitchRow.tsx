@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { color, corner } from '@/theme';
 import { IconRow, type IconRowProps } from '../ui/IconRow';
-import { Tap } from '../ui/Tap';
+import { Tap } from '../ui/Touchable';
 
 interface Props extends Omit<IconRowProps, 'children'> {
   testID: string;

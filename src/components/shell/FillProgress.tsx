@@ -4,8 +4,8 @@ import { View } from 'react-native';
 import { useApp } from '@/state/instance';
 import { percent } from '@/wording/format';
 import { layout } from '../ui/layout';
-import { Meter } from '../ui/Meter';
-import { Words } from '../ui/Words';
+import { Meter } from '../ui/ProgressBar';
+import { Words } from '../ui/AppText';
 
 const LABEL = 'Filling in your history';
 

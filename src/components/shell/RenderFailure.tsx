@@ -2,7 +2,7 @@ import type { ErrorBoundaryProps } from 'expo-router';
 import { useEffect, type ReactElement } from 'react';
 
 import { reports } from '@/services/reports';
-import { Halted } from './Halted';
+import { Halted } from './ErrorScreen';
 
 /** The error itself is neither shown nor reported: its message could hold a health value. */
 export function RenderFailure({ retry }: ErrorBoundaryProps): ReactElement {

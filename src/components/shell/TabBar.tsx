@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { color, corner, size } from '@/theme';
 import { Icon, type IconName } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { Tap } from '../ui/Tap';
-import { Words } from '../ui/Words';
+import { Tap } from '../ui/Touchable';
+import { Words } from '../ui/AppText';
 
 const TABS: { route: string; label: string; icon: IconName }[] = [
   { route: 'index', label: 'Today', icon: 'today' },

@@ -1,23 +1,23 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { groupBy } from '@/engine/collections';
+import { groupBy } from '@/engine/support/collections';
 import type { Plan } from '@/engine/day';
 import type { Advice, Guidance } from '@/engine/guidance';
-import { planKey, samePlan } from '@/engine/plan';
-import type { Session } from '@/engine/session';
+import { planKey, samePlan } from '@/engine/session/outline';
+import type { Session } from '@/engine/session/session';
 import { advisor } from '@/state/instance';
 import { color, gap, tone } from '@/theme';
-import { harderText, UNWELL_OPTIONS_TEXT } from '@/wording/advice-text';
+import { harderText, UNWELL_OPTIONS_TEXT } from '@/wording/recommendation-text';
 import { KIND_NAME, sessionPhrase, sessionTitle } from '@/wording/session-text';
 import { Button } from '../ui/Button';
-import { Choices, type Option } from '../ui/Choices';
+import { Choices, type Option } from '../ui/RadioGroup';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { SectionTitle } from '../ui/Panel';
+import { SectionTitle } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
-import { Tap } from '../ui/Tap';
-import { Words } from '../ui/Words';
+import { Tap } from '../ui/Touchable';
+import { Words } from '../ui/AppText';
 import { PLAN_ICON } from './icons';
 
 interface Props {

@@ -3,16 +3,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Day } from '@/engine/day';
-import { FACTORS } from '@/engine/verdict';
+import { FACTORS } from '@/engine/verdict/verdict';
 import { gap, statusTone } from '@/theme';
 import { FACTOR_NAME, factorOf } from '@/wording/factor-text';
 import { capitalised } from '@/wording/format';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { RowPanel, SectionTitle } from '../ui/Panel';
+import { RowPanel, SectionTitle } from '../ui/Card';
 import { Pill } from '../ui/Pill';
-import { Tap } from '../ui/Tap';
-import { Words } from '../ui/Words';
+import { Tap } from '../ui/Touchable';
+import { Words } from '../ui/AppText';
 import { FACTOR_ICON } from './icons';
 
 export function Factors({ day }: { day: Day }): ReactElement {

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { advisor } from '@/state/instance';
 import type { AppState } from '@/state/app-state';
 import { ACCESS_STEPS, HEALTH_PROBLEM } from '@/wording/status-text';
-import { Blank } from '../ui/Blank';
+import { Blank } from '../ui/EmptyState';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { openSystemSettings } from '../shell/system-settings';
-import { Panel } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { Panel } from '../ui/Card';
+import { Words } from '../ui/AppText';
 
 export function HealthProblem({
   problem,

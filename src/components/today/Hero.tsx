@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Guidance } from '@/engine/guidance';
-import { scoreChange } from '@/engine/verdict';
+import { scoreChange } from '@/engine/verdict/verdict';
 import { useApp } from '@/state/instance';
 import { color, gap, tierTone } from '@/theme';
 import { NO_VALUE } from '@/wording/format';
@@ -17,7 +17,7 @@ import {
 } from '@/wording/verdict-text';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
-import { useLargeText, useMeasure, Words } from '../ui/Words';
+import { useLargeText, useMeasure, Words } from '../ui/AppText';
 import { Ring } from './Ring';
 import { WhyThisScore } from './WhyThisScore';
 

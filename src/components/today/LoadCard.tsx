@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { WEEK_DAYS } from '@/engine/calendar';
+import { WEEK_DAYS } from '@/engine/support/calendar';
 import type { Guidance } from '@/engine/guidance';
-import { balancedRange } from '@/engine/verdict';
-import { dayLoad } from '@/engine/workouts';
+import { balancedRange } from '@/engine/verdict/verdict';
+import { dayLoad } from '@/engine/readings/workouts';
 import { decimal } from '@/wording/format';
 import {
   BALANCED_TEXT,
@@ -18,8 +18,8 @@ import { DayBars } from '../charts/DayBars';
 import { Mark, RangeScale, type MarkShape } from '../charts/RangeScale';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
-import { Panel, SectionTitle } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { Panel, SectionTitle } from '../ui/Card';
+import { Words } from '../ui/AppText';
 
 interface LoadMark {
   shape: MarkShape;

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { sleepsWithoutHrv } from '@/engine/baseline';
+import { sleepsWithoutHrv } from '@/engine/verdict/baseline';
 import type { Guidance } from '@/engine/guidance';
 import { tone } from '@/theme';
-import { runsText } from '@/wording/advice-text';
+import { runsText } from '@/wording/recommendation-text';
 import { BY_FEEL, NO_HRV_HEADLINE, NO_VERDICT } from '@/wording/status-text';
 import { Note } from '../ui/Note';
-import { Panel } from '../ui/Panel';
+import { Panel } from '../ui/Card';
 import { Hero } from './Hero';
 
 /** No verdict is not no help: how to get a reading, and what to do meanwhile. */

@@ -5,7 +5,7 @@ import { AnimatedCircularProgress } from 'react-native-circular-progress';
 import { color, duration, size } from '@/theme';
 import type { RingFace } from '@/wording/verdict-text';
 import { unlessStill } from '../ui/motion';
-import { Words } from '../ui/Words';
+import { Words } from '../ui/AppText';
 
 interface Props {
   face: RingFace;

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Guidance } from '@/engine/guidance';
-import type { Session } from '@/engine/session';
-import { heartRange } from '@/engine/workouts';
+import type { Session } from '@/engine/session/session';
+import { heartRange } from '@/engine/readings/workouts';
 import { useApp } from '@/state/instance';
 import { gap } from '@/theme';
 import { blockRows } from '@/wording/session-text';
 import { layout } from '../ui/layout';
-import { Words } from '../ui/Words';
+import { Words } from '../ui/AppText';
 
 export function SessionBlocks({
   guidance: { day, past },

@@ -13,16 +13,16 @@ import {
   moveText,
   reminderText,
   runsText,
-} from '@/wording/advice-text';
+} from '@/wording/recommendation-text';
 import { crossingText } from '@/wording/load-text';
 import { feelText, sessionTags, sessionTitle, startingPointText } from '@/wording/session-text';
 import { Button } from '../ui/Button';
-import { Choices } from '../ui/Choices';
+import { Choices } from '../ui/RadioGroup';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
-import { Panel, SectionTitle } from '../ui/Panel';
+import { Panel, SectionTitle } from '../ui/Card';
 import { Pill } from '../ui/Pill';
-import { useLargeText, Words } from '../ui/Words';
+import { useLargeText, Words } from '../ui/AppText';
 import { Adjust } from './Adjust';
 import { Cautions } from './Cautions';
 import { SendToWatch } from './SendToWatch';

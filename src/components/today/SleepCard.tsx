@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { Day, Sleep } from '@/engine/day';
-import { sleepShortfall } from '@/engine/verdict';
+import { sleepShortfall } from '@/engine/verdict/verdict';
 import { color } from '@/theme';
 import { sleepDetail, usualSleepText } from '@/wording/factor-text';
 import { capitalised, clockTime, duration } from '@/wording/format';
 import { RangeScale } from '../charts/RangeScale';
-import { Blank } from '../ui/Blank';
+import { Blank } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
-import { Meter } from '../ui/Meter';
-import { Panel } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { Meter } from '../ui/ProgressBar';
+import { Panel } from '../ui/Card';
+import { Words } from '../ui/AppText';
 
 const STAGES = [
   ['rem', 'REM', color.restText],

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { clockMinutes } from '@/engine/zones';
+import { clockMinutes } from '@/engine/support/time-zones';
 import { advisor, useApp } from '@/state/instance';
 import { color, corner } from '@/theme';
 import { fullDate, longDate } from '@/wording/format';
 import { greeting } from '@/wording/verdict-text';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { Tap } from '../ui/Tap';
-import { Words } from '../ui/Words';
+import { Tap } from '../ui/Touchable';
+import { Words } from '../ui/AppText';
 
 export function TodayHeader(): ReactElement {
   const today = useApp((state) => state.today);

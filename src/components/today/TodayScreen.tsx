@@ -9,7 +9,7 @@ import { color } from '@/theme';
 import { HrvChart } from '../charts/HrvChart';
 import { PreviewBanner } from '../preview/PreviewBanner';
 import { FillProgress } from '../shell/FillProgress';
-import { Page } from '../ui/Page';
+import { Page } from '../ui/Screen';
 import { SheetRehearsal } from '../ui/Sheet';
 import { Factors } from './Factors';
 import { HealthProblem } from './HealthProblem';

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { mondayOf } from '@/engine/calendar';
+import { mondayOf } from '@/engine/support/calendar';
 import { unknownDay } from '@/engine/day';
-import { weekOf } from '@/engine/week';
+import { weekOf } from '@/engine/week/summary';
 import { useApp } from '@/state/instance';
 import { gap } from '@/theme';
 import { ChartFrame } from '../charts/ChartFrame';
 import { DayCircle, spokenDay } from '../charts/DayCircle';
-import { Panel } from '../ui/Panel';
+import { Panel } from '../ui/Card';
 
 export function WeekCard(): ReactElement {
   const history = useApp((state) => state.history);

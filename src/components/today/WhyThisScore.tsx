@@ -9,8 +9,8 @@ import { TIER_LABEL } from '@/wording/verdict-text';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
 import { Sheet } from '../ui/Sheet';
-import { Tap } from '../ui/Tap';
-import { Words } from '../ui/Words';
+import { Tap } from '../ui/Touchable';
+import { Words } from '../ui/AppText';
 
 const inkOf = (points: number): string =>
   points === 0 ? color.textMuted : points > 0 ? tone.green.ink : tone.red.ink;

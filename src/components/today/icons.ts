@@ -1,5 +1,5 @@
 import type { Plan } from '@/engine/day';
-import type { FactorKind } from '@/engine/verdict';
+import type { FactorKind } from '@/engine/verdict/verdict';
 import type { IconName } from '../ui/Icon';
 
 export const PLAN_ICON: Record<Plan['kind'], IconName> = {

@@ -14,13 +14,13 @@ import {
   subscriptionText,
 } from '@/wording/subscription-text';
 import { Button } from '../ui/Button';
-import { Choices } from '../ui/Choices';
+import { Choices } from '../ui/RadioGroup';
 import { IconRow } from '../ui/IconRow';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
-import { goBack, Page } from '../ui/Page';
-import { RowPanel } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { goBack, Page } from '../ui/Screen';
+import { RowPanel } from '../ui/Card';
+import { Words } from '../ui/AppText';
 import { PAID_CARD_NAMES, PAID_CARDS } from './paid-cards';
 
 export function PaywallScreen(): ReactElement {

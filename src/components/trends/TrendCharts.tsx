@@ -1,19 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { hrvOf, type Metric } from '@/engine/baseline';
+import { hrvOf, type Metric } from '@/engine/verdict/baseline';
 import type { Day } from '@/engine/day';
-import { balancedRange, loadPosition, sleepShortfall } from '@/engine/verdict';
-import { sleepOwed, weeklyMeans } from '@/engine/week';
+import { balancedRange, loadPosition, sleepShortfall } from '@/engine/verdict/verdict';
+import { sleepOwed, weeklyMeans } from '@/engine/week/summary';
 import { color } from '@/theme';
 import { seriesSummary } from '@/wording/chart-text';
 import { decimal, duration, ms, whole } from '@/wording/format';
 import { BALANCED_TEXT } from '@/wording/load-text';
 import { DayBars } from '../charts/DayBars';
 import { endsOf, LineChart, type Reading } from '../charts/LineChart';
-import { Blank } from '../ui/Blank';
+import { Blank } from '../ui/EmptyState';
 import type { IconName } from '../ui/Icon';
-import { Panel } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { Panel } from '../ui/Card';
+import { Words } from '../ui/AppText';
 
 interface Days {
   days: readonly Day[];

@@ -1,16 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DayNumber } from '@/engine/calendar';
+import type { DayNumber } from '@/engine/support/calendar';
 import { hasVerdict, type Day } from '@/engine/day';
 import { gap, tierTone } from '@/theme';
 import { longDate } from '@/wording/format';
 import { reasonOf, verdictLine } from '@/wording/verdict-text';
 import { DayCircle, spokenDay } from '../charts/DayCircle';
 import { layout } from '../ui/layout';
-import { Panel, SectionTitle } from '../ui/Panel';
-import { Tap } from '../ui/Tap';
-import { Words } from '../ui/Words';
+import { Panel, SectionTitle } from '../ui/Card';
+import { Tap } from '../ui/Touchable';
+import { Words } from '../ui/AppText';
 
 /** A day opens its reason. */
 export function VerdictStrip({ days }: { days: readonly Day[] }): ReactElement {

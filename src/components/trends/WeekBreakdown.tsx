@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import type { WeekSummary } from '@/engine/week';
+import type { WeekSummary } from '@/engine/week/summary';
 import { breakdownRows } from '@/wording/week-text';
-import { Blank } from '../ui/Blank';
-import { Figures } from '../ui/Figures';
-import { Panel } from '../ui/Panel';
+import { Blank } from '../ui/EmptyState';
+import { Figures } from '../ui/FigureTable';
+import { Panel } from '../ui/Card';
 
 export function WeekBreakdown({ week }: { week: WeekSummary }): ReactElement {
   return (

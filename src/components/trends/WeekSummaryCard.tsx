@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { WEEK_DAYS } from '@/engine/calendar';
-import type { WeekSummary } from '@/engine/week';
+import { WEEK_DAYS } from '@/engine/support/calendar';
+import type { WeekSummary } from '@/engine/week/summary';
 import { gap, tierTone } from '@/theme';
 import { dateRange } from '@/wording/format';
 import { judgedDays, missingDaysText, recoveryText } from '@/wording/week-text';
-import { Blank } from '../ui/Blank';
+import { Blank } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
-import { Panel } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { Panel } from '../ui/Card';
+import { Words } from '../ui/AppText';
 
 export function WeekSummaryCard({ week }: { week: WeekSummary }): ReactElement {
   const counts = [

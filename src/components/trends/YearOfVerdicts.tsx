@@ -2,17 +2,17 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { mondayOf, WEEK_DAYS, weekdayOf } from '@/engine/calendar';
+import { mondayOf, WEEK_DAYS, weekdayOf } from '@/engine/support/calendar';
 import { VERDICT_TIERS, type Day, type Tier } from '@/engine/day';
 import { color, tierTone } from '@/theme';
 import { dateWithYear } from '@/wording/format';
 import { TIER_WORD } from '@/wording/verdict-text';
 import { ChartFrame, usePanelWidth } from '../charts/ChartFrame';
 import { boxPath, dotPath, type Point } from '../charts/paths';
-import { Blank } from '../ui/Blank';
+import { Blank } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
-import { Panel } from '../ui/Panel';
-import { Words } from '../ui/Words';
+import { Panel } from '../ui/Card';
+import { Words } from '../ui/AppText';
 
 const WEEKS_A_ROW = 26;
 

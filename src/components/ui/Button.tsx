@@ -3,8 +3,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { color, corner, gap, size, tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { Tap } from './Tap';
-import { Words } from './Words';
+import { Tap } from './Touchable';
+import { Words } from './AppText';
 
 const LOOKS = {
   main: { ground: color.action, edge: color.action, ink: color.page },

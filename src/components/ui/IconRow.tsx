@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { gap } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
-import { Words } from './Words';
+import { Words } from './AppText';
 
 export interface IconRowProps {
   icon: IconName;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { color, corner, gap, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
-import { Words } from './Words';
+import { Words } from './AppText';
 
 interface Props {
   icon: IconName;

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { corner, gap, tone as tones, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
-import { Words } from './Words';
+import { Words } from './AppText';
 
 interface Props {
   text: string;

@@ -11,8 +11,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, corner, duration, gap } from '@/theme';
 import { Icon } from './Icon';
 import { layout } from './layout';
-import { Tap } from './Tap';
-import { Words } from './Words';
+import { Tap } from './Touchable';
+import { Words } from './AppText';
 
 export interface SheetProps {
   title: string;

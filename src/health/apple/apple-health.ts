@@ -1,4 +1,4 @@
-import { DAY } from '@/engine/calendar';
+import { DAY } from '@/engine/support/calendar';
 import type {
   QuantitySample,
   Samples,
@@ -6,9 +6,9 @@ import type {
   SleepStage,
   Span,
   WorkoutSample,
-} from '@/engine/samples';
-import { minutesOf } from '@/engine/spans';
-import { exact, mean } from '@/engine/stats';
+} from '@/engine/readings/samples';
+import { minutesOf } from '@/engine/support/spans';
+import { exact, mean } from '@/engine/support/stats';
 import { clearScheduledWorkouts, scheduleWorkout } from '@/services/companion/native';
 import { activityNamed } from '../activities';
 import { HealthError, type HealthSource, type KnownHeartRate } from '../source';

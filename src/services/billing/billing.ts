@@ -1,4 +1,4 @@
-import type { Instant } from '@/engine/samples';
+import type { Instant } from '@/engine/readings/samples';
 import type { Entitlement } from '@/storage/entitlement';
 
 export type BillingPlan = NonNullable<Entitlement['plan']>;

@@ -1,9 +1,9 @@
-import { isoDate } from '@/engine/calendar';
+import { isoDate } from '@/engine/support/calendar';
 import type { Guidance } from '@/engine/guidance';
-import type { Session } from '@/engine/session';
-import { instantAt, type Zone } from '@/engine/zones';
+import type { Session } from '@/engine/session/session';
+import { instantAt, type Zone } from '@/engine/support/time-zones';
 import type { WatchWorkout } from '@/health/source';
-import { shortNote } from '@/wording/advice-text';
+import { shortNote } from '@/wording/recommendation-text';
 import { sessionTags, sessionTitle } from '@/wording/session-text';
 import { reasonOf, ringFace, TIER_LABEL, TIER_MARK } from '@/wording/verdict-text';
 import { SNAPSHOT_VERSION, type Snapshot } from './snapshot';

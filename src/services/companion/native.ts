@@ -1,4 +1,4 @@
-import { ZONES } from '@/engine/session';
+import { ZONES } from '@/engine/session/session';
 import { HealthError, type WatchWorkout } from '@/health/source';
 
 import { companionModule, type ScheduleOutcome } from '../../../modules/companion';

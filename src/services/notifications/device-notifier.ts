@@ -9,7 +9,7 @@ import {
   setNotificationHandler,
 } from 'expo-notifications';
 
-import { DAY } from '@/engine/calendar';
+import { DAY } from '@/engine/support/calendar';
 import type { Notifier } from './notifier';
 
 const MORNING = 'morning-verdict';

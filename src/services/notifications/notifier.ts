@@ -1,4 +1,4 @@
-import type { DayNumber } from '@/engine/calendar';
+import type { DayNumber } from '@/engine/support/calendar';
 import type { Message } from '@/wording/notification-text';
 
 /** `unavailable` is the preview, which has no notifications. */

@@ -1,0 +1,127 @@
+import { Redirect } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RULES } from '@/engine/rules';
+import { advisor, useApp } from '@/state/instance';
+import { color, corner, gap, tone } from '@/theme';
+import { DISCLAIMER, STORAGE_PROBLEM } from '@/wording/status-text';
+import { Button } from '../ui/Button';
+import { Icon } from '../ui/Icon';
+import { layout } from '../ui/layout';
+import { Page } from '../ui/Screen';
+import { Panel } from '../ui/Card';
+import { toast } from '../ui/Toasts';
+import { Words } from '../ui/AppText';
+
+const CARDS = [
+  {
+    icon: 'pulse',
+    title: 'Know what to run today',
+    text: 'Each morning your overnight HRV, resting heart rate, sleep and training load become one verdict, Ready to train, Easy run or Rest day, with a session to match.',
+    more: `It needs about ${RULES.hrv.baselineNights} nights of wearing your Apple Watch to bed. Nights already in Health count.`,
+  },
+  {
+    icon: 'compass',
+    title: 'A starting point, not a prescription',
+    text: 'You know things that your watch does not, so every session can be adjusted.',
+    more: DISCLAIMER,
+  },
+  {
+    icon: 'lock-closed',
+    title: 'Your data stays with you',
+    text: 'There is no account and no server. Everything is worked out on your iPhone, and health data never leaves your devices.',
+    more: 'Next, Health asks what this app may read: HRV, resting heart rate, sleep, workouts and VO2 max. Heart rate and date of birth are optional, and sharpen training load and zones.',
+  },
+] as const;
+
+export function OnboardingScreen(): ReactElement {
+  const [step, setStep] = useState(0);
+  const [busy, setBusy] = useState(false);
+  const onPhone = useApp((state) => state.profile?.source.kind === 'apple-health');
+  const onboarded = useApp((state) => state.settings.onboarded);
+  const { icon, title, text, more } = CARDS[step] ?? CARDS[0];
+  if (onboarded) return <Redirect href="/" />;
+
+  async function finish(): Promise<void> {
+    setBusy(true);
+    if (await advisor.connectHealth()) return;
+    setBusy(false);
+    toast('danger', STORAGE_PROBLEM.unsaved.title, 'Your device may be full. Please try again.');
+  }
+
+  const footer = (
+    <>
+      {step < CARDS.length - 1 ? (
+        <Button testID="onboarding-next" label="Continue" onPress={() => setStep(step + 1)} />
+      ) : (
+        <Button
+          testID="onboarding-finish"
+          label={onPhone ? 'Connect Apple Health' : 'Continue with sample data'}
+          busy={busy}
+          onPress={finish}
+        />
+      )}
+      <View style={styles.back}>
+        {step > 0 && (
+          <Button
+            testID="onboarding-back"
+            look="quiet"
+            label="Back"
+            onPress={() => setStep(step - 1)}
+          />
+        )}
+      </View>
+    </>
+  );
+  return (
+    <Page testID="onboarding" footer={footer}>
+      <View style={layout.ends}>
+        <Words kind="label" ink={color.action} maxScale={1.3}>
+          HR Advisor
+        </Words>
+        <View
+          accessible
+          role="img"
+          aria-label={`Step ${step + 1} of ${CARDS.length}`}
+          style={layout.wrap}
+        >
+          {CARDS.map((_, index) => (
+            <View key={index} style={[styles.step, index <= step && styles.reached]} />
+          ))}
+        </View>
+      </View>
+      <View style={styles.middle}>
+        <Panel style={styles.card}>
+          <View style={styles.badge}>
+            <Icon name={icon} size={30} ink={tone.orange.ink} />
+          </View>
+          <Words kind="display" role="heading" aria-level={1} maxScale={1.3}>
+            {title}
+          </Words>
+          <Words kind="lead">{text}</Words>
+          <Words ink={color.textMuted}>{more}</Words>
+        </Panel>
+      </View>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: { flexGrow: 1, justifyContent: 'center' },
+  card: { paddingVertical: gap.wide },
+  badge: {
+    alignSelf: 'flex-start',
+    padding: gap.gutter,
+    borderRadius: corner.card,
+    backgroundColor: color.actionDeep,
+  },
+  step: {
+    width: gap.wide,
+    height: gap.hair,
+    borderRadius: corner.pill,
+    backgroundColor: color.edgeStrong,
+  },
+  reached: { backgroundColor: color.action },
+  back: { minHeight: 44 },
+});

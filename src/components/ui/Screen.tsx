@@ -1,0 +1,90 @@
+import { router } from 'expo-router';
+import type { ReactElement, ReactNode, Ref } from 'react';
+import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { color, gap } from '@/theme';
+import { Icon } from './Icon';
+import { layout } from './layout';
+import { Tap } from './Touchable';
+import { Words } from './AppText';
+
+interface Props extends Pick<ScrollViewProps, 'refreshControl'> {
+  testID: string;
+  scroller?: Ref<ScrollView>;
+  title?: string;
+  /** A pushed screen: it has a way back, and no tab bar above the home bar. */
+  pushed?: boolean;
+  /** Stays in view under the scrolling content. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** A link may have opened the screen directly, with nothing behind it. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Page({
+  testID,
+  title,
+  pushed,
+  footer,
+  scroller,
+  refreshControl,
+  children,
+}: Props): ReactElement {
+  const insets = useSafeAreaInsets();
+  const paddingBottom = pushed || footer ? insets.bottom : 0;
+  const heading = title !== undefined && (
+    <Words
+      kind={pushed ? 'heading' : 'display'}
+      role="heading"
+      aria-level={1}
+      maxScale={1.5}
+      style={layout.shrink}
+    >
+      {title}
+    </Words>
+  );
+  return (
+    <View
+      testID={testID}
+      role="main"
+      style={[styles.page, { paddingTop: insets.top, paddingBottom }]}
+    >
+      {pushed && (
+        <View style={[layout.column, styles.bar]}>
+          <Tap testID="back" aria-label="Back" onPress={goBack} style={styles.back}>
+            <Icon name="chevron-back" size={24} ink={color.text} />
+          </Tap>
+          {heading}
+        </View>
+      )}
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        refreshControl={refreshControl}
+        contentContainerStyle={[layout.column, styles.content]}
+      >
+        {!pushed && heading}
+        {children}
+      </ScrollView>
+      {footer !== undefined && <View style={[layout.column, styles.footer]}>{footer}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { flex: 1, backgroundColor: color.page },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: gap.hair,
+    paddingTop: gap.tight,
+  },
+  back: { alignItems: 'center', justifyContent: 'center' },
+  content: { flexGrow: 1, gap: gap.gutter, padding: gap.gutter, paddingBottom: gap.wide },
+  footer: { gap: gap.tight, paddingHorizontal: gap.gutter, paddingVertical: gap.snug },
+});

@@ -1,0 +1,130 @@
+/** From sleep samples to one night a date. */
+import { HOUR, type DayNumber } from '../support/calendar';
+import { compareText, groupBy, sortedBy } from '../support/collections';
+import type { HrvWindow, Sleep } from '../day';
+import { RULES } from '../rules';
+import type { SleepSample, SleepStage, Span } from './samples';
+import { coveredMinutes, joinSpans } from '../support/spans';
+import { roundWhole, sum } from '../support/stats';
+import {
+  instantAt,
+  localDay,
+  offsetAt,
+  zoneAt,
+  type Zone,
+  type ZoneLog,
+} from '../support/time-zones';
+
+export interface Night {
+  /** Null when only time in bed was recorded. */
+  sleep: Sleep | null;
+  window: HrvWindow;
+}
+
+/** One source's samples, joined across short wakings. */
+interface Period extends Span {
+  samples: SleepSample[];
+  source: string;
+  zone: Zone;
+  minutes: number;
+}
+
+const inOrder = (a: SleepSample, b: SleepSample): number =>
+  a.start - b.start || a.end - b.end || compareText(a.zone ?? '', b.zone ?? '');
+
+const totalMinutes = (periods: Period[]): number => sum(periods.map((period) => period.minutes));
+
+function periodsOf(source: string, unsorted: SleepSample[], zones: ZoneLog): Period[] {
+  const periods: Period[] = [];
+  const all = sortedBy(unsorted, inOrder);
+  let next = 0;
+  for (const { start, end } of joinSpans(all, RULES.sleep.joinGapMin)) {
+    const first = next;
+    let named: Zone | null = null;
+    for (let sample = all[next]; sample && sample.start < end; sample = all[++next]) {
+      named = sample.zone ?? named;
+    }
+    const samples = all.slice(first, next);
+    const zone = named ?? zoneAt(end, zones);
+    periods.push({ start, end, samples, source, zone, minutes: coveredMinutes(samples) });
+  }
+  return periods;
+}
+
+function dateOf({ end, zone }: Period): DayNumber {
+  const day = localDay(end, zone);
+  return end >= instantAt(day, RULES.sleep.eveningHour, zone) ? day + 1 : day;
+}
+
+/** Flying east over the date line gives one date two nights. The later one speaks for it. */
+function latestSideOfDateLine(periods: Period[]): Period[] {
+  const offsets = periods.map((period) => offsetAt(period.end, period.zone));
+  const latest = offsets[offsets.length - 1] ?? 0;
+  return periods.filter((_, i) => (offsets[i] ?? 0) - latest < RULES.sleep.dateLineHours * HOUR);
+}
+
+/** One source's periods of one date, less its naps. */
+function nightPeriods(periods: Period[], day: DayNumber): Period[] {
+  const rule = RULES.sleep;
+  // A period of this date ends after 21:00 the evening before, so only its start needs a check.
+  const atNight = periods.filter((p) => p.start < instantAt(day, rule.morningHour, p.zone));
+  if (totalMinutes(atNight) >= rule.nightMin) return atNight;
+  const longest = periods.reduce((best, period) => (period.minutes > best.minutes ? period : best));
+  if (longest.minutes >= rule.shiftSleepMin) return [longest];
+  return totalMinutes(atNight) >= rule.fragmentMin ? atNight : [];
+}
+
+const isStaged = ({ stage }: SleepSample): boolean => stage !== 'asleep' && stage !== 'inBed';
+
+function bestSource(periods: Period[], day: DayNumber): Period[] {
+  const nights = Array.from(
+    groupBy(periods, (period) => period.source),
+    ([source, own]) => {
+      const night = nightPeriods(latestSideOfDateLine(own), day);
+      return { source, night, minutes: totalMinutes(night) };
+    },
+  ).sort((a, b) => b.minutes - a.minutes || compareText(a.source, b.source));
+  const enough = (nights[0]?.minutes ?? 0) * RULES.sleep.stagedShare;
+  const staged = nights.find(
+    ({ night, minutes }) => minutes >= enough && night.some((p) => p.samples.some(isStaged)),
+  );
+  return (staged ?? nights[0])?.night ?? [];
+}
+
+function stagesOf(samples: SleepSample[]): Sleep['stages'] {
+  const minutesIn = (stage: SleepStage): number =>
+    roundWhole(coveredMinutes(samples.filter((sample) => sample.stage === stage)));
+  if (!samples.some(isStaged)) return null;
+  return { rem: minutesIn('rem'), core: minutesIn('core'), deep: minutesIn('deep') };
+}
+
+function nightsOf(
+  all: SleepSample[],
+  kind: 'sleep' | 'inBed',
+  zones: ZoneLog,
+): [DayNumber, Night][] {
+  const bySource = Array.from(groupBy(all, (sample) => sample.source));
+  const periods = bySource.flatMap(([source, own]) => periodsOf(source, own, zones));
+  return Array.from(groupBy(periods, dateOf)).flatMap(([day, ofDate]): [DayNumber, Night][] => {
+    const night = bestSource(ofDate, day);
+    const [first, last] = [night[0], night[night.length - 1]];
+    if (!first || !last) return [];
+    const samples = ([] as SleepSample[]).concat(...night.map((period) => period.samples));
+    const sleep: Sleep = {
+      start: first.start,
+      end: last.end,
+      zone: last.zone,
+      minutes: roundWhole(totalMinutes(night)),
+      stages: stagesOf(samples),
+    };
+    const window = { start: first.start, kind, spans: joinSpans(samples, RULES.hrv.bridgeGapMin) };
+    return [[day, { sleep: kind === 'sleep' ? sleep : null, window }]];
+  });
+}
+
+export function nightsByDay(samples: SleepSample[], zones: ZoneLog): Map<DayNumber, Night> {
+  const inBed = samples.filter((s) => s.end > s.start && s.stage === 'inBed');
+  const asleep = samples.filter((s) => s.end > s.start && s.stage !== 'inBed');
+  // Listed last, so that sleep takes the place of time in bed.
+  return new Map([...nightsOf(inBed, 'inBed', zones), ...nightsOf(asleep, 'sleep', zones)]);
+}

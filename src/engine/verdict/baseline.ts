@@ -1,0 +1,84 @@
+/** What is usual for this runner, from earlier days alone. */
+import { WEEK_DAYS } from '../support/calendar';
+import type { Baseline, Day, Past } from '../day';
+import { RULES } from '../rules';
+import { mean, percentile, roundWhole, sampleSd } from '../support/stats';
+import { dayLoad } from '../readings/workouts';
+
+export type Metric = (day: Day) => number | undefined;
+
+export const hrvOf: Metric = (day) => day.hrv?.ms;
+export const restingOf: Metric = (day) => day.restingHr?.value;
+export const sleepOf: Metric = (day) => day.sleep?.minutes;
+
+/** The `count` latest days that have the metric and are recent enough for a baseline. */
+export function baselineDays(past: Past, metric: Metric, count: number): Day[] {
+  const days: Day[] = [];
+  for (let i = 0; i < RULES.baselineWithinDays && days.length < count; i++) {
+    const day = past[i];
+    if (day && metric(day) !== undefined) days.push(day);
+  }
+  return days;
+}
+
+export function baselineValues(past: Past, metric: Metric, count: number): number[] {
+  return baselineDays(past, metric, count).map(metric) as number[];
+}
+
+/** The seven-day sums behind the usual week, newest first: only those inside known history. */
+export function usualWeekSums(past: Past): number[] {
+  const [newest, oldest] = RULES.load.usualEndsDaysAgo;
+  const sums: number[] = [];
+  const running = [0];
+  for (const day of past.slice(newest - 1, oldest - 1 + WEEK_DAYS)) {
+    if (!day.known) break;
+    const count = running.length;
+    const total = (running[count - 1] ?? 0) + dayLoad(day);
+    running.push(total);
+    if (count >= WEEK_DAYS) sums.push(total - (running[count - WEEK_DAYS] ?? 0));
+  }
+  return sums;
+}
+
+export function usualWeekLoad(past: Past): number | null {
+  const sums = usualWeekSums(past);
+  return sums.length >= RULES.load.usualNeedsSums ? mean(sums) : null;
+}
+
+export function baselineOf(past: Past): Baseline {
+  const hrv = baselineValues(past, hrvOf, RULES.hrv.baselineNights);
+  const resting = baselineValues(past, restingOf, RULES.restingHr.baselineDays);
+  const sleep = baselineValues(past, sleepOf, RULES.sleep.usualNights);
+  const calibrated = hrv.length === RULES.hrv.baselineNights;
+  const usualSleep = (share: number): number | null =>
+    sleep.length >= RULES.sleep.usualNeeds ? roundWhole(percentile(sleep, share) ?? 0) : null;
+  return {
+    hrvMean: calibrated ? mean(hrv) : null,
+    hrvSd: calibrated ? Math.max(sampleSd(hrv) ?? 0, RULES.hrv.leastSdMs) : null,
+    nightsUsed: hrv.length,
+    rhrMean: resting.length >= RULES.restingHr.baselineNeeds ? mean(resting) : null,
+    usualSleepLow: usualSleep(RULES.sleep.usualPercentiles[0]),
+    usualSleepHigh: usualSleep(RULES.sleep.usualPercentiles[1]),
+    usualWeekLoad: usualWeekLoad(past),
+  };
+}
+
+/** The normal band of HRV: the mean ± 1 SD. */
+export function normalBand({ hrvMean, hrvSd }: Baseline): [number, number] | null {
+  return hrvMean === null || hrvSd === null
+    ? null
+    : [Math.max(0, hrvMean - hrvSd), hrvMean + hrvSd];
+}
+
+/** The "4" of "4 of 7". It includes last night. */
+export function nightsCollected(day: Day): number {
+  return Math.min(RULES.hrv.baselineNights, day.baseline.nightsUsed + (day.hrv ? 1 : 0));
+}
+
+/** Several nights of sleep and never any HRV: a watch that does not write it, not a slow start. */
+export function sleepsWithoutHrv(day: Day, past: Past): boolean {
+  const needs = RULES.hrv.missingAfterNights;
+  return (
+    nightsCollected(day) === 0 && baselineDays([day, ...past], sleepOf, needs).length === needs
+  );
+}

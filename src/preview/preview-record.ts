@@ -1,0 +1,22 @@
+import { boolean, nullable, number, object, string, type InferOutput } from 'valibot';
+
+import { APP_PREFIX, readRecord, writeRecord } from '@/storage/records';
+
+const KEY = `${APP_PREFIX}preview`;
+
+const PreviewSchema = object({
+  scenario: string(),
+  /** The day that the scenario describes. The sample runner trains on from there. */
+  anchor: number(),
+  opened: nullable(object({ journal: string(), day: number(), unreadableRows: number() })),
+  showsExport: boolean(),
+});
+
+/** Which data the browser preview shows. */
+export type Preview = InferOutput<typeof PreviewSchema>;
+
+export async function readPreview(): Promise<Preview | null> {
+  return (await readRecord(KEY, PreviewSchema)).value;
+}
+
+export const writePreview = (preview: Preview): Promise<void> => writeRecord(KEY, preview);

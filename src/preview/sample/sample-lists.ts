@@ -1,0 +1,90 @@
+/** Writes a made-up runner's days as the raw samples that a watch would record. */
+import { MINUTE, yearOf, type DayNumber } from '@/engine/support/calendar';
+import {
+  noSamples,
+  type Instant,
+  type QuantitySample,
+  type Samples,
+  type SleepSample,
+  type SleepStage,
+} from '@/engine/readings/samples';
+import { instantAt, type Zone } from '@/engine/support/time-zones';
+import { SAMPLE_AGE, type Runner } from './runner';
+
+const SOURCE = 'Sample watch';
+const CYCLES = 5;
+
+/** Deep sleep comes early in the night and REM late, with a short waking after each cycle. */
+function stagesFrom(bedtime: Instant, sleepMin: number): SleepSample[] {
+  const samples: SleepSample[] = [];
+  let start = bedtime;
+  for (let cycle = 0; cycle < CYCLES; cycle++) {
+    const [deep, rem] = [0.3 - 0.07 * cycle, 0.1 + 0.06 * cycle];
+    const shares: [SleepStage, number][] = [
+      ['core', 0.3],
+      ['deep', deep],
+      ['core', 0.7 - deep - rem],
+      ['rem', rem],
+    ];
+    for (const [stage, share] of shares) {
+      const end = start + Math.round(((share * sleepMin) / CYCLES) * MINUTE);
+      samples.push({ start, end, stage, source: SOURCE, zone: null });
+      start = end;
+    }
+    start += 3 * MINUTE;
+  }
+  return samples;
+}
+
+function quantity(start: Instant, end: Instant, value: number): QuantitySample {
+  return { start, end, value, source: SOURCE, typedIn: false };
+}
+
+export function sampleLists(
+  runner: Runner,
+  anchor: DayNumber,
+  days: DayNumber[],
+  zone: Zone,
+): Samples {
+  const samples = { ...noSamples(), birthYear: yearOf(anchor) - SAMPLE_AGE };
+  for (const number of days) {
+    const day = runner(number - anchor);
+    if (!day) continue;
+    const at = (hour: number): Instant =>
+      Math.round(instantAt(number, hour, zone) / MINUTE) * MINUTE;
+    if (day.sleepMin !== null) samples.sleep.push(...stagesFrom(at(day.bedHour), day.sleepMin));
+    if (day.hrvMs !== null) {
+      // Three while asleep, around the night's mean, and lower ones by day, which must not count.
+      const spots = [
+        [0.7, -4],
+        [2.1, 1],
+        [3.2, 3],
+        [11, -17],
+        [15, -21],
+        [19, -12],
+      ] as const;
+      for (const [hoursOn, shift] of spots) {
+        const start = at(day.bedHour + hoursOn);
+        samples.hrv.push({
+          ...quantity(start, start + MINUTE, day.hrvMs + shift),
+          fromWatch: true,
+        });
+      }
+    }
+    if (day.restingBpm !== null) samples.restingHr.push(quantity(at(0.1), at(20), day.restingBpm));
+    if (day.workout) {
+      const { activity, minutes, averageHr } = day.workout;
+      const [start, end] = [at(8), at(8) + minutes * MINUTE];
+      samples.workouts.push({
+        start,
+        end,
+        activity,
+        durationMin: minutes,
+        averageHr,
+        source: SOURCE,
+      });
+      if (day.vo2Max !== null) samples.vo2Max.push(quantity(end, end, day.vo2Max));
+    }
+  }
+  return samples;
+}
