@@ -1,7 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { firebaseFile } from './plugins/firebase-file';
-import { color } from './plugins/theme';
+import { palette } from './plugins/theme';
 
 const bundleIdentifier = process.env.IOS_BUNDLE_ID || 'com.example.hradvisor';
 const appGroup = `group.${bundleIdentifier}`;
@@ -73,15 +73,15 @@ const config: ExpoConfig = {
     shortName: 'HR Advisor',
     output: 'single',
     favicon: './assets/favicon.png',
-    themeColor: color.page,
-    backgroundColor: color.page,
+    themeColor: palette.page,
+    backgroundColor: palette.page,
   },
   extra: { eas: { projectId: process.env.EAS_PROJECT_ID || undefined } },
   plugins: [
     ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
-      { image: './assets/splash.png', imageWidth: 200, backgroundColor: color.page },
+      { image: './assets/splash.png', imageWidth: 200, backgroundColor: palette.page },
     ],
     [
       'expo-build-properties',

@@ -2,23 +2,23 @@ import { SplashScreen, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
 
-import { useTypefaces } from '@/components/shell/fonts';
-import { Halted } from '@/components/shell/ErrorScreen';
+import { useAppFonts } from '@/components/shell/fonts';
+import { ErrorScreen } from '@/components/shell/ErrorScreen';
 import { Toasts } from '@/components/ui/Toasts';
 import { advisor, useApp } from '@/state/instance';
 import { keepCurrent } from '@/state/keep-current';
-import { color } from '@/theme';
+import { palette } from '@/theme';
 import { STORAGE_PROBLEM } from '@/wording/status-text';
 
 export { RenderFailure as ErrorBoundary } from '@/components/shell/RenderFailure';
 
 void SplashScreen.preventAutoHideAsync();
 
-const SCREENS = { headerShown: false, contentStyle: { backgroundColor: color.page } };
+const SCREENS = { headerShown: false, contentStyle: { backgroundColor: palette.page } };
 
 export default function RootLayout(): ReactElement | null {
   const phase = useApp((state) => state.phase);
-  const ready = useTypefaces() && phase !== 'closed';
+  const ready = useAppFonts() && phase !== 'closed';
   useEffect(keepCurrent, []);
   useEffect(() => {
     if (ready) SplashScreen.hide();
@@ -31,7 +31,7 @@ export default function RootLayout(): ReactElement | null {
       {phase === 'open' ? (
         <Stack screenOptions={SCREENS} />
       ) : (
-        <Halted {...STORAGE_PROBLEM[phase]} onRetry={advisor.refresh} />
+        <ErrorScreen {...STORAGE_PROBLEM[phase]} onRetry={advisor.refresh} />
       )}
       <Toasts />
     </>

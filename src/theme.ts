@@ -1,6 +1,6 @@
 /** Every colour, size and duration. It has no imports, so that the native config can read it too. */
 
-export const color = {
+export const palette = {
   page: '#0E0E0E',
   card: '#1A1A1A',
   raised: '#242424',
@@ -21,22 +21,26 @@ export const color = {
   dangerText: '#FF6B81',
 } as const;
 
-/** `fill` is for marks, `ink` for text, and `wash` for the ground behind that text. */
+/** `fill` is for marks, `color` for text, and `background` for the background behind that text. */
 export interface Tone {
   fill: string;
-  ink: string;
-  wash: string;
+  color: string;
+  background: string;
 }
 
-const toneOf = (fill: string, ink: string = fill): Tone => ({ fill, ink, wash: `${fill}22` });
+const toneOf = (fill: string, color: string = fill): Tone => ({
+  fill,
+  color,
+  background: `${fill}22`,
+});
 
 export const tone = {
-  green: toneOf(color.ready),
-  amber: toneOf(color.easy),
-  violet: toneOf(color.rest, color.restText),
-  red: toneOf(color.danger, color.dangerText),
-  orange: toneOf(color.action, color.actionText),
-  grey: toneOf(color.textMuted, color.textSoft),
+  green: toneOf(palette.ready),
+  amber: toneOf(palette.easy),
+  violet: toneOf(palette.rest, palette.restText),
+  red: toneOf(palette.danger, palette.dangerText),
+  orange: toneOf(palette.action, palette.actionText),
+  grey: toneOf(palette.textMuted, palette.textSoft),
 } as const;
 
 export const tierTone = {
@@ -54,17 +58,17 @@ export const statusTone = {
   unknown: tone.grey,
 } as const;
 
-export const gap = {
-  hair: 4,
-  tight: 8,
-  snug: 12,
-  gutter: 16,
-  wide: 24,
-  far: 32,
-  vast: 48,
+export const space = {
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  xl: 24,
+  xxl: 32,
+  xxxl: 48,
 } as const;
 
-export const corner = { tag: 6, box: 12, card: 20, pill: 999 } as const;
+export const radii = { sm: 6, md: 12, lg: 20, pill: 999 } as const;
 
 export const size = {
   touch: 44,
@@ -78,25 +82,25 @@ export const size = {
 
 export const duration = { press: 150, enter: 220, ring: 500 } as const;
 
-export const typeface = {
+export const fontFamilies = {
   figure: 'BarlowCondensed_600SemiBold',
   text: 'Manrope_500Medium',
   bold: 'Manrope_700Bold',
 } as const;
 
-export const typeScale = {
-  score: { fontFamily: typeface.figure, fontSize: 64, lineHeight: 70 },
-  display: { fontFamily: typeface.figure, fontSize: 34, lineHeight: 38 },
-  heading: { fontFamily: typeface.figure, fontSize: 26, lineHeight: 30 },
-  figure: { fontFamily: typeface.figure, fontSize: 20, lineHeight: 24 },
-  lead: { fontFamily: typeface.text, fontSize: 15, lineHeight: 22 },
-  strong: { fontFamily: typeface.bold, fontSize: 15, lineHeight: 21 },
-  body: { fontFamily: typeface.text, fontSize: 14, lineHeight: 20 },
-  control: { fontFamily: typeface.bold, fontSize: 14, lineHeight: 20 },
-  small: { fontFamily: typeface.text, fontSize: 12, lineHeight: 17 },
-  tag: { fontFamily: typeface.bold, fontSize: 12, lineHeight: 17 },
+export const typography = {
+  score: { fontFamily: fontFamilies.figure, fontSize: 64, lineHeight: 70 },
+  display: { fontFamily: fontFamilies.figure, fontSize: 34, lineHeight: 38 },
+  heading: { fontFamily: fontFamilies.figure, fontSize: 26, lineHeight: 30 },
+  figure: { fontFamily: fontFamilies.figure, fontSize: 20, lineHeight: 24 },
+  lead: { fontFamily: fontFamilies.text, fontSize: 15, lineHeight: 22 },
+  strong: { fontFamily: fontFamilies.bold, fontSize: 15, lineHeight: 21 },
+  body: { fontFamily: fontFamilies.text, fontSize: 14, lineHeight: 20 },
+  control: { fontFamily: fontFamilies.bold, fontSize: 14, lineHeight: 20 },
+  small: { fontFamily: fontFamilies.text, fontSize: 12, lineHeight: 17 },
+  tag: { fontFamily: fontFamilies.bold, fontSize: 12, lineHeight: 17 },
   label: {
-    fontFamily: typeface.bold,
+    fontFamily: fontFamilies.bold,
     fontSize: 12,
     lineHeight: 17,
     letterSpacing: 1.2,

@@ -1,10 +1,10 @@
-const { color, tierTone } = require('../plugins/theme');
+const { palette, tierTone } = require('../plugins/theme');
 
 const APP_GROUPS = 'com.apple.security.application-groups';
 
-const tierColors = Object.entries(tierTone).flatMap(([tier, { fill, ink }]) => [
+const tierColors = Object.entries(tierTone).flatMap(([tier, { fill, color }]) => [
   [`${tier}Fill`, fill],
-  [`${tier}Ink`, ink],
+  [`${tier}Ink`, color],
 ]);
 
 /** What the widget, the watch app and the complication have in common. */
@@ -12,9 +12,9 @@ module.exports = (config) => ({
   displayName: config.name,
   entitlements: { [APP_GROUPS]: config.ios.entitlements[APP_GROUPS] },
   colors: {
-    $accent: color.action,
-    $widgetBackground: color.page,
-    ...color,
+    $accent: palette.action,
+    $widgetBackground: palette.page,
+    ...palette,
     ...Object.fromEntries(tierColors),
   },
 });

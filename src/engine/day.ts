@@ -1,11 +1,11 @@
 /** What is known and decided about one local calendar day. Text is added in `src/wording`. */
 import { daysFrom, type DayNumber } from './support/calendar';
 import type { Activity, Instant, Span } from './readings/samples';
-import type { Zone } from './support/time-zones';
+import type { TimeZone } from './support/time-zones';
 
 /** The night that ended on this day. `start` and `end` are falling asleep and waking. */
 export interface Sleep extends Span {
-  zone: Zone;
+  zone: TimeZone;
   minutes: number;
   stages: { rem: number; core: number; deep: number } | null;
 }
@@ -96,7 +96,7 @@ export const QUALITY_STYLES = ['intervals', 'tempo'] as const;
 export type QualityStyle = (typeof QUALITY_STYLES)[number];
 
 /** A session before it is sized and laid out in blocks. */
-export type Plan =
+export type SessionOutline =
   | { kind: 'quality'; style: QualityStyle }
   | { kind: 'easy' | 'walk'; minutes: number }
   | { kind: 'off' };
@@ -107,12 +107,12 @@ export type Feeling = (typeof FEELINGS)[number];
 /** What the runner said and did. It belongs to the day, so it ends at midnight. */
 export interface Choice {
   feeling: Feeling | null;
-  plan: Plan | null;
+  plan: SessionOutline | null;
   sent: { at: Instant; kind: 'easy' | 'walk'; minutes: number; hrZone: number } | null;
 }
 
 export interface Day extends Readings {
-  day: DayNumber;
+  date: DayNumber;
   /** Inside known history. Earlier days are unknown, not days of rest. */
   known: boolean;
   baseline: Baseline;
@@ -131,7 +131,7 @@ export type History = ReadonlyMap<DayNumber, Day>;
 /** The days before some day, without gaps and newest first: `past[0]` is yesterday. */
 export type Past = readonly Day[];
 
-const UNKNOWN_DAY: Omit<Day, 'day'> = {
+const UNKNOWN_DAY: Omit<Day, 'date'> = {
   known: false,
   sleep: null,
   window: null,
@@ -157,7 +157,7 @@ const UNKNOWN_DAY: Omit<Day, 'day'> = {
 };
 
 export function unknownDay(day: DayNumber): Day {
-  return { ...UNKNOWN_DAY, day };
+  return { ...UNKNOWN_DAY, date: day };
 }
 
 export function dayOf(history: History, day: DayNumber): Day {

@@ -1,7 +1,7 @@
 /** Everything that the app has to say about one day, before it is put into words. */
 import type { DayNumber } from './support/calendar';
 import { cautionsOf, type Caution } from './session/cautions';
-import { dayOf, type Day, type History, type Past, type Plan, type Workout } from './day';
+import { dayOf, type Day, type History, type Past, type SessionOutline, type Workout } from './day';
 import { doubtOf, type Doubt } from './verdict/doubt';
 import { pastOf } from './history';
 import { loadOutlook, type LoadOutlook } from './load/outlook';
@@ -17,10 +17,10 @@ import {
 import { isRebuilding, reminderOf, type Reminder } from './session/reminders';
 import { RULES } from './rules';
 import type { Instant } from './readings/samples';
-import { buildSession, weeklyRunMinutes, type Preferences, type Session } from './session/session';
+import { sessionFrom, weeklyRunMinutes, type Preferences, type Session } from './session/session';
 import { runsOf } from './readings/workouts';
 
-export interface Advice {
+export interface Recommendation {
   /** What to do: after the check-in and any adjustment. */
   session: Session;
   /** After the check-in, before any adjustment. */
@@ -49,19 +49,23 @@ export interface Guidance {
   day: Day;
   past: Past;
   /** Null without a verdict. */
-  advice: Advice | null;
+  recommendation: Recommendation | null;
   doubt: Doubt | null;
   /** Today's recorded runs. */
   runs: Workout[];
   load: LoadOutlook;
 }
 
-function adviceFor(day: Day, past: Past, { qualityPref, easyZone }: Preferences): Advice | null {
+function recommendationFor(
+  day: Day,
+  past: Past,
+  { qualityPref, easyZone }: Preferences,
+): Recommendation | null {
   const original = verdictPlan(day, qualityPref);
   const suggested = suggestedPlan(day, qualityPref);
   if (!original || !suggested) return null;
   const weeklyMin = weeklyRunMinutes(past);
-  const build = (plan: Plan): Session => buildSession(plan, weeklyMin, easyZone);
+  const build = (plan: SessionOutline): Session => sessionFrom(plan, weeklyMin, easyZone);
   const picked = pickedPlan(day);
   const session = build(picked ?? suggested);
   const isQuality = session.plan.kind === 'quality';
@@ -94,13 +98,13 @@ function adviceFor(day: Day, past: Past, { qualityPref, easyZone }: Preferences)
 export function guidanceFor(history: History, date: DayNumber, preferences: Preferences): Guidance {
   const day = dayOf(history, date);
   const past = pastOf(history, date);
-  const advice = adviceFor(day, past, preferences);
+  const recommendation = recommendationFor(day, past, preferences);
   const runs = runsOf(day).filter((run) => run.minutes >= RULES.caution.breakRunMin);
-  const pending = advice && runs.length === 0 ? advice.session : null;
+  const pending = recommendation && runs.length === 0 ? recommendation.session : null;
   return {
     day,
     past,
-    advice,
+    recommendation,
     doubt: doubtOf(day, past),
     runs,
     load: loadOutlook(day, past, pending),

@@ -49,6 +49,6 @@ export function rebuildDays(history: History, read: Read, rebuild: Rebuild): Day
 
 export function withDays(history: History, days: readonly Day[]): History {
   const next = new Map(history);
-  for (const day of days) next.set(day.day, day);
+  for (const day of days) next.set(day.date, day);
   return next;
 }

@@ -2,7 +2,7 @@
 import { latestMorning, replayHistory } from '@/engine/replay';
 
 import { ExportError, lastDayOf, readExport } from './export/read-export';
-import { journalNamed, NO_BOOKMARK } from '@/storage/journal';
+import { journalNamed, NEVER_SYNCED } from '@/storage/journal';
 import { readPreview, writePreview } from './preview-record';
 import { deviceNow, deviceZone } from '@/state/clock';
 import { HISTORY_DAYS } from '@/state/read-plan';
@@ -25,10 +25,10 @@ export async function importExport(
     const morning = latestMorning(history);
     if (!morning) return 'This export has no sleep, HRV, resting heart rate or workouts.';
 
-    const { day } = morning;
+    const { date: day } = morning;
     const before = await readPreview();
     await journal.writeDays(history, day - HISTORY_DAYS + 1, day);
-    await journal.writeBookmark({ ...NO_BOOKMARK, birthYear: samples.birthYear });
+    await journal.writeSyncState({ ...NEVER_SYNCED, birthYear: samples.birthYear });
     await writePreview({
       scenario: 'ready',
       anchor: day,

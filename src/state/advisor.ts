@@ -1,7 +1,7 @@
 /** The app without its screens: one store, and every action that changes it. */
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Feeling, Plan } from '@/engine/day';
+import type { Feeling, SessionOutline } from '@/engine/day';
 import { checkIn } from '@/engine/session/outline';
 import type { BillingPlan, Product } from '@/services/billing/billing';
 import { createQueue } from '@/services/queue';
@@ -12,7 +12,7 @@ import { loadDays } from './days';
 import { changeSettings, deleteAll } from './settings';
 import { haltOnStorage, openStorage, readClock } from './opening';
 import { HISTORY_DAYS } from './read-plan';
-import { refreshProfile } from './refresh';
+import { refreshSource } from './refresh';
 import { askStore, type StoreOutcome } from './subscription';
 import { singleFlight } from './tasks';
 
@@ -29,7 +29,7 @@ export interface Advisor {
   loadYear(): Promise<void>;
   checkIn(feeling: Feeling | null): Promise<void>;
   /** Null returns to the suggestion. */
-  adjust(plan: Plan | null): Promise<void>;
+  adjust(plan: SessionOutline | null): Promise<void>;
   sendToWatch(): Promise<SendResult>;
   takeOffWatch(): Promise<boolean>;
   changeSettings(change: Partial<Settings>): Promise<boolean>;
@@ -60,7 +60,7 @@ export function createAdvisor(services: Services): Advisor {
         const { profile, settings, today } = get();
         if (!profile || !settings.onboarded) return false;
         day = today;
-        read = await refreshProfile(context, profile);
+        read = await refreshSource(context, profile);
         if (get().profile !== profile) return false;
       } while (get().today !== day);
       return read;

@@ -3,18 +3,18 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { DayNumber } from '@/engine/support/calendar';
 import type { History } from '@/engine/day';
 import type { Instant } from '@/engine/readings/samples';
-import type { Zone } from '@/engine/support/time-zones';
+import type { TimeZone } from '@/engine/support/time-zones';
 import type { HealthSource, ReadFailure } from '@/health/source';
 import type { Billing } from '@/services/billing/billing';
 import type { companion } from '@/services/companion/native';
 import type { Notifier, Permission } from '@/services/notifications/notifier';
 import type { reports } from '@/services/reports';
 import { FREE, type Entitlement } from '@/storage/entitlement';
-import { NO_BOOKMARK, type Bookmark, type Journal } from '@/storage/journal';
+import { NEVER_SYNCED, type SyncState, type Journal } from '@/storage/journal';
 import { DEFAULT_SETTINGS, type Settings } from '@/storage/settings';
 
 /** Whose data is shown. A phone has one profile; the preview has the sample runner and an export. */
-export interface Profile {
+export interface DataSource {
   source: HealthSource;
   journal: Journal;
   /** An export is shown as of this morning, in place of today. */
@@ -24,8 +24,8 @@ export interface Profile {
 /** Everything outside the app's own logic, the clock included. */
 export interface Services {
   now(): Instant;
-  zone(): Zone;
-  openProfile(): Promise<Profile>;
+  zone(): TimeZone;
+  openDataSource(): Promise<DataSource>;
   billing: Billing;
   notifier: Notifier;
   companion: typeof companion;
@@ -35,14 +35,14 @@ export interface Services {
 export interface AppState {
   /** `unreadable` and `too-new` are about storage, and nothing is written in either. */
   phase: 'closed' | 'open' | 'unreadable' | 'too-new';
-  profile: Profile | null;
+  profile: DataSource | null;
   now: Instant;
-  zone: Zone;
+  zone: TimeZone;
   today: DayNumber;
   settings: Settings;
   entitlement: Entitlement;
   permission: Permission;
-  bookmark: Bookmark;
+  bookmark: SyncState;
   history: History;
   /** The journal's pages that `history` holds in full. */
   pages: ReadonlySet<number>;
@@ -67,7 +67,7 @@ export const CLOSED: AppState = {
   settings: DEFAULT_SETTINGS,
   entitlement: FREE,
   permission: 'undetermined',
-  bookmark: NO_BOOKMARK,
+  bookmark: NEVER_SYNCED,
   history: new Map(),
   pages: new Set(),
   reading: false,

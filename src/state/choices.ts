@@ -4,10 +4,10 @@ import type { Choice, Day } from '@/engine/day';
 import { guidanceFor } from '@/engine/guidance';
 import { HealthError, type SendFailure, type WatchWorkout } from '@/health/source';
 import { watchWorkoutOf } from '@/services/companion/build-snapshot';
-import { announce } from './publish';
+import { publish } from './publish';
 import type { Context } from './app-state';
 import { saveDays } from './days';
-import { withinPatience } from './tasks';
+import { withTimeout } from './tasks';
 
 export function changeChoice(
   context: Context,
@@ -19,7 +19,7 @@ export function changeChoice(
     const day = history.get(date);
     if (!profile || !day) return;
     await saveDays(context, profile.journal, [{ ...day, choice: change(day) }]);
-    await announce(context);
+    await publish(context);
   });
 }
 
@@ -28,13 +28,13 @@ export type SendResult = { sent: WatchWorkout } | { failure: SendFailure };
 export async function sendToWatch(context: Context): Promise<SendResult> {
   const { services, get } = context;
   const { profile, history, today, settings } = get();
-  const session = guidanceFor(history, today, settings).advice?.session;
+  const session = guidanceFor(history, today, settings).recommendation?.session;
   const workout = session && watchWorkoutOf(session);
   if (!profile || !workout) return { failure: 'not-scheduled' };
   const record = (sent: Choice['sent']): Promise<void> =>
     changeChoice(context, today, ({ choice }) => ({ ...choice, sent }));
   try {
-    await withinPatience(profile.source.sendWorkout(workout), 'not-scheduled');
+    await withTimeout(profile.source.sendWorkout(workout), 'not-scheduled');
   } catch (error) {
     services.reports.send('send-failed');
     const failure = error instanceof HealthError ? (error.reason as SendFailure) : 'not-scheduled';

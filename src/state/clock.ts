@@ -1,6 +1,6 @@
 import type { Instant } from '@/engine/readings/samples';
-import type { Zone } from '@/engine/support/time-zones';
+import type { TimeZone } from '@/engine/support/time-zones';
 
 export const deviceNow = (): Instant => Date.now();
 
-export const deviceZone = (): Zone => new Intl.DateTimeFormat().resolvedOptions().timeZone;
+export const deviceZone = (): TimeZone => new Intl.DateTimeFormat().resolvedOptions().timeZone;

@@ -1,8 +1,8 @@
 import { appleHealth } from '@/health/apple/apple-health';
 import { journalNamed } from '@/storage/journal';
-import type { Profile } from './app-state';
+import type { DataSource } from './app-state';
 
 /** A phone reads Apple Health and nothing else. */
-export async function openProfile(): Promise<Profile> {
+export async function openDataSource(): Promise<DataSource> {
   return { source: appleHealth, journal: journalNamed('health'), pinnedDay: null };
 }

@@ -8,7 +8,7 @@ import { SCENARIO_NAMES, SCENARIOS, type Scenario } from '@/preview/sample/scena
 import { journalNamed } from '@/storage/journal';
 import { readPreview, writePreview, type Preview } from '@/preview/preview-record';
 import { DEFAULT_SETTINGS, readSettings, writeSettings } from '@/storage/settings';
-import type { Profile } from './app-state';
+import type { DataSource } from './app-state';
 import { deviceNow, deviceZone } from './clock';
 
 const sampleJournal = journalNamed('sample');
@@ -49,7 +49,7 @@ async function currentPreview(): Promise<Preview> {
   return preview;
 }
 
-export async function openProfile(): Promise<Profile> {
+export async function openDataSource(): Promise<DataSource> {
   const { scenario, anchor, opened, showsExport } = await currentPreview();
   if (opened && showsExport) {
     // Its days were worked out when it was opened, and only they are kept.

@@ -2,7 +2,7 @@
 import type { DayNumber } from '@/engine/support/calendar';
 import type { Day } from '@/engine/day';
 import { withDays } from '@/engine/history';
-import { firstDayOf, pagesOver, type Bookmark, type Journal } from '@/storage/journal';
+import { firstDayOf, pagesOver, type SyncState, type Journal } from '@/storage/journal';
 import type { Context } from './app-state';
 
 export async function loadDays(
@@ -38,14 +38,14 @@ export async function saveDays(
   { get, set, services }: Context,
   journal: Journal,
   days: Day[],
-  bookmark?: Bookmark,
+  bookmark?: SyncState,
 ): Promise<boolean> {
   const history = withDays(get().history, days);
   const [first, last] = [days[0], days[days.length - 1]];
   set({ history });
   try {
-    if (first && last) await journal.writeDays(history, first.day, last.day);
-    if (bookmark) await journal.writeBookmark(bookmark);
+    if (first && last) await journal.writeDays(history, first.date, last.date);
+    if (bookmark) await journal.writeSyncState(bookmark);
     if (bookmark) set({ bookmark });
     return true;
   } catch {

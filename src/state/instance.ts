@@ -11,14 +11,14 @@ import { reports } from '@/services/reports';
 import { createAdvisor } from './advisor';
 import type { AppState } from './app-state';
 import { deviceNow, deviceZone } from './clock';
-import { openProfile } from './data-source';
+import { openDataSource } from './data-source';
 
 export const billing = localBilling(deviceNow);
 
 export const advisor = createAdvisor({
   now: deviceNow,
   zone: deviceZone,
-  openProfile,
+  openDataSource,
   billing,
   notifier: deviceNotifier,
   companion,

@@ -2,7 +2,7 @@
 import { LOOK_BACK_DAYS } from '@/engine/rules';
 import { localDay } from '@/engine/support/time-zones';
 import { CACHE_KEY, readEntitlement } from '@/storage/entitlement';
-import { NO_BOOKMARK } from '@/storage/journal';
+import { NEVER_SYNCED } from '@/storage/journal';
 import { NewerFormatError } from '@/storage/records';
 import { DEFAULT_SETTINGS, readSettings, writeSettings } from '@/storage/settings';
 import { CLOSED, type Context } from './app-state';
@@ -23,10 +23,10 @@ export function haltOnStorage({ services, set }: Context, error: unknown): void 
 export async function openStorage(context: Context): Promise<void> {
   const { services, get, set } = context;
   try {
-    const profile = await services.openProfile();
+    const profile = await services.openDataSource();
     const [settings, bookmark, entitlement] = await Promise.all([
       readSettings(),
-      profile.journal.readBookmark(),
+      profile.journal.readSyncState(),
       readEntitlement(CACHE_KEY),
     ]);
     // Damaged settings were still written by someone who has been through onboarding.
@@ -37,7 +37,7 @@ export async function openStorage(context: Context): Promise<void> {
       profile,
       entitlement,
       settings: current,
-      bookmark: bookmark.value ?? NO_BOOKMARK,
+      bookmark: bookmark.value ?? NEVER_SYNCED,
       repaired: settings.damaged || bookmark.damaged,
     });
     readClock(context);

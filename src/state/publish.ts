@@ -17,14 +17,14 @@ async function notifyMorning(
   guidance: Guidance,
 ): Promise<void> {
   const { settings, permission, bookmark, today, now, zone, problem } = context.get();
-  const { day, past, advice } = guidance;
+  const { day, past, recommendation } = guidance;
   const wanted =
     settings.morningNotify && permission === 'granted' && bookmark.notifiedOn !== today;
-  if (!wanted || !advice || problem || !nightIsOver(day, past, now, zone)) return;
+  if (!wanted || !recommendation || problem || !nightIsOver(day, past, now, zone)) return;
   // Recorded first: a crash in between loses one notification, where the other order repeats it.
   if (!(await saveDays(context, journal, [], { ...bookmark, notifiedOn: today }))) return;
   try {
-    await context.services.notifier.sendMorning(morningMessage(guidance, advice));
+    await context.services.notifier.sendMorning(morningMessage(guidance, recommendation));
   } catch (error) {
     await saveDays(context, journal, [], bookmark);
     throw error;
@@ -33,7 +33,7 @@ async function notifyMorning(
 
 function scheduleWeekly(
   { get, services: { notifier } }: Context,
-  { advice }: Guidance,
+  { recommendation }: Guidance,
 ): Promise<void> {
   const { settings, permission, history, today, now, zone } = get();
   const monday = mondayOf(today);
@@ -41,12 +41,12 @@ function scheduleWeekly(
     settings.weeklyNotify && permission === 'granted' ? summariseWeek(history, monday) : null;
   if (!week || judgedDays(week) === 0 || now >= weekClosesAt(monday, zone))
     return notifier.cancelWeekly();
-  const message = weeklyMessage(week, advice ? today : today - 1);
+  const message = weeklyMessage(week, recommendation ? today : today - 1);
   return notifier.scheduleWeekly(message, monday + WEEK_DAYS - 1, RULES.week.closesHour);
 }
 
 /** Must run in turn. One outlet failing stops none of the others, and it never rejects. */
-export async function announce(context: Context): Promise<void> {
+export async function publish(context: Context): Promise<void> {
   const { services, get, set } = context;
   const { profile, history, today, settings, zone } = get();
   if (!profile || !settings.onboarded) return;

@@ -7,8 +7,8 @@ import {
   type SampleType,
   type Span,
 } from '@/engine/readings/samples';
-import { localDay, noteZone, type Zone } from '@/engine/support/time-zones';
-import type { Bookmark } from '@/storage/journal';
+import { localDay, noteZone, type TimeZone } from '@/engine/support/time-zones';
+import type { SyncState } from '@/storage/journal';
 
 /** The longest look-back behind a verdict. */
 const FIRST_READ_DAYS = 120;
@@ -23,12 +23,12 @@ export interface DayRange {
 
 export interface Moment {
   now: Instant;
-  zone: Zone;
+  zone: TimeZone;
   today: DayNumber;
 }
 
 /** From a week before the last read, so that late, edited and deleted samples are picked up. */
-export function recentRange({ lastRead }: Bookmark, { now, zone, today }: Moment): DayRange {
+export function recentRange({ lastRead }: SyncState, { now, zone, today }: Moment): DayRange {
   const earliest = today - FIRST_READ_DAYS + 1;
   // A last read in the future means that the clock was wrong then, or is now.
   if (lastRead === null || lastRead > now) return { first: earliest, last: today };
@@ -55,7 +55,7 @@ export function typesWithRows(samples: Samples): SampleType[] {
   return SAMPLE_TYPES.filter((type) => samples[type].length > 0);
 }
 
-export function withZone(bookmark: Bookmark, { now, zone }: Moment): Bookmark {
+export function withZone(bookmark: SyncState, { now, zone }: Moment): SyncState {
   const readUntil = Math.min(bookmark.lastRead ?? now, now);
   return { ...bookmark, zones: noteZone(bookmark.zones, zone, readUntil).slice() };
 }
@@ -65,11 +65,11 @@ export function withZone(bookmark: Bookmark, { now, zone }: Moment): Bookmark {
  * since it was last heard from are filled in. On first launch that is every type and every day.
  */
 export function afterRecentRead(
-  bookmark: Bookmark,
+  bookmark: SyncState,
   samples: Samples,
   range: DayRange,
   now: Instant,
-): Bookmark {
+): SyncState {
   const types = typesWithRows(samples);
   if (types.length === 0) return bookmark;
   const oldest = range.last - HISTORY_DAYS + 1;

@@ -6,9 +6,9 @@ import { LOOK_BACK_DAYS } from '@/engine/rules';
 import type { Instant, Samples } from '@/engine/readings/samples';
 import { DAY } from '@/engine/support/calendar';
 import { HealthError, type KnownHeartRate, type ReadFailure } from '@/health/source';
-import type { Bookmark } from '@/storage/journal';
-import { announce } from './publish';
-import type { Context, Profile } from './app-state';
+import type { SyncState } from '@/storage/journal';
+import { publish } from './publish';
+import type { Context, DataSource } from './app-state';
 import { loadDays, saveDays } from './days';
 import { haltOnStorage } from './opening';
 import {
@@ -20,7 +20,7 @@ import {
   withZone,
   type DayRange,
 } from './read-plan';
-import { withinPatience } from './tasks';
+import { withTimeout } from './tasks';
 
 /** Filling in history waits for the verdict to be drawn, and lets touches through between steps. */
 const FILL_PAUSE_MS = { first: 1000, later: 50 };
@@ -48,9 +48,9 @@ function noteRevision(before: Day, after: Day, at: Instant): Day {
 /** Reads a range of days and stores them. Resolves to whether Health returned any rows. */
 async function syncRange(
   context: Context,
-  profile: Profile,
+  profile: DataSource,
   range: DayRange,
-  advance: (bookmark: Bookmark, samples: Samples) => Bookmark,
+  advance: (bookmark: SyncState, samples: Samples) => SyncState,
 ): Promise<boolean> {
   const { get, inTurn } = context;
   const whileCurrent = <T>(task: () => Promise<T>): Promise<T> =>
@@ -60,7 +60,7 @@ async function syncRange(
     loadDays(context, profile.journal, range.first - LOOK_BACK_DAYS, range.last),
   );
   const answer = profile.source.read(spanOf(range), heartRatesIn(get().history));
-  const samples = await withinPatience(answer, 'timeout').catch((error: unknown) => {
+  const samples = await withTimeout(answer, 'timeout').catch((error: unknown) => {
     throw error instanceof HealthError ? error : new HealthError('failed');
   });
   const hasRows = typesWithRows(samples).length > 0;
@@ -75,13 +75,13 @@ async function syncRange(
       ...range,
       knownFrom,
       birthYear: bookmark.birthYear,
-    }).map((day) => (day.day === today ? noteRevision(dayOf(history, today), day, now) : day));
+    }).map((day) => (day.date === today ? noteRevision(dayOf(history, today), day, now) : day));
     await saveDays(context, profile.journal, days, { ...bookmark, knownFrom });
   });
   return hasRows;
 }
 
-async function fillHistory(context: Context, profile: Profile): Promise<void> {
+async function fillHistory(context: Context, profile: DataSource): Promise<void> {
   const { get, set } = context;
   const { bookmark, today } = get();
   if (bookmark.fillFrom === null) return;
@@ -100,7 +100,7 @@ async function fillHistory(context: Context, profile: Profile): Promise<void> {
 }
 
 /** Resolves to whether Health's recent days were read. It never rejects. */
-export async function refreshProfile(context: Context, profile: Profile): Promise<boolean> {
+export async function refreshSource(context: Context, profile: DataSource): Promise<boolean> {
   const { get, set, inTurn, services } = context;
   const setIfCurrent: Context['set'] = (change) => get().profile === profile && set(change);
   let read = false;
@@ -117,7 +117,7 @@ export async function refreshProfile(context: Context, profile: Profile): Promis
     // An export's samples are not kept, so there is never anything new in it.
     const complete = profile.source.kind === 'export' && get().history.has(range.last);
     setIfCurrent({ reading: false, problem: hasRows || complete ? null : 'empty' });
-    await inTurn(() => announce(context));
+    await inTurn(() => publish(context));
     if (hasRows) await fillHistory(context, profile);
   } catch (error) {
     if (error instanceof HealthError) {

@@ -1,10 +1,10 @@
 /** Settings, and deleting everything. Both resolve to whether they fully succeeded. */
 import { APP_PREFIX, removeRecords } from '@/storage/records';
 import { writeSettings, type Settings } from '@/storage/settings';
-import { announce } from './publish';
+import { publish } from './publish';
 import type { Context } from './app-state';
 import { openStorage } from './opening';
-import { withinPatience } from './tasks';
+import { withTimeout } from './tasks';
 
 export async function changeSettings(
   context: Context,
@@ -30,7 +30,7 @@ export async function changeSettings(
       .requestPermission()
       .catch(() => services.reports.send('notification-failed'));
   }
-  await inTurn(() => announce(context));
+  await inTurn(() => publish(context));
   return true;
 }
 
@@ -44,7 +44,7 @@ export function deleteAll(context: Context): Promise<boolean> {
       services.notifier.clear(),
       services.companion.clear(),
       services.reports.setEnabled(false),
-      profile && withinPatience(profile.source.clearWorkouts(), 'timeout'),
+      profile && withTimeout(profile.source.clearWorkouts(), 'timeout'),
     ]);
     await openStorage(context);
     return steps.every((step) => step.status === 'fulfilled');

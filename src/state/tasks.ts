@@ -17,10 +17,7 @@ export function singleFlight<Args extends unknown[], T>(
 /** How long Health may take, and the watch, whose answer can wait on a permission sheet. */
 const PATIENCE_MS = { timeout: 25_000, 'not-scheduled': 120_000 };
 
-export function withinPatience<T>(
-  answer: Promise<T>,
-  reason: keyof typeof PATIENCE_MS,
-): Promise<T> {
+export function withTimeout<T>(answer: Promise<T>, reason: keyof typeof PATIENCE_MS): Promise<T> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(() => reject(new HealthError(reason)), PATIENCE_MS[reason]);
     answer.then(resolve, reject).finally(() => clearTimeout(timer));

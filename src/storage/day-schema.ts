@@ -21,7 +21,7 @@ const measurement = { start: amount, value: amount };
 const timedKind = picklist(['easy', 'walk']);
 const verdict = object({ tier: picklist(TIERS), score: unknownOrAmount });
 
-export const DaySchema: GenericSchema<Day> = object({
+export const DaySchema: GenericSchema<Omit<Day, 'date'> & { day: number }> = object({
   day: amount,
   known: boolean(),
   sleep: nullable(

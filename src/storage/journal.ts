@@ -25,7 +25,7 @@ const PAGE_DAYS = 16;
 
 const PageSchema = array(DaySchema);
 
-const BookmarkSchema = object({
+const SyncStateSchema = object({
   /** When Health last returned anything. */
   lastRead: nullable(number()),
   /** The last day on which each type returned rows. */
@@ -39,9 +39,9 @@ const BookmarkSchema = object({
   notifiedOn: nullable(number()),
 });
 
-export type Bookmark = InferOutput<typeof BookmarkSchema>;
+export type SyncState = InferOutput<typeof SyncStateSchema>;
 
-export const NO_BOOKMARK: Bookmark = {
+export const NEVER_SYNCED: SyncState = {
   lastRead: null,
   lastRows: {},
   fillFrom: null,
@@ -52,8 +52,8 @@ export const NO_BOOKMARK: Bookmark = {
 };
 
 export interface Journal {
-  readBookmark(): Promise<Stored<Bookmark>>;
-  writeBookmark(bookmark: Bookmark): Promise<void>;
+  readSyncState(): Promise<Stored<SyncState>>;
+  writeSyncState(bookmark: SyncState): Promise<void>;
   readPage(page: number): Promise<Stored<Day[]>>;
   /** `history` must hold every stored day of the pages that the range touches. */
   writeDays(history: History, first: DayNumber, last: DayNumber): Promise<void>;
@@ -72,14 +72,21 @@ export function journalNamed(name: string): Journal {
   const prefix = `${APP_PREFIX}${name}/`;
   const pageKey = (page: number): string => `${prefix}days/${page}`;
   return {
-    readBookmark: () => readRecord(`${prefix}bookmark`, BookmarkSchema),
-    writeBookmark: (bookmark) => writeRecord(`${prefix}bookmark`, bookmark),
-    readPage: (page) => readRecord(pageKey(page), PageSchema),
+    readSyncState: () => readRecord(`${prefix}bookmark`, SyncStateSchema),
+    writeSyncState: (bookmark) => writeRecord(`${prefix}bookmark`, bookmark),
+    async readPage(page) {
+      const { value, damaged } = await readRecord(pageKey(page), PageSchema);
+      return { value: value && value.map(({ day, ...rest }) => ({ ...rest, date: day })), damaged };
+    },
     async writeDays(history, first, last) {
       for (const page of pagesOver(first, last)) {
         const numbers = daysFrom(firstDayOf(page), firstDayOf(page + 1) - 1);
         const days = numbers.map((day) => history.get(day)).filter(present);
-        if (days.length > 0) await writeRecord(pageKey(page), days);
+        if (days.length > 0)
+          await writeRecord(
+            pageKey(page),
+            days.map(({ date, ...rest }) => ({ ...rest, day: date })),
+          );
       }
     },
     remove: () => removeRecords(prefix),

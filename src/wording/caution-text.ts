@@ -54,7 +54,7 @@ export function cautionText(caution: Caution): CautionText {
       };
     case 'enough-quality':
       return {
-        short: `You went hard on ${listOf(caution.days.map(({ day }) => weekday(day)))}`,
+        short: `You went hard on ${listOf(caution.days.map(({ date: day }) => weekday(day)))}`,
         why: 'Two hard days in a week are plenty for most runners.',
       };
   }

@@ -51,7 +51,7 @@ function windowTable(
   format: (value: number) => string,
 ): Table {
   const rows = days.map((day) => ({
-    name: shortDate(day.day),
+    name: shortDate(day.date),
     value: orNone(metric(day), format),
   }));
   return { title, rows, note: rows.length === 0 ? 'Health has none from earlier days yet.' : null };
@@ -96,7 +96,7 @@ function sleepTables({ day, past }: Guidance): Table[] {
 }
 
 function workoutRows(days: readonly Day[]): FigureRow[] {
-  return days.flatMap(({ day, workouts }) =>
+  return days.flatMap(({ date: day, workouts }) =>
     workouts.map((workout) => ({
       name: `${shortDate(day)} · ${ACTIVITY_NAME[workout.activity]}`,
       value: workoutSum(workout),
@@ -114,7 +114,7 @@ function usualWeekTable({ day, past }: Guidance): Table {
   // Seven sums to a row. Each row's mean, weighted by its count, gives the usual week exactly.
   const rows = Array.from({ length: Math.ceil(sums.length / WEEK_DAYS) }, (_, index) => {
     const own = sums.slice(index * WEEK_DAYS, (index + 1) * WEEK_DAYS).reverse();
-    const last = day.day - RULES.load.usualEndsDaysAgo[0] - index * WEEK_DAYS;
+    const last = day.date - RULES.load.usualEndsDaysAgo[0] - index * WEEK_DAYS;
     return {
       name: `Ending ${dateRange(last - own.length + 1, last)}`,
       value: orNone(mean(own), whole),
@@ -139,14 +139,14 @@ function usualWeekTable({ day, past }: Guidance): Table {
 function loadTables(guidance: Guidance, birthYear: number | null): Table[] {
   const { day, past, load } = guidance;
   const rows = workoutRows(past.slice(0, WEEK_DAYS));
-  const { resting, max } = heartRange(day.day, past, birthYear);
+  const { resting, max } = heartRange(day.date, past, birthYear);
   const reserve = `Your reserve now runs from a resting ${bpm(resting)} to a maximum of ${bpm(max)}, ${birthYear === null ? 'the default without a date of birth' : 'estimated from your age'}.`;
   const week =
     rows.length > 0
       ? { rows: [...rows, { name: 'Total', value: whole(day.sevenDayLoad) }], note: reserve }
       : { rows, note: 'No workouts are recorded in these days.' };
   return [
-    { title: `Workouts, ${dateRange(day.day - WEEK_DAYS, day.day - 1)}`, ...week },
+    { title: `Workouts, ${dateRange(day.date - WEEK_DAYS, day.date - 1)}`, ...week },
     {
       title: 'Today',
       rows: [

@@ -4,7 +4,7 @@ import utc from 'dayjs/plugin/utc';
 import { DAY, MINUTE, type DayNumber } from '@/engine/support/calendar';
 import type { Instant } from '@/engine/readings/samples';
 import { roundWhole } from '@/engine/support/stats';
-import { clockMinutes, type Zone } from '@/engine/support/time-zones';
+import { clockMinutes, type TimeZone } from '@/engine/support/time-zones';
 
 dayjs.extend(utc);
 
@@ -31,7 +31,7 @@ export function dayAhead(day: DayNumber, today: DayNumber): string {
   return day - today < 7 ? weekday(day) : `next ${weekday(day)}`;
 }
 
-export function clockTime(at: Instant, zone: Zone): string {
+export function clockTime(at: Instant, zone: TimeZone): string {
   return dayjs.utc(clockMinutes(at, zone) * MINUTE).format('HH:mm');
 }
 

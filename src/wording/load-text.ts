@@ -6,7 +6,7 @@ import { RULES } from '@/engine/rules';
 import type { Activity } from '@/engine/readings/samples';
 import { usualWeekSums } from '@/engine/verdict/baseline';
 import { loadPosition } from '@/engine/verdict/verdict';
-import { loadOf } from '@/engine/readings/workouts';
+import { workoutLoad } from '@/engine/readings/workouts';
 import { count, dayAhead, decimal, duration, percent, whole } from './format';
 
 const { balanced, usualEndsDaysAgo } = RULES.load;
@@ -88,10 +88,14 @@ export function partialHistoryText({ day, past }: Guidance): string | null {
   return `Health shares only the last ${usualWeekProgress(past).days} days, so your usual week rests on those. Earlier days count as unknown, not as rest.`;
 }
 
-export function roomText({ day, advice, load: { room, current } }: Guidance): string | null {
+export function roomText({
+  day,
+  recommendation,
+  load: { room, current },
+}: Guidance): string | null {
   if (!room || (day.baseline.usualWeekLoad === 0 && current === 0)) return null;
   if (room.kind === 'over') {
-    const when = dayAhead(room.backOn, day.day);
+    const when = dayAhead(room.backOn, day.date);
     const over =
       day.baseline.usualWeekLoad === 0 ? 'more than a gentle first week' : 'above your range';
     return `The 7 days ending today are ${over}. Easing off brings them back, ${when} at the earliest.`;
@@ -99,7 +103,7 @@ export function roomText({ day, advice, load: { room, current } }: Guidance): st
   if (room.minutes === 0) return 'The 7 days ending today are at the top of your range.';
   const running = `${duration(room.minutes)}${day.workouts.length > 0 ? ' more' : ''} of easy running`;
   // On a day without running, the figure must not read as an invitation.
-  const resting = advice !== null && !isRun(advice.session.plan);
+  const resting = recommendation !== null && !isRun(recommendation.session.plan);
   if (room.kind === 'spare') {
     return resting
       ? `Your range has room for about ${running}, which keeps for another day.`
@@ -110,10 +114,10 @@ export function roomText({ day, advice, load: { room, current } }: Guidance): st
     : `About ${running} brings the 7 days ending today up to your range.`;
 }
 
-export function crossingText({ day, load, advice }: Guidance): string | null {
+export function crossingText({ day, load, recommendation }: Guidance): string | null {
   if (!load.crossesTop || load.projected === null) return null;
   // A walk on a week that is over already is the easing off, not the cause.
-  if (load.room?.kind === 'over' && advice?.session.plan.kind === 'walk') return null;
+  if (load.room?.kind === 'over' && recommendation?.session.plan.kind === 'walk') return null;
   const ratio = ratioText(load.projected, day.baseline.usualWeekLoad);
   const verb = load.room?.kind === 'over' ? 'leaves' : 'takes';
   return ratio
@@ -128,7 +132,7 @@ export function priceText({ perMinute, runs }: EasyPrice): string {
 }
 
 export function workoutSum(workout: Workout): string {
-  return `${decimal(workout.minutes)} min × ${decimal(workout.intensity, 2)} = ${whole(loadOf(workout))}`;
+  return `${decimal(workout.minutes)} min × ${decimal(workout.intensity, 2)} = ${whole(workoutLoad(workout))}`;
 }
 
 export function workoutNotes({

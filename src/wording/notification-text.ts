@@ -1,5 +1,5 @@
 import { weekdayOf, WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
-import type { Advice, Guidance } from '@/engine/guidance';
+import type { Recommendation, Guidance } from '@/engine/guidance';
 import type { WeekSummary } from '@/engine/week/summary';
 import { shortNote } from './recommendation-text';
 import { weekday } from './format';
@@ -12,11 +12,11 @@ export interface Message {
   body: string;
 }
 
-export function morningMessage(guidance: Guidance, advice: Advice): Message {
-  const caution = advice.alternative ? ` ${shortNote(guidance, advice)}` : '';
+export function morningMessage(guidance: Guidance, recommendation: Recommendation): Message {
+  const caution = recommendation.alternative ? ` ${shortNote(guidance, recommendation)}` : '';
   return {
     title: verdictLine(guidance.day.verdict),
-    body: `${reasonOf(guidance.day)}. Suggested: ${sessionPhrase(advice.session)}.${caution}`,
+    body: `${reasonOf(guidance.day)}. Suggested: ${sessionPhrase(recommendation.session)}.${caution}`,
   };
 }
 

@@ -1,6 +1,6 @@
 /** What surrounds the session: what moves, what stays, and what the runner changed. */
 import type { CautionKind, Feeling } from '@/engine/day';
-import type { Advice, Guidance } from '@/engine/guidance';
+import type { Recommendation, Guidance } from '@/engine/guidance';
 import { isRun, stepsAbove } from '@/engine/session/outline';
 import { isRebuilding } from '@/engine/session/reminders';
 import type { Session } from '@/engine/session/session';
@@ -21,32 +21,32 @@ export const FEELING_LABEL: Record<Feeling, string> = {
 export const UNWELL_OPTIONS_TEXT =
   'While you feel unwell, a day off is the only suggestion. If that changes, so can your answer on the card.';
 
-export function moveText({ day }: Guidance, advice: Advice): string {
-  const quality = sessionTitle(advice.quality);
-  const next = dayAhead(advice.nextQuality, day.day);
-  if (advice.reminder?.kind === 'on-break')
+export function moveText({ day }: Guidance, recommendation: Recommendation): string {
+  const quality = sessionTitle(recommendation.quality);
+  const next = dayAhead(recommendation.nextQuality, day.date);
+  if (recommendation.reminder?.kind === 'on-break')
     return `The ${quality} can wait until you have a few easy runs behind you.`;
-  if (advice.alternative)
+  if (recommendation.alternative)
     return `If you run easy, the ${quality} can wait until ${next} at the earliest.`;
-  if (advice.session.plan.kind === 'quality')
+  if (recommendation.session.plan.kind === 'quality')
     return `Nothing. If today does not suit, the ${quality} can wait for your next Ready day.`;
   if (day.choice.feeling === 'unwell')
     return `The ${quality}, to a Ready day once you feel well again.`;
-  return advice.qualityDue
+  return recommendation.qualityDue
     ? `The ${quality}, to your next Ready day: ${next} at the earliest.`
     : `Nothing, so soon after hard work. The next ${quality} would fit from ${next}, on a Ready day.`;
 }
 
-export function keepText({ day, load }: Guidance, advice: Advice): string {
+export function keepText({ day, load }: Guidance, recommendation: Recommendation): string {
   if (day.choice.feeling === 'unwell')
     return 'Fluids, food and sleep. Your fitness keeps for a good while.';
-  if (isRebuilding(advice.reminder) && advice.session.plan.kind !== 'off')
+  if (isRebuilding(recommendation.reminder) && recommendation.session.plan.kind !== 'off')
     return 'This week’s other runs short and easy.';
-  switch (advice.session.plan.kind) {
+  switch (recommendation.session.plan.kind) {
     case 'quality':
-      return advice.alternative
+      return recommendation.alternative
         ? 'The easy runs around it, whichever you choose today.'
-        : `Tomorrow easy. The next quality session would fit from ${dayAhead(advice.nextQuality, day.day)}.`;
+        : `Tomorrow easy. The next quality session would fit from ${dayAhead(recommendation.nextQuality, day.date)}.`;
     case 'easy':
       return load.room?.kind === 'over'
         ? 'Your easy runs. The long run could be a shorter one this week.'
@@ -61,7 +61,7 @@ export function keepText({ day, load }: Guidance, advice: Advice): string {
 /** For a session that involves running, unless a caution on the card says it already. */
 export function reminderText(
   { day, runs }: Guidance,
-  { reminder, session, cautions }: Advice,
+  { reminder, session, cautions }: Recommendation,
 ): string | null {
   const { kind } = session.plan;
   if (!reminder || runs.length > 0 || !isRun(session.plan)) return null;
@@ -81,49 +81,53 @@ export function reminderText(
         ? `You are just back from ${reminder.daysOff} days off, so ${gentler}.`
         : null;
     case 'long-run': {
-      const yesterday = reminder.day.day === day.day - 1;
+      const yesterday = reminder.day.date === day.date - 1;
       if (yesterday && cautioned('hard-yesterday')) return null;
-      return `You ran ${duration(reminder.minutes)} ${yesterday ? 'yesterday' : `on ${weekday(reminder.day.day)}`}, so ${gentler}.`;
+      return `You ran ${duration(reminder.minutes)} ${yesterday ? 'yesterday' : `on ${weekday(reminder.day.date)}`}, so ${gentler}.`;
     }
   }
 }
 
-export function movedTag(advice: Advice): string | null {
-  const { movedFrom, session } = advice;
+export function movedTag(recommendation: Recommendation): string | null {
+  const { movedFrom, session } = recommendation;
   return movedFrom !== null && session.plan.kind === 'quality'
     ? `Moved from ${weekday(movedFrom)}`
     : null;
 }
 
 /** What the check-in or an adjustment changed, and why. */
-export function changeNote({ day }: Guidance, advice: Advice): string | null {
+export function changeNote({ day }: Guidance, recommendation: Recommendation): string | null {
   const { feeling } = day.choice;
   if (feeling === 'unwell') {
     return 'You feel unwell, so today is a day off, whatever the score. See a clinician for fever, chest pain or breathlessness.';
   }
-  if (advice.adjusted) {
-    return `Your choice, in place of ${sessionPhrase(advice.suggested)}.`;
+  if (recommendation.adjusted) {
+    return `Your choice, in place of ${sessionPhrase(recommendation.suggested)}.`;
   }
   if (feeling !== 'tired') return null;
-  if (advice.original.plan.kind === 'off')
+  if (recommendation.original.plan.kind === 'off')
     return 'You feel tired or sore, and today is a day off already.';
-  return `You feel tired or sore, so this is one step down from ${sessionPhrase(advice.original)}. The verdict stays ${TIER_WORD[day.verdict.tier]}.`;
+  return `You feel tired or sore, so this is one step down from ${sessionPhrase(recommendation.original)}. The verdict stays ${TIER_WORD[day.verdict.tier]}.`;
 }
 
 /** One line under the session, for a notification or a widget: a caution, a change, or the frame. */
-export function shortNote({ day }: Guidance, advice: Advice): string {
-  const [caution] = advice.cautions;
-  if (advice.alternative && caution)
+export function shortNote({ day }: Guidance, recommendation: Recommendation): string {
+  const [caution] = recommendation.cautions;
+  if (recommendation.alternative && caution)
     return `${cautionText(caution).short}, so an easy run may suit better.`;
-  if (advice.adjusted) return 'Your choice for today.';
+  if (recommendation.adjusted) return 'Your choice for today.';
   const { feeling } = day.choice;
   if (feeling === null || feeling === 'good') return 'A suggestion to start from.';
   return `Eased, as you feel ${FEELING_LABEL[feeling].toLowerCase()}.`;
 }
 
 /** What the body's signals say about a session that is harder than the suggestion. */
-export function harderText({ day }: Guidance, advice: Advice, option: Session): string | null {
-  if (stepsAbove(option.plan, advice.suggested.plan) <= 0) return null;
+export function harderText(
+  { day }: Guidance,
+  recommendation: Recommendation,
+  option: Session,
+): string | null {
+  if (stepsAbove(option.plan, recommendation.suggested.plan) <= 0) return null;
   const delta = hrvDeltaPct(day) ?? 0;
   const signs = [
     day.choice.feeling === 'tired' && 'you feel tired or sore',
@@ -132,7 +136,7 @@ export function harderText({ day }: Guidance, advice: Advice, option: Session): 
   ].filter((sign) => sign !== false);
   const body =
     signs.length > 0 ? capitalised(listOf(signs)) : 'Your signals are ordinary today, not strong';
-  const caution = option.plan.kind === 'quality' && advice.cautions[0];
+  const caution = option.plan.kind === 'quality' && recommendation.cautions[0];
   return `${body}.${caution ? ` ${cautionText(caution).short}.` : ''} It may feel harder than usual.`;
 }
 

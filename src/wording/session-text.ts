@@ -1,10 +1,10 @@
 /** The session is always a suggestion: calm, specific, and never an order. */
-import type { Plan } from '@/engine/day';
+import type { SessionOutline } from '@/engine/day';
 import { blockBpm, type Block, type MainBlock, type Session } from '@/engine/session/session';
 import type { HeartRange } from '@/engine/readings/workouts';
 import { duration } from './format';
 
-export const KIND_NAME: Record<Plan['kind'], string> = {
+export const KIND_NAME: Record<SessionOutline['kind'], string> = {
   quality: 'Quality',
   easy: 'Easy run',
   walk: 'Walk',
@@ -105,7 +105,7 @@ export function feelText({ plan, blocks: [, main] }: Session): string {
   }
 }
 
-const FIRST_MINUTES: Record<Plan['kind'], string> = {
+const FIRST_MINUTES: Record<SessionOutline['kind'], string> = {
   quality:
     'If your legs feel heavy or your pulse runs high in the first ten minutes, an easy run is the better session.',
   easy: 'If easy pace feels like work in the first ten minutes, slowing down or walking counts too.',
@@ -113,6 +113,6 @@ const FIRST_MINUTES: Record<Plan['kind'], string> = {
   off: 'You know things about today that your watch does not.',
 };
 
-export function startingPointText({ kind }: Plan): string {
+export function startingPointText({ kind }: SessionOutline): string {
   return `A starting point, not a prescription. ${FIRST_MINUTES[kind]}`;
 }

@@ -1,5 +1,5 @@
 import type { Instant } from '@/engine/readings/samples';
-import { localDay, type Zone } from '@/engine/support/time-zones';
+import { localDay, type TimeZone } from '@/engine/support/time-zones';
 import { dateWithYear } from './format';
 
 type Plan = 'monthly' | 'yearly';
@@ -31,7 +31,7 @@ export function buyLabel({ price, trialDays }: Offer): string {
 export function subscriptionText(
   { plan, expiresAt, inTrial }: { plan: Plan | null; expiresAt: Instant | null; inTrial: boolean },
   now: Instant,
-  zone: Zone,
+  zone: TimeZone,
 ): string {
   if (plan === null || expiresAt === null)
     return 'Free. A subscription opens the long-range trends.';

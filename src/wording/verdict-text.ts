@@ -4,7 +4,7 @@ import type { Doubt } from '@/engine/verdict/doubt';
 import { RULES } from '@/engine/rules';
 import { hrvDeltaPct } from '@/engine/verdict/verdict';
 import { clockTime, count, ms, NO_VALUE, signed } from './format';
-import type { Zone } from '@/engine/support/time-zones';
+import type { TimeZone } from '@/engine/support/time-zones';
 
 const { baselineNights: NIGHTS, fallbackHours } = RULES.hrv;
 
@@ -86,7 +86,7 @@ export function changeText(points: number): string {
   return points === 0 ? 'Same as yesterday' : `${signed(points)} since yesterday`;
 }
 
-export function revisedText({ revised }: Day, zone: Zone): string | null {
+export function revisedText({ revised }: Day, zone: TimeZone): string | null {
   if (!revised) return null;
   return `Updated at ${clockTime(revised.at, zone)} with new data from Health. Earlier: ${verdictLine(revised.from)}.`;
 }

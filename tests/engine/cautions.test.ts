@@ -88,11 +88,13 @@ test('several come in their fixed order, and the session leads with an easy run'
     [-1]: { run: 100 },
     [-4]: { run: 100 },
   });
-  const { day, advice } = guide(samples);
+  const { day, recommendation } = guide(samples);
   expect(day.cautions).toEqual(['body-signal', 'hard-yesterday', 'enough-quality']);
-  expect([advice?.session.plan.kind, advice?.alternative?.plan]).toEqual([
+  expect([recommendation?.session.plan.kind, recommendation?.alternative?.plan]).toEqual([
     'quality',
     { kind: 'easy', minutes: 30 },
   ]);
-  expect(guide(samples, { 0: { plan: advice!.session.plan } }).advice?.alternative).toBeNull();
+  expect(
+    guide(samples, { 0: { plan: recommendation!.session.plan } }).recommendation?.alternative,
+  ).toBeNull();
 });

@@ -10,10 +10,10 @@ const scoring = (score: number, more: Entry = {}) =>
 /** The same score, but one that a co-signal had a part in. */
 const resting = (score: number) => scoring(score + 10, { sleep: 470 });
 const planOf = (samples: any, choice = {}) =>
-  planKey(guide(samples, { 0: choice }).advice!.session.plan);
+  planKey(guide(samples, { 0: choice }).recommendation!.session.plan);
 const optionsOf = (samples: any, choice = {}) =>
   guide(samples, { 0: choice })
-    .advice!.options.map(({ plan }) => planKey(plan))
+    .recommendation!.options.map(({ plan }) => planKey(plan))
     .join(' ');
 
 describe('the session', () => {
@@ -38,7 +38,7 @@ describe('the session', () => {
       offset === 0 ? { hrv: 70 } : offset % 7 === 0 && { run: weekly },
     );
     const sessions = ['intervals', 'tempo'].map(
-      (qualityPref) => guide(samples, {}, { qualityPref }).advice!.session,
+      (qualityPref) => guide(samples, {}, { qualityPref }).recommendation!.session,
     );
     expect(sessions.flatMap((session) => [sessionTitle(session), session.durationMin])).toEqual(
       expected,
@@ -47,10 +47,9 @@ describe('the session', () => {
 
   test('an easy run takes the chosen zone, and a walk zone 1', () => {
     const blocksOf = (samples: any) =>
-      guide(samples, {}, { easyZone: 3 }).advice!.session.blocks.map(({ minutes, hrZone }) => [
-        minutes,
-        hrZone,
-      ]);
+      guide(samples, {}, { easyZone: 3 }).recommendation!.session.blocks.map(
+        ({ minutes, hrZone }) => [minutes, hrZone],
+      );
     expect(blocksOf(scoring(50))).toEqual([
       [10, null],
       [30, 3],
@@ -88,10 +87,12 @@ describe('the check-in', () => {
     const unwell = guide(scoring(80), { 0: { feeling: 'unwell' } });
     const tired = guide(scoring(80), { 0: { feeling: 'tired' } });
     expect(unwell.day.verdict).toEqual({ tier: 'ready', score: 80 });
-    expect(changeNote(unwell, unwell.advice!)).toContain(
+    expect(changeNote(unwell, unwell.recommendation!)).toContain(
       'clinician for fever, chest pain or breathlessness',
     );
-    expect(changeNote(tired, tired.advice!)).toContain('one step down from 6 × 1 min intervals');
+    expect(changeNote(tired, tired.recommendation!)).toContain(
+      'one step down from 6 × 1 min intervals',
+    );
   });
 
   test('feeling worse drops an earlier adjustment, unless that was easier still', () => {
@@ -130,11 +131,11 @@ describe('Adjust', () => {
 
   test('the harder step says what the body’s signals say', () => {
     const guidance = guide(diary(-7, { 0: { hrv: 49, sleep: 470 }, [-1]: { run: 100 } }));
-    const [harder, same] = [guidance.advice!.options[0], guidance.advice!.session];
-    expect(harderText(guidance, guidance.advice!, harder)).toMatch(
+    const [harder, same] = [guidance.recommendation!.options[0], guidance.recommendation!.session];
+    expect(harderText(guidance, guidance.recommendation!, harder)).toMatch(
       /HRV is 2% below .* sleep was short\. You ran 1 h 40 yesterday\./,
     );
-    expect(harderText(guidance, guidance.advice!, same)).toBeNull();
+    expect(harderText(guidance, guidance.recommendation!, same)).toBeNull();
   });
 });
 
@@ -191,7 +192,7 @@ describe('Move and Keep', () => {
     );
   const [READY, EASY] = [{ hrv: 70 }, { hrv: 50 }];
   const tagOf = (entries: any, choices = {}) =>
-    movedTag(week({ ...entries, 0: READY }, choices).advice!);
+    movedTag(week({ ...entries, 0: READY }, choices).recommendation!);
 
   test('a moved session comes back on the next Ready day, once', () => {
     expect(tagOf({ [-1]: EASY })).toBe('Moved from Tuesday');
@@ -212,7 +213,10 @@ describe('Move and Keep', () => {
   test('the Move line names the session and the first day with room for it', () => {
     const lineOf = (entries: any) => {
       const guidance = week(entries);
-      return [moveText(guidance, guidance.advice!), guidance.advice!.nextQuality - TODAY];
+      return [
+        moveText(guidance, guidance.recommendation!),
+        guidance.recommendation!.nextQuality - TODAY,
+      ];
     };
     expect(lineOf({ 0: EASY })).toEqual([
       expect.stringMatching(/6 × 1 min intervals.*tomorrow/),

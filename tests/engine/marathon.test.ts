@@ -20,7 +20,7 @@ function qualityOffers(offsets: number[]) {
     .flatMap((history) =>
       offsets.map((offset) => guidanceFor(history, TODAY + offset, DEFAULT_PREFERENCES)),
     )
-    .filter(({ advice }) => advice?.session.plan.kind === 'quality');
+    .filter(({ recommendation }) => recommendation?.session.plan.kind === 'quality');
   expect(offers.length).toBeGreaterThan(0);
   return offers;
 }
@@ -33,16 +33,16 @@ test.each([
   ],
   ['the first day back', [FIRST_DAY_BACK], 'back-from-break'],
 ])('quality is never offered on %s without a caution', (_, offsets, caution) => {
-  for (const { day, advice } of qualityOffers(offsets)) {
+  for (const { day, recommendation } of qualityOffers(offsets)) {
     expect(day.cautions).toContain(caution);
-    expect(advice?.alternative?.plan.kind).toBe('easy');
+    expect(recommendation?.alternative?.plan.kind).toBe('easy');
   }
 });
 
 test('the first morning of the cold is a day off', () => {
   for (const history of histories) {
     expect(
-      guidanceFor(history, TODAY + COLD[0], DEFAULT_PREFERENCES).advice?.session.plan.kind,
+      guidanceFor(history, TODAY + COLD[0], DEFAULT_PREFERENCES).recommendation?.session.plan.kind,
     ).toBe('off');
   }
 });
@@ -51,7 +51,7 @@ test('the first morning of the cold is a day off', () => {
 function textsOn(offset: number) {
   return histories.map((history) => {
     const day = history.get(TODAY + offset)!;
-    return morningText(new Map(history).set(day.day, { ...day, workouts: [] }), day.day);
+    return morningText(new Map(history).set(day.date, { ...day, workouts: [] }), day.date);
   });
 }
 

@@ -69,7 +69,7 @@ test('the ledger adds up to the ring, and no text holds NaN, Infinity, undefined
       for (const day of history.values()) {
         const total = ledgerOf(day)?.lines.reduce((sum, { points }) => sum + points, 0) ?? null;
         expect(total).toBe(day.verdict.score);
-        JSON.stringify(reportDay(history, day.day), (_, value) => {
+        JSON.stringify(reportDay(history, day.date), (_, value) => {
           if (typeof value === 'string' || typeof value === 'number')
             expect(`${value}`).not.toMatch(/NaN|Infinity|undefined|null/);
           return value;

@@ -136,7 +136,7 @@ describe('nothing is erased', () => {
     const before = state().history;
     setClock(-40, 9);
     await relaunch();
-    expect(today().day).toBe(TODAY - 40);
+    expect(today().date).toBe(TODAY - 40);
     setClock(0, 8);
     expect(await everythingStored()).toEqual(before);
   });
@@ -200,7 +200,7 @@ describe('travel', () => {
     device.zone = honolulu;
     setClock(-1, 21, honolulu);
     await refresh();
-    expect([today().day, dayAt(0).hrv?.ms]).toEqual([TODAY - 1, 50]);
+    expect([today().date, dayAt(0).hrv?.ms]).toEqual([TODAY - 1, 50]);
     night(0, honolulu, 40);
     setClock(0, 8, honolulu);
     await refresh();

@@ -38,7 +38,9 @@ test('format version 1 opens whole, with Health out of reach', async () => {
     key.includes('/days/') ? data : [],
   );
   expect(state()).toMatchObject({ phase: 'open', repaired: false });
-  expect([...state().history.values()]).toEqual(days);
+  expect([...state().history.values()]).toEqual(
+    days.map(({ day, ...rest }) => ({ ...rest, date: day })),
+  );
   expect(days).toHaveLength(25);
   expect(today()).toMatchObject({
     verdict: { tier: 'easy' },

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { gap, size } from '@/theme';
+import { space, size } from '@/theme';
 import { layout } from '../ui/layout';
-import { Words } from '../ui/AppText';
+import { AppText } from '../ui/AppText';
 
-/** The width inside a panel. Working it out saves the second render that measuring would take. */
-export function usePanelWidth(): number {
-  return Math.min(useWindowDimensions().width, size.column) - 4 * gap.gutter - 2;
+/** The width inside a card. Working it out saves the second render that measuring would take. */
+export function useCardWidth(): number {
+  return Math.min(useWindowDimensions().width, size.column) - 4 * space.lg - 2;
 }
 
 interface Props {
@@ -20,14 +20,14 @@ interface Props {
 
 export function ChartFrame({ spoken, ends, children }: Props): ReactElement {
   return (
-    <View accessible role="img" aria-label={spoken} style={layout.tight}>
+    <View accessible role="img" aria-label={spoken} style={layout.stackXs}>
       {children}
       {ends && (
-        <View style={layout.ends}>
+        <View style={layout.spaceBetween}>
           {ends.map((label, index) => (
-            <Words key={index} kind="small" maxScale={1.3}>
+            <AppText key={index} variant="small" maxScale={1.3}>
               {label}
-            </Words>
+            </AppText>
           ))}
         </View>
       )}

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { DayNumber } from '@/engine/support/calendar';
-import { color, corner, gap } from '@/theme';
+import { palette, radii, space } from '@/theme';
 import { NO_VALUE, weekday, weekdayLetter, whole } from '@/wording/format';
-import { Words } from '../ui/AppText';
+import { AppText } from '../ui/AppText';
 import { ChartFrame } from './ChartFrame';
 
 const TALLEST = 56;
@@ -17,7 +17,7 @@ interface Props {
   fill?: string;
 }
 
-export function DayBars({ name, bars, fill = color.textMuted }: Props): ReactElement {
+export function DayBars({ name, bars, fill = palette.textMuted }: Props): ReactElement {
   const most = Math.max(1, ...bars.map(({ value }) => value ?? 0));
   const spoken = bars.map(
     ({ day, value }) => `${weekday(day)} ${value === null ? 'unknown' : whole(value)}`,
@@ -27,9 +27,13 @@ export function DayBars({ name, bars, fill = color.textMuted }: Props): ReactEle
       <View style={styles.bars}>
         {bars.map(({ day, value }) => (
           <View key={day} style={styles.day}>
-            <Words kind="small" ink={value ? color.textSoft : color.textMuted} maxScale={1.2}>
+            <AppText
+              variant="small"
+              color={value ? palette.textSoft : palette.textMuted}
+              maxScale={1.2}
+            >
               {value === null ? NO_VALUE : whole(value)}
-            </Words>
+            </AppText>
             <View
               style={[
                 styles.bar,
@@ -38,9 +42,9 @@ export function DayBars({ name, bars, fill = color.textMuted }: Props): ReactEle
                   : null,
               ]}
             />
-            <Words kind="small" maxScale={1.2}>
+            <AppText variant="small" maxScale={1.2}>
               {weekdayLetter(day)}
-            </Words>
+            </AppText>
           </View>
         ))}
       </View>
@@ -50,6 +54,6 @@ export function DayBars({ name, bars, fill = color.textMuted }: Props): ReactEle
 
 const styles = StyleSheet.create({
   bars: { flexDirection: 'row', alignItems: 'flex-end' },
-  day: { flex: 1, alignItems: 'center', gap: gap.hair },
-  bar: { width: 14, height: 2, borderRadius: corner.tag / 2, backgroundColor: color.edgeStrong },
+  day: { flex: 1, alignItems: 'center', gap: space.xs },
+  bar: { width: 14, height: 2, borderRadius: radii.sm / 2, backgroundColor: palette.edgeStrong },
 });

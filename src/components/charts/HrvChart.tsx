@@ -4,9 +4,9 @@ import { normalBand } from '@/engine/verdict/baseline';
 import type { Day } from '@/engine/day';
 import { seriesSummary } from '@/wording/chart-text';
 import { ms, orNone } from '@/wording/format';
-import { Blank } from '../ui/EmptyState';
-import { Panel } from '../ui/Card';
-import { Words } from '../ui/AppText';
+import { EmptyState } from '../ui/EmptyState';
+import { Card } from '../ui/Card';
+import { AppText } from '../ui/AppText';
 import { endsOf, LineChart } from './LineChart';
 
 /** Overnight HRV, each night against the normal range that it was judged by. */
@@ -24,13 +24,13 @@ export function HrvChart({
   });
   if (readings.every(({ value }) => value === null)) {
     return (
-      <Panel testID={testID} title={title}>
-        <Blank
+      <Card testID={testID} title={title}>
+        <EmptyState
           icon="pulse"
           title="No HRV yet"
           text="Wear your Apple Watch to bed and each night appears here."
         />
-      </Panel>
+      </Card>
     );
   }
   const { value, band } = readings[readings.length - 1] ?? {};
@@ -38,13 +38,13 @@ export function HrvChart({
     ? `The band is your normal range, now ${Math.round(band[0])}–${ms(band[1])}.`
     : 'Your normal range appears once there is a baseline.';
   return (
-    <Panel testID={testID} title={title} value={orNone(value, ms)}>
+    <Card testID={testID} title={title} value={orNone(value, ms)}>
       <LineChart
         readings={readings}
         ends={endsOf(nights)}
         spoken={`${seriesSummary(title, readings, ms)} ${caption}`}
       />
-      <Words kind="small">{caption}</Words>
-    </Panel>
+      <AppText variant="small">{caption}</AppText>
+    </Card>
   );
 }

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import Svg, { Path, Text } from 'react-native-svg';
 
 import { present } from '@/engine/support/collections';
-import { color, tone, typeScale } from '@/theme';
+import { palette, tone, typography } from '@/theme';
 import { dayAndMonth, monthAndYear, whole } from '@/wording/format';
-import { ChartFrame, usePanelWidth } from './ChartFrame';
+import { ChartFrame, useCardWidth } from './ChartFrame';
 import { dotPath, linePath, stretches, type Point } from './paths';
 
 const HEIGHT = 132;
@@ -26,15 +26,15 @@ interface Props {
 }
 
 /** Labels for the first and last of a run of days. */
-export function endsOf(days: readonly { day: number }[]): [string, string] {
-  const [first, last] = [days[0]?.day ?? 0, days[days.length - 1]?.day ?? 0];
+export function endsOf(days: readonly { date: number }[]): [string, string] {
+  const [first, last] = [days[0]?.date ?? 0, days[days.length - 1]?.date ?? 0];
   const label = last - first > 300 ? monthAndYear : dayAndMonth;
   return [label(first), label(last)];
 }
 
 /** Needs at least one value. The scale fits the data and does not start at zero. */
 export function LineChart({ readings, ends, spoken }: Props): ReactElement {
-  const width = usePanelWidth();
+  const width = useCardWidth();
   const levels = readings.flatMap(({ value, band }) => [value, ...(band ?? [])]).filter(present);
   const low = Math.floor(Math.min(...levels));
   const high = Math.max(Math.ceil(Math.max(...levels)), low + 1);
@@ -68,25 +68,25 @@ export function LineChart({ readings, ends, spoken }: Props): ReactElement {
   return (
     <ChartFrame spoken={spoken} ends={ends}>
       <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`}>
-        <Path d={bands.join('')} fill={tone.green.wash} />
+        <Path d={bands.join('')} fill={tone.green.background} />
         <Path
           d={stretches(points).map(linePath).join('')}
           fill="none"
-          stroke={color.textMuted}
+          stroke={palette.textMuted}
           strokeWidth={1.5}
           strokeLinejoin="round"
         />
-        <Path d={dots(false)} fill={color.text} />
-        <Path d={dots(true)} fill={color.easy} />
+        <Path d={dots(false)} fill={palette.text} />
+        <Path d={dots(true)} fill={palette.easy} />
         {[low, high].map((level) => (
           <Text
             key={level}
             x={width}
             y={y(level) + 4}
             textAnchor="end"
-            fill={color.textMuted}
-            fontFamily={typeScale.small.fontFamily}
-            fontSize={typeScale.small.fontSize}
+            fill={palette.textMuted}
+            fontFamily={typography.small.fontFamily}
+            fontSize={typography.small.fontSize}
           >
             {whole(level)}
           </Text>

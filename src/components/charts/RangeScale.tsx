@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import Svg, { Line, Path, Text } from 'react-native-svg';
 
 import { clamp } from '@/engine/support/stats';
-import { color, tone, typeScale } from '@/theme';
-import { ChartFrame, usePanelWidth } from './ChartFrame';
+import { palette, tone, typography } from '@/theme';
+import { ChartFrame, useCardWidth } from './ChartFrame';
 import { boxPath, dotPath } from './paths';
 
 const HEIGHT = 46;
@@ -24,12 +24,12 @@ interface Props {
 
 /** One mark, centred on `x`. The shapes differ, so that colour is not alone. */
 export function Mark({ shape, x, y }: { shape: MarkShape; x: number; y: number }): ReactElement {
-  if (shape === 'tick') return <Path d={boxPath([x, y], 3, 18)} fill={color.text} />;
+  if (shape === 'tick') return <Path d={boxPath([x, y], 3, 18)} fill={palette.text} />;
   if (shape === 'dot')
     return (
-      <Path d={dotPath([x, y], 5.5)} fill={color.text} stroke={color.card} strokeWidth={1.5} />
+      <Path d={dotPath([x, y], 5.5)} fill={palette.text} stroke={palette.card} strokeWidth={1.5} />
     );
-  return <Path d={dotPath([x, y], 7)} fill="none" stroke={color.actionText} strokeWidth={2.5} />;
+  return <Path d={dotPath([x, y], 7)} fill="none" stroke={palette.actionText} strokeWidth={2.5} />;
 }
 
 /** Where a few values lie against a range. */
@@ -40,14 +40,14 @@ export function RangeScale({
   marks,
   spoken,
 }: Props): ReactElement {
-  const width = usePanelWidth();
+  const width = useCardWidth();
   const x = (value: number): number =>
     INSET + clamp((value - least) / (most - least), 0, 1) * (width - 2 * INSET);
   const bar = { y1: MIDDLE, y2: MIDDLE, strokeWidth: 8, strokeLinecap: 'round' } as const;
   return (
     <ChartFrame spoken={spoken}>
       <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`}>
-        <Line {...bar} x1={4} x2={width - 4} stroke={color.edge} />
+        <Line {...bar} x1={4} x2={width - 4} stroke={palette.edge} />
         <Line
           {...bar}
           x1={x(range[0])}
@@ -65,9 +65,9 @@ export function RangeScale({
             x={x(range[side] ?? 0) + (side === 0 ? -2 : 2)}
             y={HEIGHT - 5}
             textAnchor={side === 0 ? 'end' : 'start'}
-            fill={color.textMuted}
-            fontFamily={typeScale.small.fontFamily}
-            fontSize={typeScale.small.fontSize}
+            fill={palette.textMuted}
+            fontFamily={typography.small.fontFamily}
+            fontSize={typography.small.fontSize}
           >
             {label}
           </Text>

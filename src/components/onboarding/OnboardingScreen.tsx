@@ -4,15 +4,15 @@ import { StyleSheet, View } from 'react-native';
 
 import { RULES } from '@/engine/rules';
 import { advisor, useApp } from '@/state/instance';
-import { color, corner, gap, tone } from '@/theme';
+import { palette, radii, space, tone } from '@/theme';
 import { DISCLAIMER, STORAGE_PROBLEM } from '@/wording/status-text';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { Page } from '../ui/Screen';
-import { Panel } from '../ui/Card';
+import { Screen } from '../ui/Screen';
+import { Card } from '../ui/Card';
 import { toast } from '../ui/Toasts';
-import { Words } from '../ui/AppText';
+import { AppText } from '../ui/AppText';
 
 const CARDS = [
   {
@@ -66,7 +66,7 @@ export function OnboardingScreen(): ReactElement {
         {step > 0 && (
           <Button
             testID="onboarding-back"
-            look="quiet"
+            variant="link"
             label="Back"
             onPress={() => setStep(step - 1)}
           />
@@ -75,11 +75,11 @@ export function OnboardingScreen(): ReactElement {
     </>
   );
   return (
-    <Page testID="onboarding" footer={footer}>
-      <View style={layout.ends}>
-        <Words kind="label" ink={color.action} maxScale={1.3}>
+    <Screen testID="onboarding" footer={footer}>
+      <View style={layout.spaceBetween}>
+        <AppText variant="label" color={palette.action} maxScale={1.3}>
           HR Advisor
-        </Words>
+        </AppText>
         <View
           accessible
           role="img"
@@ -92,36 +92,36 @@ export function OnboardingScreen(): ReactElement {
         </View>
       </View>
       <View style={styles.middle}>
-        <Panel style={styles.card}>
+        <Card style={styles.card}>
           <View style={styles.badge}>
-            <Icon name={icon} size={30} ink={tone.orange.ink} />
+            <Icon name={icon} size={30} color={tone.orange.color} />
           </View>
-          <Words kind="display" role="heading" aria-level={1} maxScale={1.3}>
+          <AppText variant="display" role="heading" aria-level={1} maxScale={1.3}>
             {title}
-          </Words>
-          <Words kind="lead">{text}</Words>
-          <Words ink={color.textMuted}>{more}</Words>
-        </Panel>
+          </AppText>
+          <AppText variant="lead">{text}</AppText>
+          <AppText color={palette.textMuted}>{more}</AppText>
+        </Card>
       </View>
-    </Page>
+    </Screen>
   );
 }
 
 const styles = StyleSheet.create({
   middle: { flexGrow: 1, justifyContent: 'center' },
-  card: { paddingVertical: gap.wide },
+  card: { paddingVertical: space.xl },
   badge: {
     alignSelf: 'flex-start',
-    padding: gap.gutter,
-    borderRadius: corner.card,
-    backgroundColor: color.actionDeep,
+    padding: space.lg,
+    borderRadius: radii.lg,
+    backgroundColor: palette.actionDeep,
   },
   step: {
-    width: gap.wide,
-    height: gap.hair,
-    borderRadius: corner.pill,
-    backgroundColor: color.edgeStrong,
+    width: space.xl,
+    height: space.xs,
+    borderRadius: radii.pill,
+    backgroundColor: palette.edgeStrong,
   },
-  reached: { backgroundColor: color.action },
+  reached: { backgroundColor: palette.action },
   back: { minHeight: 44 },
 });

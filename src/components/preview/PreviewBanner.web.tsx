@@ -4,16 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import { advisor, useApp } from '@/state/instance';
 import { readPreview, writePreview, type Preview } from '@/preview/preview-record';
-import { gap, tone } from '@/theme';
+import { space, tone } from '@/theme';
 import { count, percent } from '@/wording/format';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
-import { Meter } from '../ui/ProgressBar';
+import { ProgressBar } from '../ui/ProgressBar';
 import { Note } from '../ui/Note';
-import { Panel, SectionTitle } from '../ui/Card';
+import { Card, SectionTitle } from '../ui/Card';
 import { Pill } from '../ui/Pill';
 import { toast } from '../ui/Toasts';
-import { Words } from '../ui/AppText';
+import { AppText } from '../ui/AppText';
 
 async function showToday(): Promise<void> {
   await advisor.reopen();
@@ -67,17 +67,17 @@ export function PreviewBanner({ full = false }: { full?: boolean }): ReactElemen
         }}
       />
       {job && (
-        <View testID="export-progress" style={layout.tight}>
-          <View style={layout.ends}>
-            <Words>{`Reading your export, ${percent(job.share)}`}</Words>
+        <View testID="export-progress" style={layout.stackXs}>
+          <View style={layout.spaceBetween}>
+            <AppText>{`Reading your export, ${percent(job.share)}`}</AppText>
             <Button
               testID="cancel-export"
-              look="quiet"
+              variant="link"
               label="Cancel"
               onPress={() => job.control.abort()}
             />
           </View>
-          <Meter share={job.share} label="Reading your export" />
+          <ProgressBar share={job.share} label="Reading your export" />
         </View>
       )}
       {failure && (
@@ -101,8 +101,8 @@ export function PreviewBanner({ full = false }: { full?: boolean }): ReactElemen
 
   if (!full) {
     return (
-      <View style={layout.stack}>
-        <View style={[layout.ends, styles.slim]}>
+      <View style={layout.stackSm}>
+        <View style={[layout.spaceBetween, styles.slim]}>
           <Pill
             text={fromExport ? 'Your export' : 'Sample data'}
             icon={fromExport ? 'document' : 'flask'}
@@ -110,7 +110,7 @@ export function PreviewBanner({ full = false }: { full?: boolean }): ReactElemen
           {!job && (
             <Button
               testID="open-export"
-              look="quiet"
+              variant="link"
               label={fromExport ? 'Open another' : 'Open your export'}
               onPress={choose}
             />
@@ -121,17 +121,17 @@ export function PreviewBanner({ full = false }: { full?: boolean }): ReactElemen
     );
   }
   return (
-    <View style={layout.stack}>
+    <View style={layout.stackSm}>
       <SectionTitle>Preview data</SectionTitle>
-      <Panel>
-        <Words>
+      <Card>
+        <AppText>
           To try your own data, tap your picture in the Health app, then Export All Health Data. The
           file is read in this browser and goes nowhere.
-        </Words>
+        </AppText>
         {!job && (
           <Button
             testID="settings-open-export"
-            look="second"
+            variant="secondary"
             icon="document"
             label="Open a Health export"
             onPress={choose}
@@ -140,15 +140,15 @@ export function PreviewBanner({ full = false }: { full?: boolean }): ReactElemen
         {preview?.opened && (
           <Button
             testID="switch-data"
-            look="quiet"
+            variant="link"
             label={fromExport ? 'Show the sample runner' : 'Show your export'}
             onPress={() => switchData(preview)}
           />
         )}
         {status}
-      </Panel>
+      </Card>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ slim: { marginVertical: -gap.tight } });
+const styles = StyleSheet.create({ slim: { marginVertical: -space.sm } });

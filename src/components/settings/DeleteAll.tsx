@@ -1,13 +1,13 @@
 import { useState, type ReactElement } from 'react';
 
 import { advisor } from '@/state/instance';
-import { color } from '@/theme';
+import { palette } from '@/theme';
 import { Button } from '../ui/Button';
 import { IconRow } from '../ui/IconRow';
 import { Sheet } from '../ui/Sheet';
-import { Tap } from '../ui/Touchable';
+import { Touchable } from '../ui/Touchable';
 import { toast } from '../ui/Toasts';
-import { Words } from '../ui/AppText';
+import { AppText } from '../ui/AppText';
 
 export function DeleteAll(): ReactElement {
   const [step, setStep] = useState<'idle' | 'asking' | 'deleting'>('idle');
@@ -26,24 +26,24 @@ export function DeleteAll(): ReactElement {
 
   return (
     <>
-      <Tap testID="delete-all" onPress={() => setStep('asking')}>
+      <Touchable testID="delete-all" onPress={() => setStep('asking')}>
         <IconRow
           icon="trash"
-          ink={color.dangerText}
+          color={palette.dangerText}
           title="Delete all data"
           text="Apple Health is left as it is."
         />
-      </Tap>
+      </Touchable>
       {step !== 'idle' && (
         <Sheet testID="delete-sheet" title="Delete all data?" onClose={() => setStep('idle')}>
-          <Words>
+          <AppText>
             This removes your verdicts, check-ins and settings, and clears notifications, widgets
             and the watch. It cannot be undone. Apple Health is left as it is, and a purchase can be
             restored.
-          </Words>
+          </AppText>
           <Button
             testID="confirm-delete"
-            look="danger"
+            variant="danger"
             icon="trash"
             label="Delete everything"
             busy={step === 'deleting'}
@@ -51,7 +51,7 @@ export function DeleteAll(): ReactElement {
           />
           <Button
             testID="cancel-delete"
-            look="second"
+            variant="secondary"
             label="Keep my data"
             onPress={() => setStep('idle')}
           />

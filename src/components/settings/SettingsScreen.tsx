@@ -5,22 +5,22 @@ import { StyleSheet, View } from 'react-native';
 import { ZONES } from '@/engine/session/session';
 import { advisor, useApp } from '@/state/instance';
 import type { Settings } from '@/storage/settings';
-import { gap, tone } from '@/theme';
+import { space, tone } from '@/theme';
 import { DISCLAIMER } from '@/wording/status-text';
 import { subscriptionText } from '@/wording/subscription-text';
 import { PreviewBanner } from '../preview/PreviewBanner';
 import { openSystemSettings } from '../shell/system-settings';
 import { Button } from '../ui/Button';
-import { Choices } from '../ui/RadioGroup';
+import { RadioGroup } from '../ui/RadioGroup';
 import { Icon } from '../ui/Icon';
 import { IconRow } from '../ui/IconRow';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
-import { Page } from '../ui/Screen';
-import { Panel, RowPanel, SectionTitle } from '../ui/Card';
-import { Tap } from '../ui/Touchable';
+import { Screen } from '../ui/Screen';
+import { Card, ListCard, SectionTitle } from '../ui/Card';
+import { Touchable } from '../ui/Touchable';
 import { toast } from '../ui/Toasts';
-import { Words } from '../ui/AppText';
+import { AppText } from '../ui/AppText';
 import { DeleteAll } from './DeleteAll';
 import { SwitchRow } from './SwitchRow';
 
@@ -42,7 +42,7 @@ async function save(change: Partial<Settings>): Promise<void> {
 
 function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
-    <View style={layout.stack}>
+    <View style={layout.stackSm}>
       <SectionTitle>{title}</SectionTitle>
       {children}
     </View>
@@ -68,7 +68,7 @@ function PermissionNote(): ReactElement | null {
       </Note>
       <Button
         testID="allow-notifications"
-        look="second"
+        variant="secondary"
         label="Open Settings"
         onPress={() => openSystemSettings('app')}
       />
@@ -82,9 +82,9 @@ export function SettingsScreen(): ReactElement {
     subscriptionText(entitlement, now, zone),
   );
   return (
-    <Page testID="settings" title="Settings">
+    <Screen testID="settings" title="Settings">
       <Group title="Notifications">
-        <RowPanel>
+        <ListCard>
           <SwitchRow
             testID="morning-notify"
             icon="sunny"
@@ -102,46 +102,46 @@ export function SettingsScreen(): ReactElement {
             on={settings.weeklyNotify}
             onChange={(weeklyNotify) => save({ weeklyNotify })}
           />
-        </RowPanel>
+        </ListCard>
         {(settings.morningNotify || settings.weeklyNotify) && <PermissionNote />}
       </Group>
       <Group title="Sessions">
-        <Panel>
-          <Words kind="strong">Quality session</Words>
-          <Choices
+        <Card>
+          <AppText variant="strong">Quality session</AppText>
+          <RadioGroup
             name="Quality session"
             testID="quality"
             options={STYLE_OPTIONS}
             selected={settings.qualityPref}
             onSelect={(qualityPref) => save({ qualityPref })}
           />
-          <Words kind="strong" style={styles.second}>
+          <AppText variant="strong" style={styles.second}>
             Easy-run zone
-          </Words>
-          <Choices
+          </AppText>
+          <RadioGroup
             name="Easy-run zone"
             testID="zone"
             options={ZONE_OPTIONS}
             selected={settings.easyZone}
             onSelect={(easyZone) => save({ easyZone })}
           />
-          <Words kind="small">
+          <AppText variant="small">
             Zone 2 suits most runners. Your watch applies its own heart-rate zones.
-          </Words>
-        </Panel>
+          </AppText>
+        </Card>
       </Group>
       <Group title="Subscription">
-        <RowPanel>
-          <Tap testID="manage-subscription" onPress={() => router.push('/paywall')}>
+        <ListCard>
+          <Touchable testID="manage-subscription" onPress={() => router.push('/paywall')}>
             <IconRow icon="star" title="Your plan" text={subscription}>
               <Icon name="chevron-forward" size={16} />
             </IconRow>
-          </Tap>
-        </RowPanel>
+          </Touchable>
+        </ListCard>
       </Group>
       <PreviewBanner full />
       <Group title="Privacy">
-        <RowPanel>
+        <ListCard>
           <SwitchRow
             testID="reports"
             icon="bug"
@@ -152,13 +152,13 @@ export function SettingsScreen(): ReactElement {
           />
           <View style={layout.divided} />
           <DeleteAll />
-        </RowPanel>
+        </ListCard>
       </Group>
       <Group title="Not medical advice">
-        <Words testID="disclaimer">{DISCLAIMER}</Words>
+        <AppText testID="disclaimer">{DISCLAIMER}</AppText>
       </Group>
-    </Page>
+    </Screen>
   );
 }
 
-const styles = StyleSheet.create({ second: { marginTop: gap.hair } });
+const styles = StyleSheet.create({ second: { marginTop: space.xs } });

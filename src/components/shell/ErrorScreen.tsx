@@ -2,23 +2,23 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Explanation } from '@/wording/status-text';
-import { Blank } from '../ui/EmptyState';
+import { EmptyState } from '../ui/EmptyState';
 import { Button } from '../ui/Button';
-import { Page } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
 
 /** A whole screen for when the app cannot go on, with a way to try again. */
-export function Halted({
+export function ErrorScreen({
   onRetry,
   ...explanation
 }: Explanation & { onRetry(): void }): ReactElement {
   return (
-    <Page testID="halted" title="HR Advisor">
+    <Screen testID="halted" title="HR Advisor">
       <View style={styles.middle}>
-        <Blank icon="alert-circle" {...explanation}>
+        <EmptyState icon="alert-circle" {...explanation}>
           <Button testID="try-again" label="Try again" onPress={onRetry} />
-        </Blank>
+        </EmptyState>
       </View>
-    </Page>
+    </Screen>
   );
 }
 

@@ -2,11 +2,11 @@ import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { color, corner, size } from '@/theme';
+import { palette, radii, size } from '@/theme';
 import { Icon, type IconName } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { Tap } from '../ui/Touchable';
-import { Words } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+import { AppText } from '../ui/AppText';
 
 const TABS: { route: string; label: string; icon: IconName }[] = [
   { route: 'index', label: 'Today', icon: 'today' },
@@ -21,9 +21,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
       <View role="tablist" style={[layout.column, styles.tabs]}>
         {TABS.map(({ route, label, icon }) => {
           const active = route === current;
-          const ink = active ? color.action : color.textMuted;
+          const color = active ? palette.action : palette.textMuted;
           return (
-            <Tap
+            <Touchable
               key={route}
               testID={`tab-${label.toLowerCase()}`}
               role="tab"
@@ -31,12 +31,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
               onPress={() => navigation.navigate(route)}
               style={styles.tab}
             >
-              <Icon name={icon} size={22} ink={ink} />
+              <Icon name={icon} size={22} color={color} />
               <View style={[styles.dot, active && styles.lit]} />
-              <Words kind="tag" ink={ink} maxScale={1.3}>
+              <AppText variant="tag" color={color} maxScale={1.3}>
                 {label}
-              </Words>
-            </Tap>
+              </AppText>
+            </Touchable>
           );
         })}
       </View>
@@ -45,9 +45,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  bar: { backgroundColor: color.card, borderTopWidth: 1, borderTopColor: color.edge },
+  bar: { backgroundColor: palette.card, borderTopWidth: 1, borderTopColor: palette.edge },
   tabs: { flexDirection: 'row', height: size.tabBar },
   tab: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 3 },
-  dot: { width: 4, height: 4, borderRadius: corner.pill },
-  lit: { backgroundColor: color.action },
+  dot: { width: 4, height: 4, borderRadius: radii.pill },
+  lit: { backgroundColor: palette.action },
 });

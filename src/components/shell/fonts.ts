@@ -4,16 +4,16 @@ import { Manrope_700Bold } from '@expo-google-fonts/manrope/700Bold';
 import { useFonts } from 'expo-font';
 import { Platform } from 'react-native';
 
-import { typeface } from '@/theme';
+import { fontFamilies } from '@/theme';
 
 const FILES = {
-  [typeface.figure]: BarlowCondensed_600SemiBold,
-  [typeface.text]: Manrope_500Medium,
-  [typeface.bold]: Manrope_700Bold,
+  [fontFamilies.figure]: BarlowCondensed_600SemiBold,
+  [fontFamilies.text]: Manrope_500Medium,
+  [fontFamilies.bold]: Manrope_700Bold,
 };
 
 /** A browser redraws text when its font arrives. iOS does not, so there the app waits for them. */
-export function useTypefaces(): boolean {
+export function useAppFonts(): boolean {
   const [loaded, error] = useFonts(FILES);
   return loaded || error !== null || Platform.OS === 'web';
 }

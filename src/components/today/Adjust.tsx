@@ -2,27 +2,27 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { groupBy } from '@/engine/support/collections';
-import type { Plan } from '@/engine/day';
-import type { Advice, Guidance } from '@/engine/guidance';
+import type { SessionOutline } from '@/engine/day';
+import type { Recommendation, Guidance } from '@/engine/guidance';
 import { planKey, samePlan } from '@/engine/session/outline';
 import type { Session } from '@/engine/session/session';
 import { advisor } from '@/state/instance';
-import { color, gap, tone } from '@/theme';
+import { palette, space, tone } from '@/theme';
 import { harderText, UNWELL_OPTIONS_TEXT } from '@/wording/recommendation-text';
 import { KIND_NAME, sessionPhrase, sessionTitle } from '@/wording/session-text';
 import { Button } from '../ui/Button';
-import { Choices, type Option } from '../ui/RadioGroup';
+import { RadioGroup, type Option } from '../ui/RadioGroup';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { SectionTitle } from '../ui/Card';
 import { Sheet } from '../ui/Sheet';
-import { Tap } from '../ui/Touchable';
-import { Words } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+import { AppText } from '../ui/AppText';
 import { PLAN_ICON } from './icons';
 
 interface Props {
   guidance: Guidance;
-  advice: Advice;
+  recommendation: Recommendation;
 }
 
 function optionOf(session: Session): Option<string> {
@@ -36,9 +36,13 @@ function optionOf(session: Session): Option<string> {
   };
 }
 
-function AdjustSheet({ guidance, advice, onClose }: Props & { onClose(): void }): ReactElement {
-  const { options, session, suggested } = advice;
-  function choose(plan: Plan | null): void {
+function AdjustSheet({
+  guidance,
+  recommendation,
+  onClose,
+}: Props & { onClose(): void }): ReactElement {
+  const { options, session, suggested } = recommendation;
+  function choose(plan: SessionOutline | null): void {
     onClose();
     // Picking the suggestion is no adjustment, except to keep a quality session despite a caution.
     const same = plan !== null && samePlan(plan, suggested.plan) && plan.kind !== 'quality';
@@ -46,29 +50,29 @@ function AdjustSheet({ guidance, advice, onClose }: Props & { onClose(): void })
   }
   return (
     <Sheet testID="adjust-sheet" title="Adjust today" onClose={onClose}>
-      <Words>
+      <AppText>
         {guidance.day.choice.feeling === 'unwell'
           ? UNWELL_OPTIONS_TEXT
           : `The suggestion is ${sessionPhrase(suggested)}. Your choice holds until midnight.`}
-      </Words>
+      </AppText>
       {Array.from(
         groupBy(options, (option) => option.plan.kind),
         ([kind, sessions]) => {
-          const harder = sessions[0] && harderText(guidance, advice, sessions[0]);
+          const harder = sessions[0] && harderText(guidance, recommendation, sessions[0]);
           return (
-            <View key={kind} style={layout.stack}>
+            <View key={kind} style={layout.stackSm}>
               <View style={layout.row}>
-                <Icon name={PLAN_ICON[kind]} size={14} ink={color.textMuted} />
+                <Icon name={PLAN_ICON[kind]} size={14} color={palette.textMuted} />
                 <SectionTitle>
                   {harder ? `${KIND_NAME[kind]} · a step harder` : KIND_NAME[kind]}
                 </SectionTitle>
               </View>
               {harder && (
-                <Words testID="harder-note" ink={tone.amber.ink}>
+                <AppText testID="harder-note" color={tone.amber.color}>
                   {harder}
-                </Words>
+                </AppText>
               )}
-              <Choices
+              <RadioGroup
                 name={KIND_NAME[kind]}
                 testID="option"
                 options={sessions.map(optionOf)}
@@ -81,10 +85,10 @@ function AdjustSheet({ guidance, advice, onClose }: Props & { onClose(): void })
           );
         },
       )}
-      {advice.adjusted && (
+      {recommendation.adjusted && (
         <Button
           testID="sheet-undo"
-          look="second"
+          variant="secondary"
           icon="arrow-undo"
           label="Back to the suggestion"
           onPress={() => choose(null)}
@@ -98,17 +102,17 @@ export function Adjust(props: Props): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Tap testID="adjust" onPress={() => setOpen(true)} style={styles.link}>
-        <Icon name="options" size={16} ink={color.actionText} />
-        <Words kind="control" ink={color.actionText}>
+      <Touchable testID="adjust" onPress={() => setOpen(true)} style={styles.link}>
+        <Icon name="options" size={16} color={palette.actionText} />
+        <AppText variant="control" color={palette.actionText}>
           Adjust
-        </Words>
-      </Tap>
+        </AppText>
+      </Touchable>
       {open && <AdjustSheet {...props} onClose={() => setOpen(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  link: { flexDirection: 'row', alignItems: 'center', gap: gap.hair },
+  link: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Advice } from '@/engine/guidance';
+import type { Recommendation } from '@/engine/guidance';
 import { advisor } from '@/state/instance';
 import { tone } from '@/theme';
 import { cautionText } from '@/wording/caution-text';
@@ -11,21 +11,21 @@ import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
 
 interface Props {
-  advice: Advice;
+  recommendation: Recommendation;
   /** The runner has been out already, so there is no choice left to offer. */
   decided: boolean;
 }
 
 /** The first caution with its figures, the rest one tap away, and the easy run as the main button. */
 export function Cautions({
-  advice: { cautions, alternative, session },
+  recommendation: { cautions, alternative, session },
   decided,
 }: Props): ReactElement | null {
   const [showAll, setShowAll] = useState(false);
   if (cautions.length === 0) return null;
   const hidden = cautions.length - 1;
   return (
-    <View style={layout.stack}>
+    <View style={layout.stackSm}>
       {cautions.slice(0, showAll ? undefined : 1).map((caution) => {
         const { short, why } = cautionText(caution);
         return (
@@ -43,7 +43,7 @@ export function Cautions({
       {hidden > 0 && (
         <Button
           testID="more-cautions"
-          look="quiet"
+          variant="link"
           icon={showAll ? 'chevron-up' : 'chevron-down'}
           label={showAll ? 'Show fewer' : count(hidden, 'more caution')}
           onPress={() => setShowAll(!showAll)}
@@ -59,7 +59,7 @@ export function Cautions({
           />
           <Button
             testID="keep-quality"
-            look="second"
+            variant="secondary"
             label="Keep the quality session"
             onPress={() => advisor.adjust(session.plan)}
           />

@@ -4,26 +4,26 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Day } from '@/engine/day';
 import { FACTORS } from '@/engine/verdict/verdict';
-import { gap, statusTone } from '@/theme';
+import { space, statusTone } from '@/theme';
 import { FACTOR_NAME, factorOf } from '@/wording/factor-text';
 import { capitalised } from '@/wording/format';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { RowPanel, SectionTitle } from '../ui/Card';
+import { ListCard, SectionTitle } from '../ui/Card';
 import { Pill } from '../ui/Pill';
-import { Tap } from '../ui/Touchable';
-import { Words } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+import { AppText } from '../ui/AppText';
 import { FACTOR_ICON } from './icons';
 
 export function Factors({ day }: { day: Day }): ReactElement {
   return (
-    <View style={layout.stack}>
+    <View style={layout.stackSm}>
       <SectionTitle>Factors</SectionTitle>
-      <RowPanel>
+      <ListCard>
         {FACTORS.map((kind, index) => {
           const { figure, chip, status, detail } = factorOf(kind, day);
           return (
-            <Tap
+            <Touchable
               key={kind}
               testID={`factor-${kind}`}
               onPress={() => router.push(`/factor/${kind}`)}
@@ -31,20 +31,20 @@ export function Factors({ day }: { day: Day }): ReactElement {
             >
               <Icon name={FACTOR_ICON[kind]} />
               <View style={layout.fill}>
-                <Words kind="control">{FACTOR_NAME[kind]}</Words>
-                <View style={layout.ends}>
-                  <Words kind="heading">{figure}</Words>
+                <AppText variant="control">{FACTOR_NAME[kind]}</AppText>
+                <View style={layout.spaceBetween}>
+                  <AppText variant="heading">{figure}</AppText>
                   <Pill text={chip} tone={statusTone[status]} />
                 </View>
-                <Words kind="small">{capitalised(detail)}</Words>
+                <AppText variant="small">{capitalised(detail)}</AppText>
               </View>
               <Icon name="chevron-forward" size={16} />
-            </Tap>
+            </Touchable>
           );
         })}
-      </RowPanel>
+      </ListCard>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ row: { paddingVertical: gap.snug } });
+const styles = StyleSheet.create({ row: { paddingVertical: space.md } });

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 import { advisor } from '@/state/instance';
 import type { AppState } from '@/state/app-state';
 import { ACCESS_STEPS, HEALTH_PROBLEM } from '@/wording/status-text';
-import { Blank } from '../ui/EmptyState';
+import { EmptyState } from '../ui/EmptyState';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
 import { openSystemSettings } from '../shell/system-settings';
-import { Panel } from '../ui/Card';
-import { Words } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { AppText } from '../ui/AppText';
 
 export function HealthProblem({
   problem,
@@ -18,18 +18,18 @@ export function HealthProblem({
 }): ReactElement {
   const needsAccess = problem === 'empty';
   return (
-    <Panel testID={needsAccess ? 'access-needed' : 'health-problem'}>
-      <Blank
+    <Card testID={needsAccess ? 'access-needed' : 'health-problem'}>
+      <EmptyState
         icon={needsAccess ? 'heart' : problem === 'locked' ? 'lock-closed' : 'cloud-offline'}
         {...HEALTH_PROBLEM[problem]}
       >
         {needsAccess && (
           <>
-            <View style={[layout.sunk, layout.stack]}>
+            <View style={[layout.inset, layout.stackSm]}>
               {ACCESS_STEPS.map((step, index) => (
                 <View key={step} accessible style={layout.row}>
-                  <Words kind="figure">{index + 1}</Words>
-                  <Words style={layout.fill}>{step}</Words>
+                  <AppText variant="figure">{index + 1}</AppText>
+                  <AppText style={layout.fill}>{step}</AppText>
                 </View>
               ))}
             </View>
@@ -41,7 +41,7 @@ export function HealthProblem({
             />
             <Button
               testID="open-health"
-              look="second"
+              variant="secondary"
               icon="heart"
               label="Open Health"
               onPress={() => openSystemSettings('health')}
@@ -50,11 +50,11 @@ export function HealthProblem({
         )}
         <Button
           testID="try-again"
-          look={needsAccess ? 'quiet' : 'main'}
+          variant={needsAccess ? 'link' : 'primary'}
           label="Try again"
           onPress={advisor.connectHealth}
         />
-      </Blank>
-    </Panel>
+      </EmptyState>
+    </Card>
   );
 }

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Guidance } from '@/engine/guidance';
 import { scoreChange } from '@/engine/verdict/verdict';
 import { useApp } from '@/state/instance';
-import { color, gap, tierTone } from '@/theme';
+import { palette, space, tierTone } from '@/theme';
 import { NO_VALUE } from '@/wording/format';
 import { heldText } from '@/wording/rule-text';
 import {
@@ -17,38 +17,38 @@ import {
 } from '@/wording/verdict-text';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
-import { useLargeText, useMeasure, Words } from '../ui/AppText';
+import { useLargeText, useScaledWidth, AppText } from '../ui/AppText';
 import { Ring } from './Ring';
 import { WhyThisScore } from './WhyThisScore';
 
 interface FrameProps {
   ring: ReactNode;
   label: string;
-  ink: string;
+  color: string;
   aside?: string | null;
   children?: ReactNode;
 }
 
-function RingAndLabel({ ring, label, ink, aside, children }: FrameProps): ReactElement {
+function RingAndLabel({ ring, label, color, aside, children }: FrameProps): ReactElement {
   const stacked = useLargeText();
-  const narrow = useMeasure() < 360;
+  const narrow = useScaledWidth() < 360;
   return (
     <View style={[styles.hero, stacked && styles.stacked]}>
       {ring}
       <View style={!stacked && layout.fill}>
-        <Words
+        <AppText
           testID="verdict-label"
-          kind={narrow ? 'heading' : 'display'}
-          ink={ink}
+          variant={narrow ? 'heading' : 'display'}
+          color={color}
           role="heading"
           aria-level={2}
         >
           {label}
-        </Words>
+        </AppText>
         {aside ? (
-          <Words testID="verdict-change" ink={color.textMuted}>
+          <AppText testID="verdict-change" color={palette.textMuted}>
             {aside}
-          </Words>
+          </AppText>
         ) : null}
         {children}
       </View>
@@ -58,12 +58,12 @@ function RingAndLabel({ ring, label, ink, aside, children }: FrameProps): ReactE
 
 export function LoadingHero(): ReactElement {
   const face = { fill: 0, text: NO_VALUE, caption: 'Recovery', spoken: 'Recovery score, loading' };
-  const ring = <Ring testID="loading-ring" face={face} fill={color.raised} />;
+  const ring = <Ring testID="loading-ring" face={face} fill={palette.raised} />;
   return (
     <RingAndLabel
       ring={ring}
       label="Reading Health"
-      ink={color.textSoft}
+      color={palette.textSoft}
       aside="Last night’s data is on its way."
     />
   );
@@ -79,23 +79,23 @@ export function Hero({
   reason?: string;
 }): ReactElement {
   const zone = useApp((state) => state.zone);
-  const { fill, ink } = tierTone[day.verdict.tier];
+  const { fill, color } = tierTone[day.verdict.tier];
   const change = past[0] ? scoreChange(day, past[0]) : null;
   const held = heldText(day);
   const revised = revisedText(day, zone);
   return (
-    <View style={layout.loose}>
+    <View style={layout.stackMd}>
       <RingAndLabel
         ring={<Ring testID="verdict-ring" face={ringFace(day)} fill={fill} />}
         label={label ?? TIER_LABEL[day.verdict.tier]}
-        ink={ink}
+        color={color}
         aside={change === null ? null : changeText(change)}
       >
         {day.verdict.score !== null && <WhyThisScore day={day} />}
       </RingAndLabel>
-      <Words testID="verdict-reason" kind="lead" ink={color.text}>
+      <AppText testID="verdict-reason" variant="lead" color={palette.text}>
         {reason ?? reasonOf(day)}
-      </Words>
+      </AppText>
       {held && (
         <Note testID="verdict-held" icon="information-circle">
           {held}
@@ -116,6 +116,6 @@ export function Hero({
 }
 
 const styles = StyleSheet.create({
-  hero: { flexDirection: 'row', alignItems: 'center', gap: gap.gutter },
+  hero: { flexDirection: 'row', alignItems: 'center', gap: space.lg },
   stacked: { flexDirection: 'column', alignItems: 'flex-start' },
 });

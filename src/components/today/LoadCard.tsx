@@ -18,8 +18,8 @@ import { DayBars } from '../charts/DayBars';
 import { Mark, RangeScale, type MarkShape } from '../charts/RangeScale';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
-import { Panel, SectionTitle } from '../ui/Card';
-import { Words } from '../ui/AppText';
+import { Card, SectionTitle } from '../ui/Card';
+import { AppText } from '../ui/AppText';
 
 interface LoadMark {
   shape: MarkShape;
@@ -45,7 +45,7 @@ function LoadScale({ marks, usual }: { marks: LoadMark[]; usual: number }): Reac
     ({ name, value }) => `${name}: ${ratioText(value, usual)} your usual week.`,
   );
   return (
-    <View style={layout.tight}>
+    <View style={layout.stackXs}>
       <RangeScale
         extent={[least, most]}
         range={range}
@@ -58,13 +58,13 @@ function LoadScale({ marks, usual }: { marks: LoadMark[]; usual: number }): Reac
           <Svg width={18} height={18} aria-hidden>
             <Mark shape={shape} x={9} y={9} />
           </Svg>
-          <View style={[layout.ends, layout.fill]}>
-            <Words style={layout.shrink}>{name}</Words>
-            <Words kind="figure">{ratioText(value, usual)}</Words>
+          <View style={[layout.spaceBetween, layout.fill]}>
+            <AppText style={layout.shrink}>{name}</AppText>
+            <AppText variant="figure">{ratioText(value, usual)}</AppText>
           </View>
         </View>
       ))}
-      <Words kind="small">Each mark is a 7-day total. Green is your balanced range.</Words>
+      <AppText variant="small">Each mark is a 7-day total. Green is your balanced range.</AppText>
     </View>
   );
 }
@@ -77,26 +77,26 @@ export function LoadCard({ guidance }: { guidance: Guidance }): ReactElement {
   const bars = past
     .slice(0, WEEK_DAYS)
     .reverse()
-    .map((each) => ({ day: each.day, value: each.known ? dayLoad(each) : null }));
+    .map((each) => ({ day: each.date, value: each.known ? dayLoad(each) : null }));
   return (
-    <Panel
+    <Card
       testID="load-card"
       title="Training load"
       value={ratioText(day.sevenDayLoad, usual) ?? undefined}
     >
       <View>
-        <Words kind="strong">{headline}</Words>
-        <Words>{sentence}</Words>
+        <AppText variant="strong">{headline}</AppText>
+        <AppText>{sentence}</AppText>
       </View>
       {usual ? <LoadScale marks={marksOf(guidance)} usual={usual} /> : null}
       {day.sevenDayLoad > 0 && <DayBars name="Load on each of the last 7 days" bars={bars} />}
       {room && (
-        <View testID="load-room" style={[layout.sunk, layout.tight]}>
+        <View testID="load-room" style={[layout.inset, layout.stackXs]}>
           <SectionTitle>Room today</SectionTitle>
-          <Words>{room}</Words>
+          <AppText>{room}</AppText>
         </View>
       )}
       {partial && <Note icon="information-circle">{partial}</Note>}
-    </Panel>
+    </Card>
   );
 }

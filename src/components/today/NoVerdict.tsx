@@ -6,7 +6,7 @@ import { tone } from '@/theme';
 import { runsText } from '@/wording/recommendation-text';
 import { BY_FEEL, NO_HRV_HEADLINE, NO_VERDICT } from '@/wording/status-text';
 import { Note } from '../ui/Note';
-import { Panel } from '../ui/Card';
+import { Card } from '../ui/Card';
 import { Hero } from './Hero';
 
 /** No verdict is not no help: how to get a reading, and what to do meanwhile. */
@@ -19,7 +19,7 @@ export function NoVerdict({ guidance }: { guidance: Guidance }): ReactElement {
   return (
     <>
       <Hero guidance={guidance} {...(noHrv && NO_HRV_HEADLINE)} />
-      <Panel testID="no-verdict">
+      <Card testID="no-verdict">
         <Note icon="watch" title={title}>
           {text}
         </Note>
@@ -32,7 +32,7 @@ export function NoVerdict({ guidance }: { guidance: Guidance }): ReactElement {
             {BY_FEEL.text}
           </Note>
         )}
-      </Panel>
+      </Card>
     </>
   );
 }

@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AnimatedCircularProgress } from 'react-native-circular-progress';
 
-import { color, duration, size } from '@/theme';
+import { palette, duration, size } from '@/theme';
 import type { RingFace } from '@/wording/verdict-text';
-import { unlessStill } from '../ui/motion';
-import { Words } from '../ui/AppText';
+import { animationDuration } from '../ui/motion';
+import { AppText } from '../ui/AppText';
 
 interface Props {
   face: RingFace;
@@ -23,17 +23,17 @@ export function Ring({ face, fill, testID }: Props): ReactElement {
         fill={face.fill * 100}
         rotation={0}
         lineCap="round"
-        duration={unlessStill(duration.ring)}
+        duration={animationDuration(duration.ring)}
         tintColor={fill}
-        backgroundColor={color.raised}
+        backgroundColor={palette.raised}
       />
       <View style={[StyleSheet.absoluteFill, styles.face]}>
-        <Words kind="score" maxScale={1}>
+        <AppText variant="score" maxScale={1}>
           {face.text}
-        </Words>
-        <Words kind="label" maxScale={1.1} style={styles.caption}>
+        </AppText>
+        <AppText variant="label" maxScale={1.1} style={styles.caption}>
           {face.caption}
-        </Words>
+        </AppText>
       </View>
     </View>
   );

@@ -2,7 +2,7 @@ import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Advice } from '@/engine/guidance';
+import type { Recommendation } from '@/engine/guidance';
 import { watchWorkoutOf } from '@/services/companion/build-snapshot';
 import { advisor, useApp } from '@/state/instance';
 import { clockTime } from '@/wording/format';
@@ -24,17 +24,17 @@ async function takeOffWatch(): Promise<void> {
 
 /** The button becomes its own confirmation. */
 export function SendToWatch({
-  advice,
+  recommendation,
   secondary,
 }: {
-  advice: Advice;
+  recommendation: Recommendation;
   secondary: boolean;
 }): ReactElement | null {
   const [busy, setBusy] = useState(false);
   const zone = useApp((state) => state.zone);
   const preview = useApp((state) => state.profile?.source.kind !== 'apple-health');
-  const { sentToWatchAt, staleOnWatch } = advice;
-  const workout = watchWorkoutOf(advice.session);
+  const { sentToWatchAt, staleOnWatch } = recommendation;
+  const workout = watchWorkoutOf(recommendation.session);
 
   async function send(): Promise<void> {
     setBusy(true);
@@ -49,7 +49,7 @@ export function SendToWatch({
 
   if (!workout && !staleOnWatch) return null;
   return (
-    <View style={layout.stack}>
+    <View style={layout.stackSm}>
       {staleOnWatch && (
         <Note testID="stale-on-watch" icon="watch">
           Your watch still has the session that you sent earlier.
@@ -58,14 +58,14 @@ export function SendToWatch({
       {!workout ? (
         <Button
           testID="take-off-watch"
-          look="second"
+          variant="secondary"
           label="Remove it from the watch"
           onPress={takeOffWatch}
         />
       ) : sentToWatchAt === null ? (
         <Button
           testID="send-to-watch"
-          look={secondary ? 'second' : 'main'}
+          variant={secondary ? 'secondary' : 'primary'}
           icon="watch"
           busy={busy}
           label={staleOnWatch ? 'Send again to replace it' : 'Send to watch'}
@@ -74,7 +74,7 @@ export function SendToWatch({
       ) : (
         <Button
           testID="send-to-watch"
-          look="done"
+          variant="success"
           icon="checkmark"
           busy={busy}
           label={`Sent ${clockTime(sentToWatchAt, zone)}`}

@@ -5,10 +5,10 @@ import type { Guidance } from '@/engine/guidance';
 import type { Session } from '@/engine/session/session';
 import { heartRange } from '@/engine/readings/workouts';
 import { useApp } from '@/state/instance';
-import { gap } from '@/theme';
+import { space } from '@/theme';
 import { blockRows } from '@/wording/session-text';
 import { layout } from '../ui/layout';
-import { Words } from '../ui/AppText';
+import { AppText } from '../ui/AppText';
 
 export function SessionBlocks({
   guidance: { day, past },
@@ -18,21 +18,24 @@ export function SessionBlocks({
   session: Session;
 }): ReactElement | null {
   const birthYear = useApp((state) => state.bookmark.birthYear);
-  const rows = blockRows(session, birthYear === null ? null : heartRange(day.day, past, birthYear));
+  const rows = blockRows(
+    session,
+    birthYear === null ? null : heartRange(day.date, past, birthYear),
+  );
   if (rows.length === 0) return null;
   return (
-    <View testID="session-blocks" style={layout.tight}>
+    <View testID="session-blocks" style={layout.stackXs}>
       {rows.map(({ name, detail, time }) => (
-        <View key={name} accessible style={[layout.sunk, styles.block]}>
-          <View style={layout.ends}>
-            <Words kind="control">{name}</Words>
-            <Words kind="figure">{time}</Words>
+        <View key={name} accessible style={[layout.inset, styles.block]}>
+          <View style={layout.spaceBetween}>
+            <AppText variant="control">{name}</AppText>
+            <AppText variant="figure">{time}</AppText>
           </View>
-          <Words kind="small">{detail}</Words>
+          <AppText variant="small">{detail}</AppText>
         </View>
       ))}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ block: { paddingVertical: gap.tight } });
+const styles = StyleSheet.create({ block: { paddingVertical: space.sm } });

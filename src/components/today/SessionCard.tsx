@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { FEELINGS } from '@/engine/day';
-import type { Advice, Guidance } from '@/engine/guidance';
+import type { Recommendation, Guidance } from '@/engine/guidance';
 import { advisor } from '@/state/instance';
-import { gap, tierTone, tone } from '@/theme';
+import { space, tierTone, tone } from '@/theme';
 import {
   changeNote,
   FEELING_LABEL,
@@ -17,12 +17,12 @@ import {
 import { crossingText } from '@/wording/load-text';
 import { feelText, sessionTags, sessionTitle, startingPointText } from '@/wording/session-text';
 import { Button } from '../ui/Button';
-import { Choices } from '../ui/RadioGroup';
+import { RadioGroup } from '../ui/RadioGroup';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
-import { Panel, SectionTitle } from '../ui/Card';
+import { Card, SectionTitle } from '../ui/Card';
 import { Pill } from '../ui/Pill';
-import { useLargeText, Words } from '../ui/AppText';
+import { useLargeText, AppText } from '../ui/AppText';
 import { Adjust } from './Adjust';
 import { Cautions } from './Cautions';
 import { SendToWatch } from './SendToWatch';
@@ -34,39 +34,39 @@ function Aside({ name, text }: { name: 'Move' | 'Keep'; text: string }): ReactEl
   const stacked = useLargeText();
   return (
     <View testID={`session-${name.toLowerCase()}`} accessible style={!stacked && styles.aside}>
-      <Words kind="control" style={!stacked && styles.asideName}>
+      <AppText variant="control" style={!stacked && styles.asideName}>
         {name}
-      </Words>
-      <Words style={!stacked && layout.fill}>{text}</Words>
+      </AppText>
+      <AppText style={!stacked && layout.fill}>{text}</AppText>
     </View>
   );
 }
 
 export function SessionCard({
   guidance,
-  advice,
+  recommendation,
 }: {
   guidance: Guidance;
-  advice: Advice;
+  recommendation: Recommendation;
 }): ReactElement {
   const { day } = guidance;
-  const { session } = advice;
+  const { session } = recommendation;
   const { feeling } = day.choice;
-  const moved = movedTag(advice);
-  const changed = changeNote(guidance, advice);
+  const moved = movedTag(recommendation);
+  const changed = changeNote(guidance, recommendation);
   const ran = runsText(guidance);
-  const reminder = reminderText(guidance, advice);
+  const reminder = reminderText(guidance, recommendation);
   const crossing = crossingText(guidance);
   return (
-    <Panel testID="session-card" style={{ borderColor: tierTone[day.verdict.tier].fill }}>
+    <Card testID="session-card" style={{ borderColor: tierTone[day.verdict.tier].fill }}>
       <View>
-        <View style={[layout.ends, styles.top]}>
+        <View style={[layout.spaceBetween, styles.top]}>
           <SectionTitle>Suggested today</SectionTitle>
-          <Adjust guidance={guidance} advice={advice} />
+          <Adjust guidance={guidance} recommendation={recommendation} />
         </View>
-        <Words testID="session-title" kind="display" maxScale={1.5}>
+        <AppText testID="session-title" variant="display" maxScale={1.5}>
           {sessionTitle(session)}
-        </Words>
+        </AppText>
       </View>
       <View testID="session-tags" style={layout.wrap}>
         {sessionTags(session).map((tag) => (
@@ -85,19 +85,21 @@ export function SessionCard({
           {changed}
         </Note>
       )}
-      {advice.adjusted && (
+      {recommendation.adjusted && (
         <Button
           testID="undo-adjust"
-          look="quiet"
+          variant="link"
           icon="arrow-undo"
           label="Back to the suggestion"
           onPress={() => advisor.adjust(null)}
         />
       )}
-      {session.plan.kind === 'quality' && <Cautions advice={advice} decided={ran !== null} />}
+      {session.plan.kind === 'quality' && (
+        <Cautions recommendation={recommendation} decided={ran !== null} />
+      )}
 
       <SessionBlocks guidance={guidance} session={session} />
-      <Words>{feelText(session)}</Words>
+      <AppText>{feelText(session)}</AppText>
       {reminder && (
         <Note testID="session-reminder" icon="information-circle" tone={tone.grey}>
           {reminder}
@@ -108,11 +110,11 @@ export function SessionCard({
           {crossing}
         </Note>
       )}
-      <SendToWatch advice={advice} secondary={ran !== null} />
+      <SendToWatch recommendation={recommendation} secondary={ran !== null} />
 
       <View style={[layout.divided, styles.part]}>
         <SectionTitle>How do you feel?</SectionTitle>
-        <Choices
+        <RadioGroup
           name="How do you feel?"
           testID="feel"
           options={FEELING_OPTIONS}
@@ -121,17 +123,17 @@ export function SessionCard({
         />
       </View>
       <View style={[layout.divided, styles.part]}>
-        <Aside name="Move" text={moveText(guidance, advice)} />
-        <Aside name="Keep" text={keepText(guidance, advice)} />
-        <Words kind="small">{startingPointText(session.plan)}</Words>
+        <Aside name="Move" text={moveText(guidance, recommendation)} />
+        <Aside name="Keep" text={keepText(guidance, recommendation)} />
+        <AppText variant="small">{startingPointText(session.plan)}</AppText>
       </View>
-    </Panel>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { marginTop: -gap.snug, marginBottom: -gap.hair },
+  top: { marginTop: -space.md, marginBottom: -space.xs },
   aside: { flexDirection: 'row' },
-  asideName: { minWidth: gap.vast, paddingRight: gap.tight },
-  part: { gap: gap.tight, paddingTop: gap.snug },
+  asideName: { minWidth: space.xxxl, paddingRight: space.sm },
+  part: { gap: space.sm, paddingTop: space.md },
 });

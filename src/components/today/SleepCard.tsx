@@ -3,20 +3,20 @@ import { View } from 'react-native';
 
 import type { Day, Sleep } from '@/engine/day';
 import { sleepShortfall } from '@/engine/verdict/verdict';
-import { color } from '@/theme';
+import { palette } from '@/theme';
 import { sleepDetail, usualSleepText } from '@/wording/factor-text';
 import { capitalised, clockTime, duration } from '@/wording/format';
 import { RangeScale } from '../charts/RangeScale';
-import { Blank } from '../ui/EmptyState';
+import { EmptyState } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
-import { Meter } from '../ui/ProgressBar';
-import { Panel } from '../ui/Card';
-import { Words } from '../ui/AppText';
+import { ProgressBar } from '../ui/ProgressBar';
+import { Card } from '../ui/Card';
+import { AppText } from '../ui/AppText';
 
 const STAGES = [
-  ['rem', 'REM', color.restText],
-  ['core', 'Core', color.textMuted],
-  ['deep', 'Deep', color.rest],
+  ['rem', 'REM', palette.restText],
+  ['core', 'Core', palette.textMuted],
+  ['deep', 'Deep', palette.rest],
 ] as const;
 
 /** Room on the scale, on each side, for a label. */
@@ -42,39 +42,39 @@ export function SleepCard({ day }: { day: Day }): ReactElement {
   const { sleep } = day;
   if (!sleep) {
     return (
-      <Panel testID="sleep-card" title="Last night’s sleep">
-        <Blank
+      <Card testID="sleep-card" title="Last night’s sleep">
+        <EmptyState
           icon="bed"
           title="No sleep recorded"
           text="Turn on sleep tracking in the Watch app, and wear your watch to bed."
         />
-      </Panel>
+      </Card>
     );
   }
   const { stages, minutes, start, end, zone } = sleep;
   const owed = sleepShortfall(day);
   return (
-    <Panel testID="sleep-card" title="Last night’s sleep" value={duration(minutes)}>
+    <Card testID="sleep-card" title="Last night’s sleep" value={duration(minutes)}>
       <View>
-        <Words kind="strong">{capitalised(sleepDetail(day))}</Words>
-        <Words testID="sleep-owed">
+        <AppText variant="strong">{capitalised(sleepDetail(day))}</AppText>
+        <AppText testID="sleep-owed">
           {`${clockTime(start, zone)} to ${clockTime(end, zone)}${owed === null ? '' : ` · Owed ${duration(owed)}`}`}
-        </Words>
+        </AppText>
       </View>
       <UsualScale day={day} sleep={sleep} />
       {stages ? (
         STAGES.map(([stage, name, fill]) => (
-          <View key={stage} accessible style={layout.tight}>
-            <View style={layout.ends}>
-              <Words>{name}</Words>
-              <Words kind="figure">{duration(stages[stage])}</Words>
+          <View key={stage} accessible style={layout.stackXs}>
+            <View style={layout.spaceBetween}>
+              <AppText>{name}</AppText>
+              <AppText variant="figure">{duration(stages[stage])}</AppText>
             </View>
-            <Meter share={stages[stage] / minutes} fill={fill} />
+            <ProgressBar share={stages[stage] / minutes} fill={fill} />
           </View>
         ))
       ) : (
-        <Words kind="small">This night was recorded without sleep stages.</Words>
+        <AppText variant="small">This night was recorded without sleep stages.</AppText>
       )}
-    </Panel>
+    </Card>
   );
 }

@@ -3,13 +3,13 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { clockMinutes } from '@/engine/support/time-zones';
 import { advisor, useApp } from '@/state/instance';
-import { color, corner } from '@/theme';
+import { palette, radii } from '@/theme';
 import { fullDate, longDate } from '@/wording/format';
 import { greeting } from '@/wording/verdict-text';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { Tap } from '../ui/Touchable';
-import { Words } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+import { AppText } from '../ui/AppText';
 
 export function TodayHeader(): ReactElement {
   const today = useApp((state) => state.today);
@@ -19,17 +19,17 @@ export function TodayHeader(): ReactElement {
   return (
     <View style={layout.row}>
       <View style={layout.fill}>
-        <Words kind="label" ink={color.action} maxScale={1.3}>
+        <AppText variant="label" color={palette.action} maxScale={1.3}>
           HR Advisor
-        </Words>
-        <Words kind="heading" role="heading" aria-level={1} maxScale={1.5}>
+        </AppText>
+        <AppText variant="heading" role="heading" aria-level={1} maxScale={1.5}>
           {fromExport ? fullDate(today) : hello}
-        </Words>
-        <Words testID="today-date" ink={color.textMuted}>
+        </AppText>
+        <AppText testID="today-date" color={palette.textMuted}>
           {fromExport ? 'The latest morning in your export' : longDate(today)}
-        </Words>
+        </AppText>
       </View>
-      <Tap
+      <Touchable
         testID="refresh"
         aria-label={reading ? 'Reading Health' : 'Refresh'}
         aria-busy={reading}
@@ -37,11 +37,11 @@ export function TodayHeader(): ReactElement {
         style={styles.refresh}
       >
         {reading ? (
-          <ActivityIndicator testID="spinner" aria-hidden color={color.textSoft} />
+          <ActivityIndicator testID="spinner" aria-hidden color={palette.textSoft} />
         ) : (
-          <Icon name="refresh" ink={color.textSoft} />
+          <Icon name="refresh" color={palette.textSoft} />
         )}
-      </Tap>
+      </Touchable>
     </View>
   );
 }
@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
   refresh: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: corner.pill,
-    backgroundColor: color.card,
+    borderRadius: radii.pill,
+    backgroundColor: palette.card,
   },
 });

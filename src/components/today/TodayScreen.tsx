@@ -5,11 +5,11 @@ import { daysEnding } from '@/engine/day';
 import type { Guidance } from '@/engine/guidance';
 import { advisor, useApp, useGuidance } from '@/state/instance';
 import { FREE_DAYS } from '@/services/billing/billing';
-import { color } from '@/theme';
+import { palette } from '@/theme';
 import { HrvChart } from '../charts/HrvChart';
 import { PreviewBanner } from '../preview/PreviewBanner';
 import { FillProgress } from '../shell/FillProgress';
-import { Page } from '../ui/Screen';
+import { Screen } from '../ui/Screen';
 import { SheetRehearsal } from '../ui/Sheet';
 import { Factors } from './Factors';
 import { HealthProblem } from './HealthProblem';
@@ -32,7 +32,7 @@ function Evidence({ guidance }: { guidance: Guidance }): ReactElement | null {
     <>
       <Factors day={day} />
       <LoadCard guidance={guidance} />
-      <HrvChart testID="hrv-chart" nights={daysEnding(history, day.day, FREE_DAYS.hrv)} />
+      <HrvChart testID="hrv-chart" nights={daysEnding(history, day.date, FREE_DAYS.hrv)} />
       <SleepCard day={day} />
       <WeekCard />
       <FillProgress />
@@ -43,15 +43,15 @@ function Evidence({ guidance }: { guidance: Guidance }): ReactElement | null {
 
 function Morning({ guidance }: { guidance: Guidance }): ReactElement {
   const problem = useApp((state) => state.problem);
-  const { day, advice } = guidance;
-  if (!advice && problem) return <HealthProblem problem={problem} />;
+  const { day, recommendation } = guidance;
+  if (!recommendation && problem) return <HealthProblem problem={problem} />;
   if (!day.known) return <LoadingHero />;
   return (
     <>
-      {advice ? (
+      {recommendation ? (
         <>
           <Hero guidance={guidance} />
-          <SessionCard guidance={guidance} advice={advice} />
+          <SessionCard guidance={guidance} recommendation={recommendation} />
         </>
       ) : (
         <NoVerdict guidance={guidance} />
@@ -70,20 +70,20 @@ export function TodayScreen(): ReactElement {
     void advisor.refresh().then(() => setPulled(false));
   }
   return (
-    <Page
+    <Screen
       testID="today"
       refreshControl={
         <RefreshControl
           refreshing={pulled && reading}
           onRefresh={pull}
-          tintColor={color.textSoft}
+          tintColor={palette.textSoft}
         />
       }
     >
       <TodayHeader />
       <PreviewBanner />
-      <StatusNotes overVerdict={guidance.advice !== null} />
+      <StatusNotes overVerdict={guidance.recommendation !== null} />
       <Morning guidance={guidance} />
-    </Page>
+    </Screen>
   );
 }

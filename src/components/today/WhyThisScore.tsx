@@ -2,55 +2,61 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Day } from '@/engine/day';
-import { color, gap, tierTone, tone } from '@/theme';
+import { palette, space, tierTone, tone } from '@/theme';
 import { signed } from '@/wording/format';
 import { heldText, ledgerOf, TIERS_TEXT } from '@/wording/rule-text';
 import { TIER_LABEL } from '@/wording/verdict-text';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
 import { Sheet } from '../ui/Sheet';
-import { Tap } from '../ui/Touchable';
-import { Words } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+import { AppText } from '../ui/AppText';
 
-const inkOf = (points: number): string =>
-  points === 0 ? color.textMuted : points > 0 ? tone.green.ink : tone.red.ink;
+const colorOf = (points: number): string =>
+  points === 0 ? palette.textMuted : points > 0 ? tone.green.color : tone.red.color;
 
 /** Signed points that add up to the ring. */
 function ScoreSheet({ day, onClose }: { day: Day; onClose(): void }): ReactElement | null {
   const ledger = ledgerOf(day);
   if (!ledger) return null;
-  const { ink } = tierTone[day.verdict.tier];
+  const { color } = tierTone[day.verdict.tier];
   const held = heldText(day);
   return (
     <Sheet testID="score-sheet" title="Why this score" onClose={onClose}>
       {ledger.lines.map(({ points, text }, index) => (
         <View key={index} accessible style={layout.row}>
-          <Words
+          <AppText
             testID="ledger-points"
-            kind="heading"
+            variant="heading"
             maxScale={1.2}
-            ink={index === 0 ? color.text : inkOf(points)}
+            color={index === 0 ? palette.text : colorOf(points)}
             style={styles.points}
           >
             {signed(points)}
-          </Words>
-          <Words style={layout.fill}>{text}</Words>
+          </AppText>
+          <AppText style={layout.fill}>{text}</AppText>
         </View>
       ))}
       <View accessible style={[layout.row, layout.divided, styles.total]}>
-        <Words testID="ledger-total" kind="display" maxScale={1} ink={ink} style={styles.points}>
+        <AppText
+          testID="ledger-total"
+          variant="display"
+          maxScale={1}
+          color={color}
+          style={styles.points}
+        >
           {ledger.score}
-        </Words>
-        <Words kind="strong" ink={ink} style={layout.fill}>
+        </AppText>
+        <AppText variant="strong" color={color} style={layout.fill}>
           {TIER_LABEL[day.verdict.tier]}
-        </Words>
+        </AppText>
       </View>
       {held && (
         <Note icon="information-circle" tone={tone.amber}>
           {held}
         </Note>
       )}
-      <Words kind="small">{TIERS_TEXT}</Words>
+      <AppText variant="small">{TIERS_TEXT}</AppText>
     </Sheet>
   );
 }
@@ -59,18 +65,18 @@ export function WhyThisScore({ day }: { day: Day }): ReactElement {
   const [open, setOpen] = useState(false);
   return (
     <>
-      <Tap testID="why-score" onPress={() => setOpen(true)} style={styles.link}>
-        <Words kind="control" ink={color.actionText}>
+      <Touchable testID="why-score" onPress={() => setOpen(true)} style={styles.link}>
+        <AppText variant="control" color={palette.actionText}>
           Why this score?
-        </Words>
-      </Tap>
+        </AppText>
+      </Touchable>
       {open && <ScoreSheet day={day} onClose={() => setOpen(false)} />}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center', marginBottom: -gap.snug },
-  points: { width: gap.vast, textAlign: 'right' },
-  total: { paddingTop: gap.snug },
+  link: { justifyContent: 'center', marginBottom: -space.md },
+  points: { width: space.xxxl, textAlign: 'right' },
+  total: { paddingTop: space.md },
 });

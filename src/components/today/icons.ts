@@ -1,8 +1,8 @@
-import type { Plan } from '@/engine/day';
+import type { SessionOutline } from '@/engine/day';
 import type { FactorKind } from '@/engine/verdict/verdict';
 import type { IconName } from '../ui/Icon';
 
-export const PLAN_ICON: Record<Plan['kind'], IconName> = {
+export const PLAN_ICON: Record<SessionOutline['kind'], IconName> = {
   quality: 'flash',
   easy: 'leaf',
   walk: 'walk',

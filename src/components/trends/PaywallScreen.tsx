@@ -4,7 +4,7 @@ import { ActivityIndicator } from 'react-native';
 import type { BillingPlan, Product } from '@/services/billing/billing';
 import { advisor, useApp, usePro } from '@/state/instance';
 import type { StoreOutcome } from '@/state/subscription';
-import { color, tone } from '@/theme';
+import { palette, tone } from '@/theme';
 import {
   buyLabel,
   LOCAL_STORE_TEXT,
@@ -14,13 +14,13 @@ import {
   subscriptionText,
 } from '@/wording/subscription-text';
 import { Button } from '../ui/Button';
-import { Choices } from '../ui/RadioGroup';
+import { RadioGroup } from '../ui/RadioGroup';
 import { IconRow } from '../ui/IconRow';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
-import { goBack, Page } from '../ui/Screen';
-import { RowPanel } from '../ui/Card';
-import { Words } from '../ui/AppText';
+import { goBack, Screen } from '../ui/Screen';
+import { ListCard } from '../ui/Card';
+import { AppText } from '../ui/AppText';
 import { PAID_CARD_NAMES, PAID_CARDS } from './paid-cards';
 
 export function PaywallScreen(): ReactElement {
@@ -74,7 +74,7 @@ export function PaywallScreen(): ReactElement {
       )}
       <Button
         testID="restore"
-        look="quiet"
+        variant="link"
         label="Restore purchase"
         busy={busy === 'restore'}
         onPress={() => ask('restore')}
@@ -82,13 +82,13 @@ export function PaywallScreen(): ReactElement {
     </>
   );
   return (
-    <Page testID="paywall" title="See the long view" pushed footer={footer}>
+    <Screen testID="paywall" title="See the long view" pushed footer={footer}>
       {pro ? (
         <Note icon="checkmark-circle" tone={tone.green} title="You are subscribed">
           {status}
         </Note>
       ) : products ? (
-        <Choices<BillingPlan>
+        <RadioGroup<BillingPlan>
           name="Plan"
           testID="plan"
           options={products.map((each) => ({
@@ -100,19 +100,19 @@ export function PaywallScreen(): ReactElement {
           onSelect={setPlan}
         />
       ) : (
-        !problem && <ActivityIndicator aria-label="Loading prices" color={color.textSoft} />
+        !problem && <ActivityIndicator aria-label="Loading prices" color={palette.textSoft} />
       )}
-      <Words kind="small" style={layout.centreText}>
+      <AppText variant="small" style={layout.centreText}>
         {LOCAL_STORE_TEXT}
-      </Words>
-      <RowPanel>
+      </AppText>
+      <ListCard>
         {PAID_CARD_NAMES.map((name) => (
           <IconRow key={name} {...PAID_CARDS[name]} />
         ))}
-      </RowPanel>
-      <Words style={layout.centreText}>
+      </ListCard>
+      <AppText style={layout.centreText}>
         The verdict, the session, notifications, widgets and the watch app are always free.
-      </Words>
-    </Page>
+      </AppText>
+    </Screen>
   );
 }

@@ -4,16 +4,16 @@ import { hrvOf, type Metric } from '@/engine/verdict/baseline';
 import type { Day } from '@/engine/day';
 import { balancedRange, loadPosition, sleepShortfall } from '@/engine/verdict/verdict';
 import { sleepOwed, weeklyMeans } from '@/engine/week/summary';
-import { color } from '@/theme';
+import { palette } from '@/theme';
 import { seriesSummary } from '@/wording/chart-text';
 import { decimal, duration, ms, whole } from '@/wording/format';
 import { BALANCED_TEXT } from '@/wording/load-text';
 import { DayBars } from '../charts/DayBars';
 import { endsOf, LineChart, type Reading } from '../charts/LineChart';
-import { Blank } from '../ui/EmptyState';
+import { EmptyState } from '../ui/EmptyState';
 import type { IconName } from '../ui/Icon';
-import { Panel } from '../ui/Card';
-import { Words } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { AppText } from '../ui/AppText';
 
 interface Days {
   days: readonly Day[];
@@ -39,9 +39,9 @@ function Trend({
 }: TrendProps): ReactElement {
   const latest = readings.filter(({ value }) => value !== null).pop()?.value ?? null;
   return (
-    <Panel testID={testID} title={title} value={latest === null ? undefined : format(latest)}>
+    <Card testID={testID} title={title} value={latest === null ? undefined : format(latest)}>
       {latest === null ? (
-        <Blank {...empty} />
+        <EmptyState {...empty} />
       ) : (
         <>
           <LineChart
@@ -49,10 +49,10 @@ function Trend({
             ends={endsOf(days)}
             spoken={seriesSummary(title, readings, format)}
           />
-          <Words kind="small">{caption}</Words>
+          <AppText variant="small">{caption}</AppText>
         </>
       )}
-    </Panel>
+    </Card>
   );
 }
 
@@ -127,13 +127,13 @@ export function LoadTrend({ days, period }: Days & { period: string }): ReactEle
 export function SleepOwed({ days }: Days): ReactElement {
   const owed = sleepOwed(days);
   return (
-    <Panel
+    <Card
       testID="sleep-owed-week"
       title={`Sleep owed · ${days.length} nights`}
       value={owed === null ? undefined : duration(owed)}
     >
       {owed === null ? (
-        <Blank
+        <EmptyState
           icon="bed"
           title="No usual night yet"
           text="After a week of recorded sleep, short nights add up here."
@@ -142,14 +142,14 @@ export function SleepOwed({ days }: Days): ReactElement {
         <>
           <DayBars
             name="Minutes owed"
-            fill={color.rest}
-            bars={days.map((day) => ({ day: day.day, value: sleepShortfall(day) }))}
+            fill={palette.rest}
+            bars={days.map((day) => ({ day: day.date, value: sleepShortfall(day) }))}
           />
-          <Words kind="small">
+          <AppText variant="small">
             Minutes short of your usual range. A night inside it owes nothing.
-          </Words>
+          </AppText>
         </>
       )}
-    </Panel>
+    </Card>
   );
 }

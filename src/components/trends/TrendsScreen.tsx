@@ -9,16 +9,16 @@ import { lastClosedWeek, summariseWeek } from '@/engine/week/summary';
 import { instantAt } from '@/engine/support/time-zones';
 import { FREE_DAYS } from '@/services/billing/billing';
 import { advisor, useApp, usePro } from '@/state/instance';
-import { color, gap } from '@/theme';
+import { palette, space } from '@/theme';
 import { HrvChart } from '../charts/HrvChart';
 import { FillProgress } from '../shell/FillProgress';
-import { Blank } from '../ui/EmptyState';
-import { Choices } from '../ui/RadioGroup';
+import { EmptyState } from '../ui/EmptyState';
+import { RadioGroup } from '../ui/RadioGroup';
 import { Icon } from '../ui/Icon';
 import { IconRow } from '../ui/IconRow';
-import { Page } from '../ui/Screen';
-import { RowPanel } from '../ui/Card';
-import { Tap } from '../ui/Touchable';
+import { Screen } from '../ui/Screen';
+import { ListCard } from '../ui/Card';
+import { Touchable } from '../ui/Touchable';
 import { PAID_CARD_NAMES, PAID_CARDS, type PaidCard } from './paid-cards';
 import { HrvYear, LoadTrend, SleepOwed, Vo2Trend } from './TrendCharts';
 import { VerdictStrip } from './VerdictStrip';
@@ -38,17 +38,17 @@ const PAID_HRV_NIGHTS = 60;
 
 function LockedCard({ name, onPress }: { name: PaidCard; onPress(): void }): ReactElement {
   return (
-    <Tap
+    <Touchable
       testID={`locked-${name}`}
       aria-label={`${PAID_CARDS[name].title}, locked. ${PAID_CARDS[name].text}`}
       onPress={onPress}
     >
-      <RowPanel>
+      <ListCard>
         <IconRow {...PAID_CARDS[name]}>
-          <Icon name="lock-closed" ink={color.actionText} />
+          <Icon name="lock-closed" color={palette.actionText} />
         </IconRow>
-      </RowPanel>
-    </Tap>
+      </ListCard>
+    </Touchable>
   );
 }
 
@@ -62,7 +62,7 @@ export function TrendsScreen(): ReactElement {
     lastClosedWeek(profile?.pinnedDay == null ? now : instantAt(today, 12, zone), zone),
   );
   const [wanted, setWanted] = useState<Period>('week');
-  const scroller = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollView>(null);
   const tapped = useRef<PaidCard | null>(null);
   useEffect(() => void (pro && advisor.loadYear()), [pro, profile]);
 
@@ -82,20 +82,22 @@ export function TrendsScreen(): ReactElement {
 
   if (history.size === 0) {
     return (
-      <Page testID="trends" title="Trends">
-        <Blank
+      <Screen testID="trends" title="Trends">
+        <EmptyState
           testID="trends-empty"
           icon="trending-up"
           title="Nothing here yet"
           text="Trends fill in once Health has been read on the Today tab."
         />
-      </Page>
+      </Screen>
     );
   }
 
   const period = pro ? wanted : 'week';
   const loadDays =
-    period === 'week' ? last(WEEK_DAYS) : year.filter(({ day }) => (today - day) % WEEK_DAYS === 0);
+    period === 'week'
+      ? last(WEEK_DAYS)
+      : year.filter(({ date: day }) => (today - day) % WEEK_DAYS === 0);
   const open: Record<PaidCard, ReactElement | false> = {
     ...forAnyPeriod,
     year: period === 'week' && <YearOfVerdicts days={year} />,
@@ -112,7 +114,7 @@ export function TrendsScreen(): ReactElement {
   function keepInView(name: PaidCard, { y, height }: LayoutRectangle): void {
     if (tapped.current !== name || height === 0) return;
     tapped.current = null;
-    scroller.current?.scrollTo({ y: y - gap.gutter, animated: false });
+    scrollRef.current?.scrollTo({ y: y - space.lg, animated: false });
   }
 
   function unlock(name: PaidCard): void {
@@ -122,10 +124,10 @@ export function TrendsScreen(): ReactElement {
   }
 
   return (
-    <Page testID="trends" title="Trends" scroller={scroller}>
+    <Screen testID="trends" title="Trends" scrollRef={scrollRef}>
       <FillProgress />
       <WeekSummaryCard week={week} />
-      <Choices
+      <RadioGroup
         name="Period"
         testID="period"
         options={PERIODS}
@@ -154,6 +156,6 @@ export function TrendsScreen(): ReactElement {
           )
         );
       })}
-    </Page>
+    </Screen>
   );
 }

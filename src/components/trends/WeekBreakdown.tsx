@@ -2,22 +2,22 @@ import type { ReactElement } from 'react';
 
 import type { WeekSummary } from '@/engine/week/summary';
 import { breakdownRows } from '@/wording/week-text';
-import { Blank } from '../ui/EmptyState';
-import { Figures } from '../ui/FigureTable';
-import { Panel } from '../ui/Card';
+import { EmptyState } from '../ui/EmptyState';
+import { FigureTable } from '../ui/FigureTable';
+import { Card } from '../ui/Card';
 
 export function WeekBreakdown({ week }: { week: WeekSummary }): ReactElement {
   return (
-    <Panel testID="week-breakdown" title="Weekly breakdown">
+    <Card testID="week-breakdown" title="Weekly breakdown">
       {week.load === null ? (
-        <Blank
+        <EmptyState
           icon="list"
           title="No full week yet"
           text="It appears on Sunday evening, with your first summary."
         />
       ) : (
-        <Figures rows={breakdownRows(week)} />
+        <FigureTable rows={breakdownRows(week)} />
       )}
-    </Panel>
+    </Card>
   );
 }

@@ -3,13 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { WEEK_DAYS } from '@/engine/support/calendar';
 import type { WeekSummary } from '@/engine/week/summary';
-import { gap, tierTone } from '@/theme';
+import { space, tierTone } from '@/theme';
 import { dateRange } from '@/wording/format';
 import { judgedDays, missingDaysText, recoveryText } from '@/wording/week-text';
-import { Blank } from '../ui/EmptyState';
+import { EmptyState } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
-import { Panel } from '../ui/Card';
-import { Words } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { AppText } from '../ui/AppText';
 
 export function WeekSummaryCard({ week }: { week: WeekSummary }): ReactElement {
   const counts = [
@@ -18,12 +18,12 @@ export function WeekSummaryCard({ week }: { week: WeekSummary }): ReactElement {
     ['Rest', week.restDays, tierTone.rest],
   ] as const;
   return (
-    <Panel
+    <Card
       testID="week-summary"
       title={`Week of ${dateRange(week.weekStart, week.weekStart + WEEK_DAYS - 1)}`}
     >
       {judgedDays(week) === 0 ? (
-        <Blank
+        <EmptyState
           icon="calendar"
           title="No summary yet"
           text="It appears on Sunday evening, once the week has a verdict."
@@ -31,25 +31,25 @@ export function WeekSummaryCard({ week }: { week: WeekSummary }): ReactElement {
       ) : (
         <>
           <View style={styles.counts}>
-            {counts.map(([name, days, { ink }]) => (
-              <View key={name} accessible style={[layout.sunk, styles.count]}>
-                <Words kind="display" ink={ink} maxScale={1.5}>
+            {counts.map(([name, days, { color }]) => (
+              <View key={name} accessible style={[layout.inset, styles.count]}>
+                <AppText variant="display" color={color} maxScale={1.5}>
                   {days}
-                </Words>
-                <Words kind="label" maxScale={1.3}>
+                </AppText>
+                <AppText variant="label" maxScale={1.3}>
                   {name}
-                </Words>
+                </AppText>
               </View>
             ))}
           </View>
-          <Words>{[recoveryText(week), missingDaysText(week)].filter(Boolean).join(' ')}</Words>
+          <AppText>{[recoveryText(week), missingDaysText(week)].filter(Boolean).join(' ')}</AppText>
         </>
       )}
-    </Panel>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  counts: { flexDirection: 'row', gap: gap.tight },
+  counts: { flexDirection: 'row', gap: space.sm },
   count: { flex: 1, alignItems: 'center', paddingHorizontal: 0 },
 });

@@ -1,52 +1,57 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, useWindowDimensions, type TextProps } from 'react-native';
 
-import { color, typeScale } from '@/theme';
+import { palette, typography } from '@/theme';
 import { BROWSER_TEXT_SCALE } from './text-scale';
 
 const LARGEST_SCALE = 2;
 
 interface Props extends TextProps {
-  kind?: keyof typeof typeScale;
-  ink?: string;
+  variant?: keyof typeof typography;
+  color?: string;
   /** For text inside a fixed shape, which has a spoken label of its own. */
   maxScale?: number;
 }
 
-const DEFAULT_INK: Partial<Record<keyof typeof typeScale, string>> = {
-  lead: color.textSoft,
-  body: color.textSoft,
-  small: color.textMuted,
-  label: color.textMuted,
+const DEFAULT_COLOR: Partial<Record<keyof typeof typography, string>> = {
+  lead: palette.textSoft,
+  body: palette.textSoft,
+  small: palette.textMuted,
+  label: palette.textMuted,
 };
 
-export function Words({
-  kind = 'body',
-  ink,
+export function AppText({
+  variant = 'body',
+  color,
   maxScale = LARGEST_SCALE,
   style,
   ...rest
 }: Props): ReactElement {
   const scale = Math.min(BROWSER_TEXT_SCALE, maxScale);
-  const { fontSize, lineHeight } = typeScale[kind];
+  const { fontSize, lineHeight } = typography[variant];
   const scaled = scale !== 1 && { fontSize: fontSize * scale, lineHeight: lineHeight * scale };
   return (
     <Text
       maxFontSizeMultiplier={maxScale}
-      style={[styles[kind], { color: ink ?? DEFAULT_INK[kind] ?? color.text }, scaled, style]}
+      style={[
+        styles[variant],
+        { color: color ?? DEFAULT_COLOR[variant] ?? palette.text },
+        scaled,
+        style,
+      ]}
       {...rest}
     />
   );
 }
 
 /** The window's width in units of the current text size. Rows stack when it runs short. */
-export function useMeasure(): number {
+export function useScaledWidth(): number {
   const { width, fontScale } = useWindowDimensions();
   return width / Math.min(fontScale * BROWSER_TEXT_SCALE, LARGEST_SCALE);
 }
 
 export function useLargeText(): boolean {
-  return useMeasure() < 300;
+  return useScaledWidth() < 300;
 }
 
-const styles = StyleSheet.create(typeScale);
+const styles = StyleSheet.create(typography);

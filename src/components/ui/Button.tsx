@@ -1,50 +1,56 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { color, corner, gap, size, tone } from '@/theme';
+import { palette, radii, space, size, tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
-import { Tap } from './Touchable';
-import { Words } from './AppText';
+import { Touchable } from './Touchable';
+import { AppText } from './AppText';
 
-const LOOKS = {
-  main: { ground: color.action, edge: color.action, ink: color.page },
-  second: { ground: 'transparent', edge: color.edgeStrong, ink: color.text },
-  quiet: { ground: 'transparent', edge: 'transparent', ink: color.actionText },
-  done: { ground: tone.green.wash, edge: 'transparent', ink: tone.green.ink },
-  danger: { ground: tone.red.wash, edge: color.danger, ink: tone.red.ink },
+const VARIANTS = {
+  primary: { background: palette.action, edge: palette.action, color: palette.page },
+  secondary: { background: 'transparent', edge: palette.edgeStrong, color: palette.text },
+  link: { background: 'transparent', edge: 'transparent', color: palette.actionText },
+  success: { background: tone.green.background, edge: 'transparent', color: tone.green.color },
+  danger: { background: tone.red.background, edge: palette.danger, color: tone.red.color },
 };
 
 interface Props {
   label: string;
   onPress(): void;
   testID: string;
-  look?: keyof typeof LOOKS;
+  variant?: keyof typeof VARIANTS;
   icon?: IconName;
   busy?: boolean;
 }
 
-export function Button({ label, look = 'main', icon, busy = false, ...rest }: Props): ReactElement {
-  const { ground, edge, ink } = LOOKS[look];
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  busy = false,
+  ...rest
+}: Props): ReactElement {
+  const { background, edge, color } = VARIANTS[variant];
   return (
-    <Tap
+    <Touchable
       disabled={busy}
       aria-busy={busy}
       style={[
         styles.button,
-        look !== 'quiet' && styles.full,
-        { backgroundColor: ground, borderColor: edge },
+        variant !== 'link' && styles.full,
+        { backgroundColor: background, borderColor: edge },
       ]}
       {...rest}
     >
       {busy ? (
-        <ActivityIndicator aria-hidden color={ink} />
+        <ActivityIndicator aria-hidden color={color} />
       ) : (
-        icon && <Icon name={icon} ink={ink} />
+        icon && <Icon name={icon} color={color} />
       )}
-      <Words kind="strong" ink={ink} style={styles.label}>
+      <AppText variant="strong" color={color} style={styles.label}>
         {label}
-      </Words>
-    </Tap>
+      </AppText>
+    </Touchable>
   );
 }
 
@@ -53,10 +59,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: gap.tight,
+    gap: space.sm,
     borderWidth: 1,
-    borderRadius: corner.box,
+    borderRadius: radii.md,
   },
-  full: { minHeight: size.button, paddingHorizontal: gap.snug, paddingVertical: gap.tight },
+  full: { minHeight: size.button, paddingHorizontal: space.md, paddingVertical: space.sm },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { color, corner, gap } from '@/theme';
+import { palette, radii, space } from '@/theme';
 import { layout } from './layout';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 
 interface Props {
   title?: string;
@@ -14,13 +14,13 @@ interface Props {
   children: ReactNode;
 }
 
-export function Panel({ title, value, testID, style, children }: Props): ReactElement {
+export function Card({ title, value, testID, style, children }: Props): ReactElement {
   return (
-    <View testID={testID} style={[styles.panel, style]}>
+    <View testID={testID} style={[styles.card, style]}>
       {title !== undefined && (
-        <View style={layout.ends}>
+        <View style={layout.spaceBetween}>
           <SectionTitle>{title}</SectionTitle>
-          {value !== undefined && <Words kind="figure">{value}</Words>}
+          {value !== undefined && <AppText variant="figure">{value}</AppText>}
         </View>
       )}
       {children}
@@ -30,29 +30,29 @@ export function Panel({ title, value, testID, style, children }: Props): ReactEl
 
 export function SectionTitle({ children }: { children: string }): ReactElement {
   return (
-    <Words kind="label" role="heading" aria-level={2} style={layout.shrink}>
+    <AppText variant="label" role="heading" aria-level={2} style={layout.shrink}>
       {children}
-    </Words>
+    </AppText>
   );
 }
 
-/** A panel of rows that bring their own padding. */
-export function RowPanel({ testID, children }: Pick<Props, 'testID' | 'children'>): ReactElement {
+/** A card of rows that bring their own padding. */
+export function ListCard({ testID, children }: Pick<Props, 'testID' | 'children'>): ReactElement {
   return (
-    <Panel testID={testID} style={styles.rows}>
+    <Card testID={testID} style={styles.rows}>
       {children}
-    </Panel>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: {
-    gap: gap.snug,
-    padding: gap.gutter,
-    backgroundColor: color.card,
+  card: {
+    gap: space.md,
+    padding: space.lg,
+    backgroundColor: palette.card,
     borderWidth: 1,
-    borderColor: color.edge,
-    borderRadius: corner.card,
+    borderColor: palette.edge,
+    borderRadius: radii.lg,
   },
-  rows: { gap: 0, paddingVertical: gap.hair },
+  rows: { gap: 0, paddingVertical: space.xs },
 });

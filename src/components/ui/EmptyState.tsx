@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { gap } from '@/theme';
+import { space } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 
 interface Props {
   icon: IconName;
@@ -16,15 +16,15 @@ interface Props {
 }
 
 /** An empty or failed state. */
-export function Blank({ icon, title, text, testID, children }: Props): ReactElement {
+export function EmptyState({ icon, title, text, testID, children }: Props): ReactElement {
   return (
-    <View testID={testID} style={styles.blank}>
+    <View testID={testID} style={styles.empty}>
       <View style={styles.message}>
         <Icon name={icon} size={32} />
-        <Words kind="heading" style={layout.centreText}>
+        <AppText variant="heading" style={layout.centreText}>
           {title}
-        </Words>
-        <Words style={layout.centreText}>{text}</Words>
+        </AppText>
+        <AppText style={layout.centreText}>{text}</AppText>
       </View>
       {children}
     </View>
@@ -32,6 +32,6 @@ export function Blank({ icon, title, text, testID, children }: Props): ReactElem
 }
 
 const styles = StyleSheet.create({
-  blank: { gap: gap.snug, paddingVertical: gap.tight },
-  message: { alignItems: 'center', gap: gap.tight },
+  empty: { gap: space.md, paddingVertical: space.sm },
+  message: { alignItems: 'center', gap: space.sm },
 });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { color, corner, gap, type Tone } from '@/theme';
+import { palette, radii, space, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 
 interface Props {
   icon: IconName;
@@ -19,21 +19,21 @@ export function Note({ icon, title, children, tone, testID }: Props): ReactEleme
   return (
     <View
       testID={testID}
-      style={[styles.note, tone && [styles.boxed, { backgroundColor: tone.wash }]]}
+      style={[styles.note, tone && [styles.boxed, { backgroundColor: tone.background }]]}
     >
       <View style={styles.icon}>
-        <Icon name={icon} size={16} ink={tone?.ink} />
+        <Icon name={icon} size={16} color={tone?.color} />
       </View>
       <View style={layout.fill}>
-        {title !== undefined && <Words kind="strong">{title}</Words>}
-        <Words ink={tone ? color.textSoft : color.textMuted}>{children}</Words>
+        {title !== undefined && <AppText variant="strong">{title}</AppText>}
+        <AppText color={tone ? palette.textSoft : palette.textMuted}>{children}</AppText>
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  note: { flexDirection: 'row', gap: gap.tight },
-  boxed: { padding: gap.snug, borderRadius: corner.box },
+  note: { flexDirection: 'row', gap: space.sm },
+  boxed: { padding: space.md, borderRadius: radii.md },
   icon: { paddingTop: 2 },
 });

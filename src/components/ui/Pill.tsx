@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { corner, gap, tone as tones, type Tone } from '@/theme';
+import { radii, space, tone as tones, type Tone } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { layout } from './layout';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 
 interface Props {
   text: string;
@@ -14,11 +14,11 @@ interface Props {
 
 export function Pill({ text, tone = tones.grey, icon }: Props): ReactElement {
   return (
-    <View style={[styles.pill, { backgroundColor: tone.wash }]}>
-      {icon && <Icon name={icon} size={13} ink={tone.ink} />}
-      <Words kind="tag" ink={tone.ink} style={layout.shrink}>
+    <View style={[styles.pill, { backgroundColor: tone.background }]}>
+      {icon && <Icon name={icon} size={13} color={tone.color} />}
+      <AppText variant="tag" color={tone.color} style={layout.shrink}>
         {text}
-      </Words>
+      </AppText>
     </View>
   );
 }
@@ -28,9 +28,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     maxWidth: '100%',
-    gap: gap.hair,
+    gap: space.xs,
     paddingHorizontal: 10,
-    paddingVertical: gap.hair,
-    borderRadius: corner.card,
+    paddingVertical: space.xs,
+    borderRadius: radii.lg,
   },
 });

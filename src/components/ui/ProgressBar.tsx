@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type DimensionValue } from 'react-native';
 
 import { clamp } from '@/engine/support/stats';
-import { color, corner } from '@/theme';
+import { palette, radii } from '@/theme';
 
 function asPercent(share: number): DimensionValue {
   return `${clamp(share, 0, 1) * 100}%`;
 }
 
 /** A thin bar, filled from the left. With a label it is announced as progress. */
-export function Meter({
+export function ProgressBar({
   share,
-  fill = color.action,
+  fill = palette.action,
   label,
 }: {
   share: number;
@@ -31,5 +31,5 @@ export function Meter({
 }
 
 const styles = StyleSheet.create({
-  track: { height: 6, borderRadius: corner.pill, backgroundColor: color.edge },
+  track: { height: 6, borderRadius: radii.pill, backgroundColor: palette.edge },
 });

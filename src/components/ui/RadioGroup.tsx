@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { color, corner, gap, tone } from '@/theme';
+import { palette, radii, space, tone } from '@/theme';
 import { layout } from './layout';
-import { Tap } from './Touchable';
-import { useLargeText, Words } from './AppText';
+import { Touchable } from './Touchable';
+import { useLargeText, AppText } from './AppText';
 
 export interface Option<Value> {
   value: Value;
@@ -24,13 +24,13 @@ interface Props<Value> {
 }
 
 /** One of a few, side by side. It saves at once. */
-export function Choices<Value extends string | number>(props: Props<Value>): ReactElement {
+export function RadioGroup<Value extends string | number>(props: Props<Value>): ReactElement {
   const { name, testID, options, selected, onSelect } = props;
   const stacked = useLargeText() && options.some((option) => option.label.length > 4);
   return (
     <View role="radiogroup" aria-label={name} style={[styles.group, stacked && styles.stacked]}>
       {options.map(({ value, label, spoken, detail }) => (
-        <Tap
+        <Touchable
           key={value}
           testID={`${testID}-${value}`}
           role="radio"
@@ -43,19 +43,19 @@ export function Choices<Value extends string | number>(props: Props<Value>): Rea
             value === selected && styles.selected,
           ]}
         >
-          <Words
-            kind={detail ? 'strong' : 'control'}
-            ink={value === selected ? tone.orange.ink : color.text}
+          <AppText
+            variant={detail ? 'strong' : 'control'}
+            color={value === selected ? tone.orange.color : palette.text}
             style={layout.centreText}
           >
             {label}
-          </Words>
+          </AppText>
           {detail !== undefined && (
-            <Words kind="small" ink={color.textSoft} style={layout.centreText}>
+            <AppText variant="small" color={palette.textSoft} style={layout.centreText}>
               {detail}
-            </Words>
+            </AppText>
           )}
-        </Tap>
+        </Touchable>
       ))}
     </View>
   );
@@ -67,11 +67,11 @@ const styles = StyleSheet.create({
   grow: { flexGrow: 1, flexShrink: 1 },
   option: {
     justifyContent: 'center',
-    padding: gap.tight,
-    backgroundColor: color.raised,
+    padding: space.sm,
+    backgroundColor: palette.raised,
     borderWidth: 1.5,
-    borderColor: color.raised,
-    borderRadius: corner.box,
+    borderColor: palette.raised,
+    borderRadius: radii.md,
   },
-  selected: { backgroundColor: tone.orange.wash, borderColor: color.action },
+  selected: { backgroundColor: tone.orange.background, borderColor: palette.action },
 });

@@ -3,15 +3,15 @@ import type { ReactElement, ReactNode, Ref } from 'react';
 import { ScrollView, StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { color, gap } from '@/theme';
+import { palette, space } from '@/theme';
 import { Icon } from './Icon';
 import { layout } from './layout';
-import { Tap } from './Touchable';
-import { Words } from './AppText';
+import { Touchable } from './Touchable';
+import { AppText } from './AppText';
 
 interface Props extends Pick<ScrollViewProps, 'refreshControl'> {
   testID: string;
-  scroller?: Ref<ScrollView>;
+  scrollRef?: Ref<ScrollView>;
   title?: string;
   /** A pushed screen: it has a way back, and no tab bar above the home bar. */
   pushed?: boolean;
@@ -26,27 +26,27 @@ export function goBack(): void {
   else router.replace('/');
 }
 
-export function Page({
+export function Screen({
   testID,
   title,
   pushed,
   footer,
-  scroller,
+  scrollRef,
   refreshControl,
   children,
 }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const paddingBottom = pushed || footer ? insets.bottom : 0;
   const heading = title !== undefined && (
-    <Words
-      kind={pushed ? 'heading' : 'display'}
+    <AppText
+      variant={pushed ? 'heading' : 'display'}
       role="heading"
       aria-level={1}
       maxScale={1.5}
       style={layout.shrink}
     >
       {title}
-    </Words>
+    </AppText>
   );
   return (
     <View
@@ -56,14 +56,14 @@ export function Page({
     >
       {pushed && (
         <View style={[layout.column, styles.bar]}>
-          <Tap testID="back" aria-label="Back" onPress={goBack} style={styles.back}>
-            <Icon name="chevron-back" size={24} ink={color.text} />
-          </Tap>
+          <Touchable testID="back" aria-label="Back" onPress={goBack} style={styles.back}>
+            <Icon name="chevron-back" size={24} color={palette.text} />
+          </Touchable>
           {heading}
         </View>
       )}
       <ScrollView
-        ref={scroller}
+        ref={scrollRef}
         tabIndex={0}
         refreshControl={refreshControl}
         contentContainerStyle={[layout.column, styles.content]}
@@ -77,14 +77,14 @@ export function Page({
 }
 
 const styles = StyleSheet.create({
-  page: { flex: 1, backgroundColor: color.page },
+  page: { flex: 1, backgroundColor: palette.page },
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: gap.hair,
-    paddingTop: gap.tight,
+    paddingHorizontal: space.xs,
+    paddingTop: space.sm,
   },
   back: { alignItems: 'center', justifyContent: 'center' },
-  content: { flexGrow: 1, gap: gap.gutter, padding: gap.gutter, paddingBottom: gap.wide },
-  footer: { gap: gap.tight, paddingHorizontal: gap.gutter, paddingVertical: gap.snug },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xl },
+  footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

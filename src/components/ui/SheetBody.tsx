@@ -8,11 +8,11 @@ import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { color, corner, duration, gap } from '@/theme';
+import { palette, radii, duration, space } from '@/theme';
 import { Icon } from './Icon';
 import { layout } from './layout';
-import { Tap } from './Touchable';
-import { Words } from './AppText';
+import { Touchable } from './Touchable';
+import { AppText } from './AppText';
 
 export interface SheetProps {
   title: string;
@@ -58,7 +58,7 @@ export function Drawer({
         accessibilityRole={null}
         accessibilityLabel={null}
         animationConfigs={ENTRY}
-        maxDynamicContentSize={height - top - gap.far}
+        maxDynamicContentSize={height - top - space.xxl}
         backdropComponent={Shade}
         backgroundComponent={null}
         handleComponent={Grip}
@@ -73,18 +73,23 @@ export function Drawer({
 
 /** In a modal, so that it covers the tab bar and keeps the screen reader inside. */
 export default function SheetBody({ title, testID, onClose, children }: SheetProps): ReactElement {
-  const paddingBottom = useSafeAreaInsets().bottom + gap.wide;
+  const paddingBottom = useSafeAreaInsets().bottom + space.xl;
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
       <Drawer onClose={onClose}>
         <View testID={testID} style={[layout.column, styles.content, { paddingBottom }]}>
           <View style={layout.row}>
-            <Words kind="heading" role="heading" aria-level={2} style={layout.fill}>
+            <AppText variant="heading" role="heading" aria-level={2} style={layout.fill}>
               {title}
-            </Words>
-            <Tap testID="close-sheet" aria-label="Close" onPress={onClose} style={styles.close}>
-              <Icon name="close" size={24} ink={color.textSoft} />
-            </Tap>
+            </AppText>
+            <Touchable
+              testID="close-sheet"
+              aria-label="Close"
+              onPress={onClose}
+              style={styles.close}
+            >
+              <Icon name="close" size={24} color={palette.textSoft} />
+            </Touchable>
           </View>
           {children}
         </View>
@@ -95,18 +100,18 @@ export default function SheetBody({ title, testID, onClose, children }: SheetPro
 
 const styles = StyleSheet.create({
   sheet: {
-    backgroundColor: color.card,
-    borderTopLeftRadius: corner.card,
-    borderTopRightRadius: corner.card,
+    backgroundColor: palette.card,
+    borderTopLeftRadius: radii.lg,
+    borderTopRightRadius: radii.lg,
   },
   grip: {
     alignSelf: 'center',
     width: 36,
     height: 4,
-    marginVertical: gap.tight,
-    borderRadius: corner.pill,
-    backgroundColor: color.edgeStrong,
+    marginVertical: space.sm,
+    borderRadius: radii.pill,
+    backgroundColor: palette.edgeStrong,
   },
-  content: { gap: gap.snug, paddingHorizontal: gap.gutter },
+  content: { gap: space.md, paddingHorizontal: space.lg },
   close: { alignItems: 'flex-end', justifyContent: 'center' },
 });

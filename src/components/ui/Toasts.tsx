@@ -3,9 +3,9 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import FlashMessage, { showMessage, type MessageComponentProps } from 'react-native-flash-message';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { color, corner, duration, gap, tone } from '@/theme';
+import { palette, radii, duration, space, tone } from '@/theme';
 import { layout } from './layout';
-import { unlessStill } from './motion';
+import { animationDuration } from './motion';
 import { Note } from './Note';
 
 const SHOWN_MS = 5000;
@@ -15,7 +15,7 @@ export function toast(kind: 'success' | 'danger', title: string, text: string): 
     type: kind,
     message: title,
     description: text,
-    animationDuration: unlessStill(duration.enter),
+    animationDuration: animationDuration(duration.enter),
   });
   AccessibilityInfo.announceForAccessibility(`${title}. ${text}`);
 }
@@ -24,8 +24,8 @@ function Toast({ message }: MessageComponentProps): ReactElement {
   const { top } = useSafeAreaInsets();
   const good = message.type === 'success';
   return (
-    <View style={[layout.column, { padding: gap.tight, paddingTop: top + gap.tight }]}>
-      <View testID="toast" role="alert" style={styles.ground}>
+    <View style={[layout.column, { padding: space.sm, paddingTop: top + space.sm }]}>
+      <View testID="toast" role="alert" style={styles.background}>
         <Note
           icon={good ? 'checkmark-circle' : 'alert-circle'}
           tone={good ? tone.green : tone.red}
@@ -50,5 +50,5 @@ export function Toasts(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  ground: { backgroundColor: color.card, borderRadius: corner.box },
+  background: { backgroundColor: palette.card, borderRadius: radii.md },
 });

@@ -10,22 +10,22 @@ import {
 } from 'react-native';
 
 import { duration, size } from '@/theme';
-import { unlessStill } from './motion';
+import { animationDuration } from './motion';
 
-const Shrinking = Animated.createAnimatedComponent(Pressable);
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
-export interface TapProps extends Omit<PressableProps, 'style' | 'children'> {
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** Every control: thumb-sized, with a role, and it shows that it is pressed. */
-export function Tap({ style, role = 'button', ...rest }: TapProps): ReactElement {
+export function Touchable({ style, role = 'button', ...rest }: TouchableProps): ReactElement {
   const [scale] = useState(() => new Animated.Value(1));
   const [pressed, setPressed] = useState(false);
   const show = (down: boolean): void => {
     setPressed(down);
-    const length = unlessStill(duration.press);
+    const length = animationDuration(duration.press);
     if (length === 0) return;
     Animated.timing(scale, {
       toValue: down ? 0.97 : 1,
@@ -34,7 +34,7 @@ export function Tap({ style, role = 'button', ...rest }: TapProps): ReactElement
     }).start();
   };
   return (
-    <Shrinking
+    <AnimatedPressable
       role={role}
       onPressIn={() => show(true)}
       onPressOut={() => show(false)}

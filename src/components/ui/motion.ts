@@ -1,11 +1,11 @@
 import { AccessibilityInfo } from 'react-native';
 
-let still = false;
+let reduceMotion = false;
 
-void AccessibilityInfo.isReduceMotionEnabled().then((enabled) => (still = enabled));
-AccessibilityInfo.addEventListener('reduceMotionChanged', (enabled) => (still = enabled));
+void AccessibilityInfo.isReduceMotionEnabled().then((enabled) => (reduceMotion = enabled));
+AccessibilityInfo.addEventListener('reduceMotionChanged', (enabled) => (reduceMotion = enabled));
 
 /** The duration to animate for: none under Reduce Motion. */
-export function unlessStill(milliseconds: number): number {
-  return still ? 0 : milliseconds;
+export function animationDuration(milliseconds: number): number {
+  return reduceMotion ? 0 : milliseconds;
 }

@@ -64,7 +64,7 @@ function sessionLoad({ plan, durationMin, blocks: [, main] }: Session, price: Ea
 /** The first later day whose 7 days are back inside the range, if nothing is added until then. */
 function backInRange(today: Day, past: Past): DayNumber {
   const days = [today, ...past];
-  for (let day = today.day + 1; ; day++) {
+  for (let day = today.date + 1; ; day++) {
     const usual = usualWeekLoad(days) ?? 0;
     days.unshift({ ...unknownDay(day), known: true });
     if (loadPosition(totalLoad(days.slice(0, WEEK_DAYS)), usual) !== 'above') return day;

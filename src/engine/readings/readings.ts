@@ -15,7 +15,7 @@ import {
   vo2MaxOf,
   watchOnly,
 } from './vitals';
-import { heartRange, priceWorkout, recordedWorkouts, withoutCopies } from './workouts';
+import { heartRange, withIntensity, recordedWorkouts, withoutCopies } from './workouts';
 import { instantAt, localDay, zoneAt, type ZoneLog } from '../support/time-zones';
 
 export interface Read {
@@ -66,7 +66,7 @@ export function indexSamples(samples: Samples, zones: ZoneLog): Read {
     if (first) firstDay = Math.min(firstDay, startDay(first));
 
   function readingsFor(stored: Day, past: Past, birthYear: number | null): Readings {
-    const { day } = stored;
+    const { date: day } = stored;
     const zone = zoneAt(instantAt(day, RULES.sleep.morningHour, zoneAt(day * DAY, zones)), zones);
     const night = outlives(stored.window, since.sleep) ? stored : nights.get(day);
 
@@ -99,7 +99,7 @@ export function indexSamples(samples: Samples, zones: ZoneLog): Read {
           ? restingHrOf(rates, instantAt(day, 0, zone))
           : null,
       vo2Max: outlives(stored.vo2Max, since.vo2Max) ? stored.vo2Max : vo2 ? vo2MaxOf(vo2) : null,
-      workouts: heart ? withoutCopies(recorded, past).map((w) => priceWorkout(w, heart)) : [],
+      workouts: heart ? withoutCopies(recorded, past).map((w) => withIntensity(w, heart)) : [],
     };
   }
 

@@ -11,7 +11,7 @@ import {
   localDay,
   offsetAt,
   zoneAt,
-  type Zone,
+  type TimeZone,
   type ZoneLog,
 } from '../support/time-zones';
 
@@ -25,7 +25,7 @@ export interface Night {
 interface Period extends Span {
   samples: SleepSample[];
   source: string;
-  zone: Zone;
+  zone: TimeZone;
   minutes: number;
 }
 
@@ -40,7 +40,7 @@ function periodsOf(source: string, unsorted: SleepSample[], zones: ZoneLog): Per
   let next = 0;
   for (const { start, end } of joinSpans(all, RULES.sleep.joinGapMin)) {
     const first = next;
-    let named: Zone | null = null;
+    let named: TimeZone | null = null;
     for (let sample = all[next]; sample && sample.start < end; sample = all[++next]) {
       named = sample.zone ?? named;
     }

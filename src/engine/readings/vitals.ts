@@ -5,7 +5,7 @@ import type { Hrv, Measurement, RestingHr } from '../day';
 import { RULES } from '../rules';
 import type { HrvSample, Instant, QuantitySample, Span } from './samples';
 import { sum, within } from '../support/stats';
-import { instantAt, type Zone } from '../support/time-zones';
+import { instantAt, type TimeZone } from '../support/time-zones';
 
 const inOrder = (a: QuantitySample & { fromWatch?: boolean }, b: typeof a): number =>
   a.start - b.start ||
@@ -37,7 +37,7 @@ export function latestStart(samples: readonly Span[], upTo: Instant): Instant | 
 }
 
 /** The window for a night with no record of sleep or time in bed. */
-export function smallHours(day: DayNumber, zone: Zone): Span[] {
+export function smallHours(day: DayNumber, zone: TimeZone): Span[] {
   const [from, to] = RULES.hrv.fallbackHours;
   return [{ start: instantAt(day, from, zone), end: instantAt(day, to, zone) }];
 }
@@ -57,7 +57,7 @@ export function overnightHrv(samples: readonly HrvSample[], window: Span[]): Hrv
 }
 
 /** The date whose morning a resting rate can inform: it ended in the 24 hours up to that noon. */
-export function morningAfter(end: Instant, endDay: DayNumber, zone: Zone): DayNumber {
+export function morningAfter(end: Instant, endDay: DayNumber, zone: TimeZone): DayNumber {
   return end > instantAt(endDay, RULES.restingHr.cutoffHour, zone) ? endDay + 1 : endDay;
 }
 

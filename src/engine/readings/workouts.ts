@@ -14,13 +14,13 @@ export interface HeartRange {
   max: number;
 }
 
-export function loadOf(workout: Workout): number {
+export function workoutLoad(workout: Workout): number {
   return workout.minutes * workout.intensity;
 }
 
 export function dayLoad(day: Pick<Day, 'workouts'>): number {
   let load = 0;
-  for (const workout of day.workouts) load += loadOf(workout);
+  for (const workout of day.workouts) load += workoutLoad(workout);
   return load;
 }
 
@@ -93,7 +93,7 @@ export function intensityAt(reserve: number): number {
   return reserve * LOAD.banister.scale * Math.exp(LOAD.banister.exponent * reserve);
 }
 
-export function priceWorkout(workout: RecordedWorkout, { resting, max }: HeartRange): Workout {
+export function withIntensity(workout: RecordedWorkout, { resting, max }: HeartRange): Workout {
   const { averageHr, activity, recordedMin } = workout;
   const reserve =
     averageHr === null || max <= resting

@@ -23,7 +23,7 @@ export function qualityWasDue(past: Past): boolean {
 /** The first later day on which a Ready verdict would not be cautioned for recent hard work. */
 export function nextQualityDay(day: Day, past: Past): DayNumber {
   const hardDays = [meantQuality(day) || hardEffortOf(day) !== null, ...hardDaysOf(past)];
-  let next = day.day + 1;
+  let next = day.date + 1;
   for (; !leavesRoom(hardDays); next++) hardDays.unshift(false);
   return next;
 }
@@ -38,7 +38,7 @@ export function movedFrom(past: Past): DayNumber | null {
     const effort = hardEffortOf(day);
     if (meantQuality(day) || (effort && effort.why !== 'long')) break;
     if (!effort && hasVerdict(day.verdict.tier) && qualityWasDue(past.slice(index + 1)))
-      moved = day.day;
+      moved = day.date;
   }
   return moved;
 }

@@ -4,40 +4,43 @@ import {
   type Choice,
   type Day,
   type Feeling,
-  type Plan,
+  type SessionOutline,
   type QualityStyle,
 } from '../day';
 import { RULES } from '../rules';
 
 const { easy, walk, easyChoicesMin, offUnderScore } = RULES.session;
-const STEP: Record<Plan['kind'], number> = { off: 0, walk: 1, easy: 2, quality: 3 };
-const OFF: Plan = { kind: 'off' };
+const STEP: Record<SessionOutline['kind'], number> = { off: 0, walk: 1, easy: 2, quality: 3 };
+const OFF: SessionOutline = { kind: 'off' };
 
-export function isRun({ kind }: Plan): boolean {
+export function isRun({ kind }: SessionOutline): boolean {
   return kind === 'quality' || kind === 'easy';
 }
 
-export function stepsAbove(plan: Plan, other: Plan): number {
+export function stepsAbove(plan: SessionOutline, other: SessionOutline): number {
   return STEP[plan.kind] - STEP[other.kind];
 }
 
 /** Equal for equal plans: "quality-tempo", "easy-45", "off". */
-export function planKey(plan: Plan): string {
+export function planKey(plan: SessionOutline): string {
   if (plan.kind === 'off') return plan.kind;
   return `${plan.kind}-${plan.kind === 'quality' ? plan.style : plan.minutes}`;
 }
 
-export function samePlan(a: Plan, b: Plan): boolean {
+export function samePlan(a: SessionOutline, b: SessionOutline): boolean {
   return planKey(a) === planKey(b);
 }
 
-function sized(kind: 'easy' | 'walk', score: number): Plan {
+function sized(kind: 'easy' | 'walk', score: number): SessionOutline {
   const rule = kind === 'easy' ? easy : walk;
   return { kind, minutes: score >= rule.longFromScore ? rule.longMin : rule.shortMin };
 }
 
 /** What the verdict alone calls for; null without one. */
-export function verdictPlan({ verdict: { tier, score } }: Day, style: QualityStyle): Plan | null {
+export function verdictPlan(
+  { verdict: { tier, score } }: Day,
+  style: QualityStyle,
+): SessionOutline | null {
   if (score === null) return null;
   if (tier === 'ready') return { kind: 'quality', style };
   if (tier === 'easy') return sized('easy', score);
@@ -45,7 +48,7 @@ export function verdictPlan({ verdict: { tier, score } }: Day, style: QualitySty
 }
 
 /** The verdict's plan after the check-in. */
-export function suggestedPlan(day: Day, style: QualityStyle): Plan | null {
+export function suggestedPlan(day: Day, style: QualityStyle): SessionOutline | null {
   const plan = verdictPlan(day, style);
   const { feeling } = day.choice;
   if (!plan || feeling === null || feeling === 'good') return plan;
@@ -55,19 +58,19 @@ export function suggestedPlan(day: Day, style: QualityStyle): Plan | null {
 }
 
 /** What a cautioned quality session gives way to: the shorter run when the body is behind it. */
-export function easyAlternative({ cautions }: Day): Plan {
+export function easyAlternative({ cautions }: Day): SessionOutline {
   const fresh = cautions.every((caution) => caution === 'enough-quality');
   return { kind: 'easy', minutes: fresh ? easy.longMin : easy.shortMin };
 }
 
 /** Hardest kind first: every easier session, other lengths, and one step harder unless unwell. */
-export function planOptions(day: Day, style: QualityStyle): Plan[] {
+export function planOptions(day: Day, style: QualityStyle): SessionOutline[] {
   const suggested = suggestedPlan(day, style);
   if (!suggested) return [];
   if (day.choice.feeling === 'unwell') return [OFF];
-  const all: Plan[] = [
-    ...QUALITY_STYLES.map((each): Plan => ({ kind: 'quality', style: each })),
-    ...easyChoicesMin.map((minutes): Plan => ({ kind: 'easy', minutes })),
+  const all: SessionOutline[] = [
+    ...QUALITY_STYLES.map((each): SessionOutline => ({ kind: 'quality', style: each })),
+    ...easyChoicesMin.map((minutes): SessionOutline => ({ kind: 'easy', minutes })),
     { kind: 'walk', minutes: walk.shortMin },
     { kind: 'walk', minutes: walk.longMin },
     OFF,
@@ -80,7 +83,7 @@ export function planOptions(day: Day, style: QualityStyle): Plan[] {
 }
 
 /** The runner's choice, for as long as the day's verdict and check-in allow it. */
-export function pickedPlan(day: Day): Plan | null {
+export function pickedPlan(day: Day): SessionOutline | null {
   const { plan } = day.choice;
   return plan && planOptions(day, 'intervals').some((option) => samePlan(option, plan))
     ? plan

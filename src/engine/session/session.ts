@@ -1,6 +1,6 @@
 /** A plan, sized to the runner and laid out in blocks. */
 import { WEEK_DAYS } from '../support/calendar';
-import type { Past, Plan, QualityStyle } from '../day';
+import type { Past, SessionOutline, QualityStyle } from '../day';
 import { RULES } from '../rules';
 import { exact, roundWhole, sum } from '../support/stats';
 import { runsOf, type HeartRange } from '../readings/workouts';
@@ -31,7 +31,7 @@ export interface MainBlock extends Block {
 }
 
 export interface Session {
-  plan: Plan;
+  plan: SessionOutline;
   durationMin: number | null;
   blocks: [] | [Block, MainBlock, Block];
 }
@@ -56,7 +56,7 @@ function qualityBlock(style: QualityStyle, weeklyMin: number): MainBlock {
   return { type: 'zone', minutes, hrZone, hrZoneMax, repeats, jogMinutes };
 }
 
-export function buildSession(plan: Plan, weeklyMin: number, easyZone: number): Session {
+export function sessionFrom(plan: SessionOutline, weeklyMin: number, easyZone: number): Session {
   if (plan.kind === 'off') return { plan, durationMin: null, blocks: [] };
   const { warmupMin, cooldownMin } = RULE[plan.kind];
   const main: MainBlock =

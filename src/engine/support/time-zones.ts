@@ -2,10 +2,10 @@ import { DAY, HOUR, MINUTE, type DayNumber } from './calendar';
 import type { Instant } from '../readings/samples';
 
 /** An IANA time zone name. */
-export type Zone = string;
+export type TimeZone = string;
 
 /** The zone that the device was in when it first read each stretch of time, oldest first. */
-export type ZoneLog = readonly { from: Instant; zone: Zone }[];
+export type ZoneLog = readonly { from: Instant; zone: TimeZone }[];
 
 /** Intl is slow, above all on Hermes, so it is asked once a block. No block has two clock changes. */
 const BLOCK = 14 * DAY;
@@ -16,9 +16,9 @@ interface Block {
   changesAt: Instant;
 }
 
-const clocks = new Map<Zone, { format: Intl.DateTimeFormat; blocks: Map<number, Block> }>();
+const clocks = new Map<TimeZone, { format: Intl.DateTimeFormat; blocks: Map<number, Block> }>();
 
-function wallClockFormat(timeZone: Zone): Intl.DateTimeFormat {
+function wallClockFormat(timeZone: TimeZone): Intl.DateTimeFormat {
   const part = 'numeric';
   const date = { year: part, month: part, day: part } as const;
   return new Intl.DateTimeFormat('en-US', {
@@ -48,7 +48,7 @@ function surveyBlock(format: Intl.DateTimeFormat, start: Instant): Block {
 }
 
 /** Milliseconds ahead of UTC. Throws a RangeError for a zone that does not exist. */
-export function offsetAt(at: Instant, zone: Zone): number {
+export function offsetAt(at: Instant, zone: TimeZone): number {
   let clock = clocks.get(zone);
   if (!clock) clocks.set(zone, (clock = { format: wallClockFormat(zone), blocks: new Map() }));
   const index = Math.floor(at / BLOCK);
@@ -57,31 +57,35 @@ export function offsetAt(at: Instant, zone: Zone): number {
   return at < block.changesAt ? block.before : block.after;
 }
 
-export function localDay(at: Instant, zone: Zone): DayNumber {
+export function localDay(at: Instant, zone: TimeZone): DayNumber {
   return Math.floor((at + offsetAt(at, zone)) / DAY);
 }
 
 /** Minutes on the local clock since the midnight that starts `day`; negative the evening before. */
-export function clockMinutes(at: Instant, zone: Zone, day: DayNumber = localDay(at, zone)): number {
+export function clockMinutes(
+  at: Instant,
+  zone: TimeZone,
+  day: DayNumber = localDay(at, zone),
+): number {
   return (at + offsetAt(at, zone) - day * DAY) / MINUTE;
 }
 
 /** When the local clock shows `hour` on `day`, or the moment it jumps past it. */
-export function instantAt(day: DayNumber, hour: number, zone: Zone): Instant {
+export function instantAt(day: DayNumber, hour: number, zone: TimeZone): Instant {
   const wall = day * DAY + hour * HOUR;
   const first = wall - offsetAt(wall - DAY, zone);
   const second = wall - offsetAt(first, zone);
   return second + offsetAt(second, zone) === wall ? second : first;
 }
 
-export function zoneAt(at: Instant, log: ZoneLog): Zone {
+export function zoneAt(at: Instant, log: ZoneLog): TimeZone {
   let index = log.length - 1;
   while (index > 0 && (log[index]?.from ?? 0) > at) index--;
   return log[index]?.zone ?? 'UTC';
 }
 
 /** What was read up to `readUntil` keeps its zone; what comes after takes the device's new one. */
-export function noteZone(log: ZoneLog, zone: Zone, readUntil: Instant): ZoneLog {
+export function noteZone(log: ZoneLog, zone: TimeZone, readUntil: Instant): ZoneLog {
   if (log[log.length - 1]?.zone === zone) return log;
   if (log.length === 0) return [{ from: 0, zone }];
   return [...log.filter((entry) => entry.from <= readUntil), { from: readUntil + 1, zone }];

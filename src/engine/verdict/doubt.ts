@@ -33,7 +33,7 @@ export function doubtOf(day: Day, past: Past): Doubt | null {
   if (!day.sleep) return { kind: 'no-sleep', inBed: day.window !== null };
 
   const oldest = baselineDays(past, hrvOf, RULES.hrv.baselineNights).pop() ?? day;
-  const days = day.day - oldest.day;
+  const days = day.date - oldest.date;
   if (days > RULE.spreadDays) return { kind: 'spread-baseline', days };
 
   const shortMin = sleepShortfall(day) ?? 0;

@@ -8,7 +8,7 @@ import type { Instant } from '../readings/samples';
 import { mean, sampleSd, sum } from '../support/stats';
 import { sleepShortfall } from '../verdict/verdict';
 import { totalLoad } from '../readings/workouts';
-import { clockMinutes, instantAt, localDay, type Zone } from '../support/time-zones';
+import { clockMinutes, instantAt, localDay, type TimeZone } from '../support/time-zones';
 
 export interface PeriodFigures {
   avgScore: number | null;
@@ -29,12 +29,12 @@ export interface WeekSummary extends PeriodFigures {
   prior: PeriodFigures;
 }
 
-export function weekClosesAt(monday: DayNumber, zone: Zone): Instant {
+export function weekClosesAt(monday: DayNumber, zone: TimeZone): Instant {
   return instantAt(monday + WEEK_DAYS - 1, RULES.week.closesHour, zone);
 }
 
 /** The Monday of the latest week that has closed. */
-export function lastClosedWeek(now: Instant, zone: Zone): DayNumber {
+export function lastClosedWeek(now: Instant, zone: TimeZone): DayNumber {
   const monday = mondayOf(localDay(now, zone));
   return now >= weekClosesAt(monday, zone) ? monday : monday - WEEK_DAYS;
 }
@@ -48,7 +48,7 @@ function figuresOf(days: Day[]): PeriodFigures {
   const known = days.filter((day) => day.known).length;
   // Counted from the wake day's midnight, so that 23:50 and 00:10 are 20 minutes apart.
   const bedtimes = days.map(
-    ({ sleep, day }) => sleep && clockMinutes(sleep.start, sleep.zone, day),
+    ({ sleep, date: day }) => sleep && clockMinutes(sleep.start, sleep.zone, day),
   );
   return {
     avgScore: average((day) => day.verdict.score ?? undefined),

@@ -2,7 +2,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { parseDate, type DayNumber } from '@/engine/support/calendar';
-import type { Zone } from '@/engine/support/time-zones';
+import type { TimeZone } from '@/engine/support/time-zones';
 import { isZone } from '../export/names';
 
 import { quoted, UsageError } from './command-error';
@@ -22,7 +22,7 @@ open Health on the iPhone, tap your picture, then Export All Health Data.
 
 export interface Request {
   path: string;
-  zone: Zone;
+  zone: TimeZone;
   day: DayNumber | null;
   json: boolean;
 }
@@ -60,8 +60,8 @@ function split(args: string[]): { files: string[]; options: Map<string, string |
   return { files: positionals, options };
 }
 
-function zoneOf(asked: string | undefined): Zone {
-  const zone = asked ?? (Intl.DateTimeFormat().resolvedOptions().timeZone as Zone | undefined);
+function zoneOf(asked: string | undefined): TimeZone {
+  const zone = asked ?? (Intl.DateTimeFormat().resolvedOptions().timeZone as TimeZone | undefined);
   if (zone !== undefined && isZone(zone)) return zone;
   const what = asked === undefined ? "This computer's time zone" : `The time zone ${quoted(asked)}`;
   throw new UsageError(`${what} is not known. Give --tz a name such as Europe/Paris.`);

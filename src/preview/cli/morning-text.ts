@@ -1,7 +1,7 @@
 /** One morning as lines of text, for the command line. */
 import { isoDate, type DayNumber } from '@/engine/support/calendar';
 import type { History } from '@/engine/day';
-import { guidanceFor, type Advice, type Guidance } from '@/engine/guidance';
+import { guidanceFor, type Recommendation, type Guidance } from '@/engine/guidance';
 import { DEFAULT_PREFERENCES } from '@/engine/session/session';
 import { FACTORS } from '@/engine/verdict/verdict';
 import {
@@ -28,20 +28,20 @@ import { doubtText, reasonOf, verdictLine } from '@/wording/verdict-text';
 
 type Line = string | null;
 
-function sessionLines(guidance: Guidance, advice: Advice): Line[] {
-  const { session, alternative } = advice;
-  const facts = [...sessionTags(session), movedTag(advice)].filter(Boolean).join(', ');
-  const cautions = alternative ? advice.cautions.map(cautionText) : [];
+function sessionLines(guidance: Guidance, recommendation: Recommendation): Line[] {
+  const { session, alternative } = recommendation;
+  const facts = [...sessionTags(session), movedTag(recommendation)].filter(Boolean).join(', ');
+  const cautions = alternative ? recommendation.cautions.map(cautionText) : [];
   return [
     `Suggested: ${sessionTitle(session)} (${facts})`,
     ...cautions.map(({ short, why }) => `  Caution: ${short}. ${why}`),
     alternative && `  The easy alternative is ${sessionPhrase(alternative)}.`,
     ...blockRows(session, null).map((row) => `  ${row.time.padEnd(11)} ${row.name}: ${row.detail}`),
     `  ${feelText(session)}`,
-    `  Move: ${moveText(guidance, advice)}`,
-    `  Keep: ${keepText(guidance, advice)}`,
+    `  Move: ${moveText(guidance, recommendation)}`,
+    `  Keep: ${keepText(guidance, recommendation)}`,
     runsText(guidance),
-    reminderText(guidance, advice),
+    reminderText(guidance, recommendation),
     crossingText(guidance),
     startingPointText(session.plan),
   ];
@@ -49,7 +49,7 @@ function sessionLines(guidance: Guidance, advice: Advice): Line[] {
 
 export function morningText(history: History, date: DayNumber): string {
   const guidance = guidanceFor(history, date, DEFAULT_PREFERENCES);
-  const { day, advice, doubt } = guidance;
+  const { day, recommendation, doubt } = guidance;
   const factors = FACTORS.map((kind) => factorOf(kind, day));
   const paragraphs: Line[][] = [
     [
@@ -60,7 +60,9 @@ export function morningText(history: History, date: DayNumber): string {
       doubt && doubtText(doubt),
     ],
     [...factors.map(({ chip, text }) => `  ${chip.padEnd(11)} ${text}`), roomText(guidance)],
-    advice ? sessionLines(guidance, advice) : ['No session without a verdict: go by feel.'],
+    recommendation
+      ? sessionLines(guidance, recommendation)
+      : ['No session without a verdict: go by feel.'],
   ];
   return paragraphs.map((lines) => lines.filter(Boolean).join('\n')).join('\n\n');
 }

@@ -35,7 +35,7 @@ export function outputFor(found: HealthExport, { zone, day, json: asJson }: Requ
   if (!morning) return `${coverage(days)}, so there is no verdict.`;
   const noVerdict = day === null && !hasVerdict(morning.verdict.tier);
   const footer = `${coverage(days)}, in the time zone ${zone}.`;
-  return `${morningText(history, morning.day)}\n\n${footer}${noVerdict ? ' No morning in it has a verdict.' : ''}`;
+  return `${morningText(history, morning.date)}\n\n${footer}${noVerdict ? ' No morning in it has a verdict.' : ''}`;
 }
 
 export function unreadableNote(rows: number): string {

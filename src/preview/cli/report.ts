@@ -14,7 +14,7 @@ export type DayReport = Record<string, unknown> & { date: string };
 
 export function reportDay(history: History, date: DayNumber): DayReport {
   const guidance = guidanceFor(history, date, DEFAULT_PREFERENCES);
-  const { day, advice, doubt } = guidance;
+  const { day, recommendation, doubt } = guidance;
   const { sleep, hrv } = day;
   return {
     date: isoDate(date),
@@ -44,16 +44,16 @@ export function reportDay(history: History, date: DayNumber): DayReport {
         return { kind, value, status, text };
       }),
     },
-    session: advice && {
-      kind: advice.session.plan.kind,
-      title: sessionTitle(advice.session),
-      durationMin: advice.session.durationMin,
-      blocks: advice.session.blocks,
-      moveText: moveText(guidance, advice),
-      keepText: keepText(guidance, advice),
+    session: recommendation && {
+      kind: recommendation.session.plan.kind,
+      title: sessionTitle(recommendation.session),
+      durationMin: recommendation.session.durationMin,
+      blocks: recommendation.session.blocks,
+      moveText: moveText(guidance, recommendation),
+      keepText: keepText(guidance, recommendation),
       cautions: day.cautions,
-      movedFrom: advice.movedFrom === null ? null : isoDate(advice.movedFrom),
-      sentToWatchAt: advice.sentToWatchAt,
+      movedFrom: recommendation.movedFrom === null ? null : isoDate(recommendation.movedFrom),
+      sentToWatchAt: recommendation.sentToWatchAt,
     },
   };
 }

@@ -12,7 +12,7 @@ export type ChunkSink = (chunk: Uint8Array) => Promise<void>;
 /** The export's XML from `<HealthData` on, whether it lies in a file or in a zip. */
 export interface XmlSource {
   size: number;
-  pour(sink: ChunkSink): Promise<void>;
+  stream(sink: ChunkSink): Promise<void>;
 }
 
 const CHUNK_BYTES = 1 << 20;
@@ -30,7 +30,7 @@ export function checkSize(bytes: number): void {
 }
 
 export function plainXml(file: ExportFile, root: number): XmlSource {
-  async function pour(sink: ChunkSink): Promise<void> {
+  async function stream(sink: ChunkSink): Promise<void> {
     let chunk = await readBytes(file, root, CHUNK_BYTES);
     for (let at = root + CHUNK_BYTES; at < file.size; at += CHUNK_BYTES) {
       // The next chunk is on its way from the disk while this one is worked on.
@@ -38,5 +38,5 @@ export function plainXml(file: ExportFile, root: number): XmlSource {
     }
     await sink(chunk);
   }
-  return { size: file.size - root, pour };
+  return { size: file.size - root, stream };
 }

@@ -1,4 +1,4 @@
-import { offsetAt, type Zone } from '@/engine/support/time-zones';
+import { offsetAt, type TimeZone } from '@/engine/support/time-zones';
 
 export function isZone(name: string): boolean {
   try {
@@ -15,7 +15,7 @@ const copyOf = (slice: string): string => Array.from(slice).join('');
 /** One string for each source and zone, shared by all the samples that name it. */
 export class Names {
   private readonly sources = new Map<string, string>();
-  private readonly zones = new Map<string, Zone | null>([['', null]]);
+  private readonly zones = new Map<string, TimeZone | null>([['', null]]);
 
   source(name: string): string {
     let source = this.sources.get(name);
@@ -27,7 +27,7 @@ export class Names {
   }
 
   /** Null for a zone that this device does not know. */
-  zone(name: string): Zone | null {
+  zone(name: string): TimeZone | null {
     let zone = this.zones.get(name);
     if (zone === undefined) {
       const copy = copyOf(name);

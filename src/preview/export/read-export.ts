@@ -58,7 +58,7 @@ export async function readExport(
 
   let done = 0;
   let turnEnds = 0;
-  await xml.pour(async (chunk) => {
+  await xml.stream(async (chunk) => {
     for (let at = 0; at < chunk.length; at += STEP_BYTES) {
       if (performance.now() >= turnEnds) {
         onProgress?.((done + at) / xml.size);

@@ -112,7 +112,7 @@ async function openingOf(entry: FileEntry): Promise<Uint8Array> {
 function entryXml(entry: FileEntry, root: number): XmlSource {
   // zip.js stops an entry that unpacks to more than it declares.
   checkSize(entry.uncompressedSize);
-  function pour(sink: ChunkSink): Promise<void> {
+  function stream(sink: ChunkSink): Promise<void> {
     let preamble = root;
     return unpack(entry, (chunk) => {
       const rest = chunk.subarray(preamble);
@@ -120,7 +120,7 @@ function entryXml(entry: FileEntry, root: number): XmlSource {
       return sink(rest);
     });
   }
-  return { size: entry.uncompressedSize - root, pour };
+  return { size: entry.uncompressedSize - root, stream };
 }
 
 export async function zippedXml(file: ExportFile, signal?: AbortSignal): Promise<XmlSource> {

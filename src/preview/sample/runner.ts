@@ -18,7 +18,7 @@ export interface SampleDay {
 }
 
 /** Null for a day on which Health has nothing. */
-export type Runner = (offset: number) => SampleDay | null;
+export type SampleRunner = (offset: number) => SampleDay | null;
 
 export const SAMPLE_AGE = 36;
 

@@ -8,8 +8,8 @@ import {
   type SleepSample,
   type SleepStage,
 } from '@/engine/readings/samples';
-import { instantAt, type Zone } from '@/engine/support/time-zones';
-import { SAMPLE_AGE, type Runner } from './runner';
+import { instantAt, type TimeZone } from '@/engine/support/time-zones';
+import { SAMPLE_AGE, type SampleRunner } from './runner';
 
 const SOURCE = 'Sample watch';
 const CYCLES = 5;
@@ -41,10 +41,10 @@ function quantity(start: Instant, end: Instant, value: number): QuantitySample {
 }
 
 export function sampleLists(
-  runner: Runner,
+  runner: SampleRunner,
   anchor: DayNumber,
   days: DayNumber[],
-  zone: Zone,
+  zone: TimeZone,
 ): Samples {
   const samples = { ...noSamples(), birthYear: yearOf(anchor) - SAMPLE_AGE };
   for (const number of days) {

@@ -4,7 +4,7 @@ import { present } from '@/engine/support/collections';
 import { RULES } from '@/engine/rules';
 import { mean, sampleSd } from '@/engine/support/stats';
 import { HealthError } from '@/health/source';
-import { EASY_RUN, LONG_RUN, usualRunner, type Runner, type SampleDay } from './runner';
+import { EASY_RUN, LONG_RUN, usualRunner, type SampleRunner, type SampleDay } from './runner';
 
 type Change = (offset: number, day: SampleDay) => Partial<SampleDay> | false;
 
@@ -15,7 +15,7 @@ function hrvAt(z: number): number {
   return Math.round((mean(nights) ?? 0) + z * (sampleSd(nights) ?? 0));
 }
 
-function runnerWith(z: number, ...changes: Change[]): Runner {
+function runnerWith(z: number, ...changes: Change[]): SampleRunner {
   const morning: Change = (offset) =>
     offset === 0 && { hrvMs: hrvAt(z), sleepMin: 455, workout: null };
   return (offset) =>
@@ -31,7 +31,7 @@ const on =
     offset === only && change;
 
 const startingAt =
-  (first: number, runner: Runner): Runner =>
+  (first: number, runner: SampleRunner): SampleRunner =>
   (offset) =>
     offset < first ? null : runner(offset);
 
@@ -66,7 +66,7 @@ export const SCENARIOS = {
   'short-history': startingAt(-26, runnerWith(0.2)),
   'no-workouts': runnerWith(0.2, () => ({ workout: null })),
   'first-week-back': runnerWith(0.2, (offset) => offset > -50 && offset < -4 && { workout: null }),
-} satisfies Record<string, Runner>;
+} satisfies Record<string, SampleRunner>;
 
 export type Scenario = keyof typeof SCENARIOS;
 

@@ -1,7 +1,7 @@
 import { isoDate } from '@/engine/support/calendar';
 import type { Guidance } from '@/engine/guidance';
 import type { Session } from '@/engine/session/session';
-import { instantAt, type Zone } from '@/engine/support/time-zones';
+import { instantAt, type TimeZone } from '@/engine/support/time-zones';
 import type { WatchWorkout } from '@/health/source';
 import { shortNote } from '@/wording/recommendation-text';
 import { sessionTags, sessionTitle } from '@/wording/session-text';
@@ -23,14 +23,14 @@ export function watchWorkoutOf(session: Session): WatchWorkout | null {
   };
 }
 
-export function buildSnapshot(guidance: Guidance, zone: Zone): Snapshot {
-  const { day, advice } = guidance;
+export function buildSnapshot(guidance: Guidance, zone: TimeZone): Snapshot {
+  const { day, recommendation } = guidance;
   const { tier, score } = day.verdict;
   const ring = ringFace(day);
   return {
     version: SNAPSHOT_VERSION,
-    date: isoDate(day.day),
-    expiresAt: instantAt(day.day + 1, 0, zone) / 1000,
+    date: isoDate(day.date),
+    expiresAt: instantAt(day.date + 1, 0, zone) / 1000,
     tier,
     score,
     ringFill: ring.fill,
@@ -38,11 +38,11 @@ export function buildSnapshot(guidance: Guidance, zone: Zone): Snapshot {
     label: TIER_LABEL[tier],
     mark: TIER_MARK[tier],
     reason: reasonOf(day),
-    session: advice && {
-      title: sessionTitle(advice.session),
-      detail: sessionTags(advice.session).join(' · '),
-      note: shortNote(guidance, advice),
+    session: recommendation && {
+      title: sessionTitle(recommendation.session),
+      detail: sessionTags(recommendation.session).join(' · '),
+      note: shortNote(guidance, recommendation),
     },
-    sentWorkout: advice?.sentToWatchAt ? watchWorkoutOf(advice.session) : null,
+    sentWorkout: recommendation?.sentToWatchAt ? watchWorkoutOf(recommendation.session) : null,
   };
 }
