@@ -36,7 +36,6 @@ module.exports = defineConfig([
       'react*',
       'expo*',
       '@/components/*',
-      '@/services/*',
       '@/state/*',
       '@/storage/*',
     ),

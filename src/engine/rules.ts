@@ -2,6 +2,7 @@ import type { Activity } from './readings/samples';
 
 const ESTIMATED_INTENSITY: Record<Activity, number> = {
   run: 1.5,
+  multisport: 1,
   hiit: 1.5,
   cycle: 1.2,
   swim: 1.2,
@@ -61,8 +62,8 @@ export const RULES = {
   vo2Max: { valid: [10, 100] },
   baselineWithinDays: 60,
   score: { middle: 50, fullScaleZ: 2, penalty: 10, readyFrom: 67, easyFrom: 34 },
+  workoutHeartRate: { validBpm: [30, 240], sampleCoversMin: 3, leastCoverage: 0.5 },
   load: {
-    validBpm: [30, 240],
     capMin: 360,
     realWorkReserve: 0.4,
     copyOverlap: 0.5,

@@ -2,6 +2,7 @@ import type { Activity } from '@/engine/readings/samples';
 
 const BY_HEALTHKIT_NAME = new Map<string, Activity>([
   ['Running', 'run'],
+  ['SwimBikeRun', 'multisport'],
   ['HighIntensityIntervalTraining', 'hiit'],
   ['Cycling', 'cycle'],
   ['Swimming', 'swim'],

@@ -1,4 +1,9 @@
-import type { Samples, Span } from '@/engine/readings/samples';
+import {
+  firstSamplesOf,
+  type FirstSamples,
+  type Samples,
+  type Span,
+} from '@/engine/readings/samples';
 import type { HealthSource } from './source';
 
 function startingIn(samples: Samples, span: Span): Samples {
@@ -13,17 +18,14 @@ function startingIn(samples: Samples, span: Span): Samples {
   };
 }
 
-/** Serves lists of samples. It has no watch, so a sent workout goes no further than the screen. */
+/** Serves lists of samples. `listsFor` may return more than the span holds. */
 export function fixedSource(
-  kind: 'sample' | 'export',
   listsFor: (span: Span) => Samples,
+  firstSamples = (): FirstSamples => firstSamplesOf(listsFor({ start: 0, end: Infinity })),
 ): HealthSource {
-  const nothingToDo = async (): Promise<void> => {};
   return {
-    kind,
+    requestAccess: async () => {},
     read: async (span) => startingIn(listsFor(span), span),
-    requestAccess: nothingToDo,
-    sendWorkout: nothingToDo,
-    clearWorkouts: nothingToDo,
+    firstSamples: async () => firstSamples(),
   };
 }

@@ -9,12 +9,14 @@ import type { Billing } from '@/services/billing/billing';
 import type { companion } from '@/services/companion/native';
 import type { Notifier, Permission } from '@/services/notifications/notifier';
 import type { reports } from '@/services/reports';
+import type { Watch } from '@/services/watch/watch';
 import { FREE, type Entitlement } from '@/storage/entitlement';
 import { NEVER_SYNCED, type SyncState, type Journal } from '@/storage/journal';
 import { DEFAULT_SETTINGS, type Settings } from '@/storage/settings';
 
 /** Whose data is shown. A phone has one profile; the preview has the sample runner and an export. */
 export interface DataSource {
+  kind: 'apple-health' | 'sample' | 'export';
   source: HealthSource;
   journal: Journal;
   /** An export is shown as of this morning, in place of today. */
@@ -27,6 +29,7 @@ export interface Services {
   zone(): TimeZone;
   openDataSource(): Promise<DataSource>;
   billing: Billing;
+  watch: Watch;
   notifier: Notifier;
   companion: typeof companion;
   reports: typeof reports;

@@ -2,7 +2,7 @@
 import type { DayNumber } from '@/engine/support/calendar';
 import type { Choice, Day } from '@/engine/day';
 import { guidanceFor } from '@/engine/guidance';
-import { HealthError, type SendFailure, type WatchWorkout } from '@/health/source';
+import type { SendFailure, WatchWorkout } from '@/services/watch/watch';
 import { watchWorkoutOf } from '@/services/companion/build-snapshot';
 import { publish } from './publish';
 import type { Context } from './app-state';
@@ -33,11 +33,11 @@ export async function sendToWatch(context: Context): Promise<SendResult> {
   if (!profile || !workout) return { failure: 'not-scheduled' };
   const record = (sent: Choice['sent']): Promise<void> =>
     changeChoice(context, today, ({ choice }) => ({ ...choice, sent }));
-  try {
-    await withTimeout(profile.source.sendWorkout(workout), 'not-scheduled');
-  } catch (error) {
+  const failure = await withTimeout(services.watch.send(workout), 'not-scheduled').catch(
+    () => 'not-scheduled' as const,
+  );
+  if (failure !== 'scheduled') {
     services.reports.send('send-failed');
-    const failure = error instanceof HealthError ? (error.reason as SendFailure) : 'not-scheduled';
     // The earlier workout is taken off first, so after this failure it may be gone too.
     if (failure === 'not-scheduled') await record(null);
     return { failure };
@@ -56,9 +56,9 @@ export async function sendToWatch(context: Context): Promise<SendResult> {
 
 /** Resolves to whether the watch was cleared. */
 export async function takeOffWatch(context: Context): Promise<boolean> {
-  const { profile, today } = context.get();
+  const { today } = context.get();
   try {
-    await profile?.source.clearWorkouts();
+    await context.services.watch.clear();
   } catch {
     return false;
   }

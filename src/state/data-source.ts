@@ -4,5 +4,10 @@ import type { DataSource } from './app-state';
 
 /** A phone reads Apple Health and nothing else. */
 export async function openDataSource(): Promise<DataSource> {
-  return { source: appleHealth, journal: journalNamed('health'), pinnedDay: null };
+  return {
+    kind: 'apple-health',
+    source: appleHealth,
+    journal: journalNamed('health'),
+    pinnedDay: null,
+  };
 }

@@ -54,13 +54,14 @@ export async function openDataSource(): Promise<DataSource> {
   if (opened && showsExport) {
     // Its days were worked out when it was opened, and only they are kept.
     return {
-      source: fixedSource('export', noSamples),
+      kind: 'export',
+      source: fixedSource(noSamples),
       journal: journalNamed(opened.journal),
       pinnedDay: opened.day,
     };
   }
   const runner = SCENARIOS[scenarioNamed(scenario) ?? 'ready'];
-  const source = fixedSource('sample', ({ start, end }) => {
+  const source = fixedSource(({ start, end }) => {
     const days = daysFrom(Math.floor(start / DAY), Math.min(Math.ceil(end / DAY), today()));
     // Today's training has not happened yet, unless the scenario is about it.
     const soFar: typeof runner = (offset) => {
@@ -70,5 +71,5 @@ export async function openDataSource(): Promise<DataSource> {
     return sampleLists(soFar, anchor, days, deviceZone());
   });
   if (scenario === 'slow') source.read = () => new Promise(() => {});
-  return { source, journal: sampleJournal, pinnedDay: null };
+  return { kind: 'sample', source, journal: sampleJournal, pinnedDay: null };
 }

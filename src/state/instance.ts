@@ -8,6 +8,7 @@ import { localBilling } from '@/services/billing/local-billing';
 import { companion } from '@/services/companion/native';
 import { deviceNotifier } from '@/services/notifications/device-notifier';
 import { reports } from '@/services/reports';
+import { deviceWatch } from '@/services/watch/device-watch';
 import { createAdvisor } from './advisor';
 import type { AppState } from './app-state';
 import { deviceNow, deviceZone } from './clock';
@@ -20,6 +21,7 @@ export const advisor = createAdvisor({
   zone: deviceZone,
   openDataSource,
   billing,
+  watch: deviceWatch,
   notifier: deviceNotifier,
   companion,
   reports,

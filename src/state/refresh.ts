@@ -1,11 +1,10 @@
 /** The one refresh, for the screen and the background task alike: Health → engine → storage. */
-import { dayOf, type Day, type History } from '@/engine/day';
+import { dayOf, type Day } from '@/engine/day';
 import { rebuildDays } from '@/engine/history';
 import { indexSamples } from '@/engine/readings/readings';
 import { LOOK_BACK_DAYS } from '@/engine/rules';
 import type { Instant, Samples } from '@/engine/readings/samples';
-import { DAY } from '@/engine/support/calendar';
-import { HealthError, type KnownHeartRate, type ReadFailure } from '@/health/source';
+import { HealthError, type ReadFailure } from '@/health/source';
 import type { SyncState } from '@/storage/journal';
 import { publish } from './publish';
 import type { Context, DataSource } from './app-state';
@@ -28,17 +27,6 @@ const FILL_PAUSE_MS = { first: 1000, later: 50 };
 /** The data was deleted, or another profile opened, while Health was answering. */
 class Superseded extends Error {}
 
-function heartRatesIn(history: History): KnownHeartRate {
-  return ({ start, end }) => {
-    const near = [-1, 0, 1].flatMap(
-      (shift) => history.get(Math.floor(start / DAY) + shift)?.workouts ?? [],
-    );
-    return (
-      near.find((workout) => workout.start === start && workout.end === end)?.averageHr ?? null
-    );
-  };
-}
-
 function noteRevision(before: Day, after: Day, at: Instant): Day {
   const { score, tier } = before.verdict;
   const changed = score !== null && (score !== after.verdict.score || tier !== after.verdict.tier);
@@ -59,7 +47,7 @@ async function syncRange(
   await whileCurrent(() =>
     loadDays(context, profile.journal, range.first - LOOK_BACK_DAYS, range.last),
   );
-  const answer = profile.source.read(spanOf(range), heartRatesIn(get().history));
+  const answer = profile.source.read(spanOf(range));
   const samples = await withTimeout(answer, 'timeout').catch((error: unknown) => {
     throw error instanceof HealthError ? error : new HealthError('failed');
   });
@@ -115,7 +103,7 @@ export async function refreshSource(context: Context, profile: DataSource): Prom
     });
     read = true;
     // An export's samples are not kept, so there is never anything new in it.
-    const complete = profile.source.kind === 'export' && get().history.has(range.last);
+    const complete = profile.kind === 'export' && get().history.has(range.last);
     setIfCurrent({ reading: false, problem: hasRows || complete ? null : 'empty' });
     await inTurn(() => publish(context));
     if (hasRows) await fillHistory(context, profile);

@@ -44,7 +44,7 @@ export function deleteAll(context: Context): Promise<boolean> {
       services.notifier.clear(),
       services.companion.clear(),
       services.reports.setEnabled(false),
-      profile && withTimeout(profile.source.clearWorkouts(), 'timeout'),
+      profile && withTimeout(services.watch.clear(), 'timeout'),
     ]);
     await openStorage(context);
     return steps.every((step) => step.status === 'fulfilled');

@@ -19,7 +19,7 @@ const PATIENCE_MS = { timeout: 25_000, 'not-scheduled': 120_000 };
 
 export function withTimeout<T>(answer: Promise<T>, reason: keyof typeof PATIENCE_MS): Promise<T> {
   return new Promise((resolve, reject) => {
-    const timer = setTimeout(() => reject(new HealthError(reason)), PATIENCE_MS[reason]);
+    const timer = setTimeout(() => reject(new HealthError('timeout')), PATIENCE_MS[reason]);
     answer.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }

@@ -15,6 +15,7 @@ export const BALANCED_TEXT = `${balanced[0]}–${balanced[1]}×`;
 
 export const ACTIVITY_NAME: Record<Activity, string> = {
   run: 'Run',
+  multisport: 'Multisport',
   hiit: 'HIIT',
   cycle: 'Ride',
   swim: 'Swim',

@@ -1,5 +1,6 @@
 /** What the app says when it has no verdict, or when something has gone wrong. */
-import type { ReadFailure, SendFailure, WatchWorkout } from '@/health/source';
+import type { ReadFailure } from '@/health/source';
+import type { SendFailure, WatchWorkout } from '@/services/watch/watch';
 import { RULES } from '@/engine/rules';
 
 export interface Explanation {

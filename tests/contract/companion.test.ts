@@ -13,7 +13,7 @@ type Shape = string | string[] | { [field: string]: Shape };
 
 const TS_FILES = [
   'src/services/companion/snapshot.ts',
-  'src/health/source.ts',
+  'src/services/watch/watch.ts',
   'modules/companion/index.ts',
 ];
 const read = (path: string) => readFileSync(join(ROOT, path), 'utf8');

@@ -32,7 +32,7 @@ test('turns each type that the app uses into samples, and skips the rest', async
       hrv: [
         { ...span, source: '我的Apple\u00a0Watch', value: 48.5, typedIn: false, fromWatch: true },
       ],
-      restingHr: [{ ...span, value: 49, typedIn: false }],
+      restingHr: [{ ...span, value: 49, typedIn: false, fromWatch: true }],
       vo2Max: [{ ...span, value: 51.2, typedIn: false }],
       workouts: [{ ...span, activity: 'run', durationMin: 55, averageHr: 141 }],
     },
@@ -44,10 +44,10 @@ test('leaves duplicates and implausible values for the engine to judge', async (
   expect(samples.hrv.map(({ value }) => value)).toEqual([48.5, 48.5, 9000]);
 });
 
-test('names each stage of sleep and leaves out time awake', async () => {
+test('names each stage of sleep and time awake', async () => {
   const stages = ['AsleepCore', 'AsleepREM', 'AsleepUnspecified', 'Asleep', 'Awake', 'InBed'];
   const { samples, unreadableRows } = await readRows(...stages.map((stage) => sleep(stage)));
-  expect(samples.sleep.map(({ stage }) => stage).join()).toBe('core,rem,asleep,asleep,inBed');
+  expect(samples.sleep.map(({ stage }) => stage).join()).toBe('core,rem,asleep,asleep,awake,inBed');
   expect(unreadableRows).toBe(0);
 });
 

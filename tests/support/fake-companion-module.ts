@@ -2,7 +2,7 @@
  * Stands in for the Swift module. Mount it with
  * `jest.mock('../../modules/companion', () => jest.requireActual('../support/fake-companion-module'))`.
  */
-import type { SendFailure, WatchWorkout } from '@/health/source';
+import type { SendFailure, WatchWorkout } from '@/services/watch/watch';
 import type { Snapshot } from '@/services/companion/snapshot';
 
 import type { CompanionModule } from '../../modules/companion';

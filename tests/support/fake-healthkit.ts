@@ -51,7 +51,12 @@ function answer(
     /\.\d{3}Z$/.test(date) ? Date.parse(date) : NaN,
   );
   const value = result((rows) =>
-    denied ? [] : rows.filter(({ start }) => start >= from && start < to),
+    denied
+      ? []
+      : rows
+          .filter(({ start }) => start >= from && start < to)
+          .sort((a, b) => a.end - b.end)
+          .slice(0, options.limit),
   );
   const error = health.failure && errorFor(method);
   void health.gate.then(() => (error ? callback(error) : callback(null, value)));

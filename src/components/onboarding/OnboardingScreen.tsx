@@ -38,7 +38,7 @@ const CARDS = [
 export function OnboardingScreen(): ReactElement {
   const [step, setStep] = useState(0);
   const [busy, setBusy] = useState(false);
-  const onPhone = useApp((state) => state.profile?.source.kind === 'apple-health');
+  const onPhone = useApp((state) => state.profile?.kind === 'apple-health');
   const onboarded = useApp((state) => state.settings.onboarded);
   const { icon, title, text, more } = CARDS[step] ?? CARDS[0];
   if (onboarded) return <Redirect href="/" />;

@@ -49,7 +49,7 @@ export function PreviewBanner({ full = false }: { full?: boolean }): ReactElemen
     else if (!control.signal.aborted) setFailure(problem);
   }
 
-  const fromExport = profile?.source.kind === 'export';
+  const fromExport = profile?.kind === 'export';
   const unreadable = (fromExport && preview?.opened?.unreadableRows) || 0;
   const choose = (): void => input.current?.click();
   const status = (

@@ -32,7 +32,7 @@ export function SendToWatch({
 }): ReactElement | null {
   const [busy, setBusy] = useState(false);
   const zone = useApp((state) => state.zone);
-  const preview = useApp((state) => state.profile?.source.kind !== 'apple-health');
+  const preview = useApp((state) => state.profile?.kind !== 'apple-health');
   const { sentToWatchAt, staleOnWatch } = recommendation;
   const workout = watchWorkoutOf(recommendation.session);
 

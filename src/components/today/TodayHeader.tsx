@@ -14,7 +14,7 @@ import { AppText } from '../ui/AppText';
 export function TodayHeader(): ReactElement {
   const today = useApp((state) => state.today);
   const reading = useApp((state) => state.reading);
-  const fromExport = useApp((state) => state.profile?.source.kind === 'export');
+  const fromExport = useApp((state) => state.profile?.kind === 'export');
   const hello = useApp((state) => greeting(clockMinutes(state.now, state.zone)));
   return (
     <View style={layout.row}>

@@ -84,7 +84,13 @@ export function indexSamples(samples: Samples, zones: ZoneLog): Read {
     const vo2 = vo2ByDay.get(day);
     const recorded = [
       ...stored.workouts.filter((workout) => outlives(workout, since.workouts)),
-      ...(workoutsByDay.get(day) ?? []),
+      ...(workoutsByDay.get(day) ?? []).map((workout) => ({
+        ...workout,
+        averageHr:
+          workout.averageHr ??
+          stored.workouts.find(({ start }) => start === workout.start)?.averageHr ??
+          null,
+      })),
     ];
     const heart = recorded.length > 0 && heartRange(day, past, birthYear);
 

@@ -8,8 +8,8 @@ export interface Span {
   end: Instant;
 }
 
-/** `asleep` is sleep of unknown stage. Sources leave out time awake. */
-export type SleepStage = 'core' | 'deep' | 'rem' | 'asleep' | 'inBed';
+/** `asleep` is sleep of unknown stage. */
+export type SleepStage = 'core' | 'deep' | 'rem' | 'asleep' | 'awake' | 'inBed';
 
 export interface SleepSample extends Span {
   stage: SleepStage;
@@ -25,13 +25,14 @@ export interface QuantitySample extends Span {
   typedIn: boolean;
 }
 
-/** `value` is SDNN in milliseconds. */
-export interface HrvSample extends QuantitySample {
+export interface HeartSample extends QuantitySample {
+  /** Written by an Apple Watch, whatever its name. */
   fromWatch: boolean;
 }
 
 export const ACTIVITIES = [
   'run',
+  'multisport',
   'hiit',
   'cycle',
   'swim',
@@ -61,9 +62,10 @@ export interface WorkoutSample extends Span {
 /** In any order, duplicates and implausible values included: the engine sorts those out. */
 export interface Samples {
   sleep: SleepSample[];
-  hrv: HrvSample[];
+  /** SDNN in milliseconds. */
+  hrv: HeartSample[];
   /** Beats a minute. */
-  restingHr: QuantitySample[];
+  restingHr: HeartSample[];
   /** ml/(kg·min). */
   vo2Max: QuantitySample[];
   workouts: WorkoutSample[];
@@ -76,4 +78,29 @@ export type SampleType = (typeof SAMPLE_TYPES)[number];
 
 export function noSamples(): Samples {
   return { sleep: [], hrv: [], restingHr: [], vo2Max: [], workouts: [], birthYear: null };
+}
+
+export const SHARED_TYPES = [...SAMPLE_TYPES, 'heartRate'] as const;
+
+/**
+ * When each type's earliest sample starts, or null if Health returns none at all. A refused type
+ * looks like an empty one, so this is how a silent type is told from a quiet fortnight.
+ */
+export type FirstSamples = Record<(typeof SHARED_TYPES)[number], Instant | null>;
+
+function firstStart(rows: readonly Span[]): Instant | null {
+  let first = Infinity;
+  for (const { start } of rows) if (start < first) first = start;
+  return first === Infinity ? null : first;
+}
+
+export function firstSamplesOf(samples: Samples): FirstSamples {
+  return {
+    sleep: firstStart(samples.sleep),
+    hrv: firstStart(samples.hrv),
+    restingHr: firstStart(samples.restingHr),
+    vo2Max: firstStart(samples.vo2Max),
+    workouts: firstStart(samples.workouts),
+    heartRate: firstStart(samples.workouts.filter(({ averageHr }) => averageHr !== null)),
+  };
 }

@@ -124,7 +124,9 @@ function nightsOf(
 
 export function nightsByDay(samples: SleepSample[], zones: ZoneLog): Map<DayNumber, Night> {
   const inBed = samples.filter((s) => s.end > s.start && s.stage === 'inBed');
-  const asleep = samples.filter((s) => s.end > s.start && s.stage !== 'inBed');
+  const asleep = samples.filter(
+    (s) => s.end > s.start && s.stage !== 'inBed' && s.stage !== 'awake',
+  );
   // Listed last, so that sleep takes the place of time in bed.
   return new Map([...nightsOf(inBed, 'inBed', zones), ...nightsOf(asleep, 'sleep', zones)]);
 }

@@ -3,7 +3,7 @@ import { DAY, type DayNumber } from '../support/calendar';
 import { compareText, distinctBy } from '../support/collections';
 import type { Hrv, Measurement, RestingHr } from '../day';
 import { RULES } from '../rules';
-import type { HrvSample, Instant, QuantitySample, Span } from './samples';
+import type { HeartSample, Instant, QuantitySample, Span } from './samples';
 import { sum, within } from '../support/stats';
 import { instantAt, type TimeZone } from '../support/time-zones';
 
@@ -47,7 +47,7 @@ export function watchOnly(lastWatchHrv: Instant | null, nightEnd: Instant): bool
   return lastWatchHrv !== null && nightEnd - lastWatchHrv <= RULES.hrv.watchOnlyDays * DAY;
 }
 
-export function overnightHrv(samples: readonly HrvSample[], window: Span[]): Hrv | null {
+export function overnightHrv(samples: readonly HeartSample[], window: Span[]): Hrv | null {
   const taken = window.flatMap(({ start, end }) =>
     samples.slice(countUpTo(samples, start - 1), countUpTo(samples, end)),
   );

@@ -46,7 +46,8 @@ export function recordedWorkouts(samples: WorkoutSample[]): RecordedWorkout[] {
       end,
       activity,
       recordedMin: Math.min(durationMin ?? Infinity, minutesOf({ start, end })),
-      averageHr: averageHr !== null && within(averageHr, LOAD.validBpm) ? averageHr : null,
+      averageHr:
+        averageHr !== null && within(averageHr, RULES.workoutHeartRate.validBpm) ? averageHr : null,
       copiesDropped: 0,
     }))
     .filter((workout) => workout.recordedMin > 0);

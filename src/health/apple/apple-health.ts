@@ -1,5 +1,7 @@
 import { DAY } from '@/engine/support/calendar';
 import type {
+  FirstSamples,
+  HeartSample,
   QuantitySample,
   Samples,
   SleepSample,
@@ -9,9 +11,8 @@ import type {
 } from '@/engine/readings/samples';
 import { minutesOf } from '@/engine/support/spans';
 import { exact, mean } from '@/engine/support/stats';
-import { clearScheduledWorkouts, scheduleWorkout } from '@/services/companion/native';
 import { activityNamed } from '../activities';
-import { HealthError, type HealthSource, type KnownHeartRate } from '../source';
+import { HealthError, type HealthSource } from '../source';
 import { call, rangeOf, type QuantityRow, type SleepRow } from './healthkit';
 
 const READ_PERMISSIONS = [
@@ -29,6 +30,7 @@ const STAGES: Partial<Record<string, SleepStage>> = {
   DEEP: 'deep',
   REM: 'rem',
   ASLEEP: 'asleep',
+  AWAKE: 'awake',
   INBED: 'inBed',
 };
 
@@ -46,6 +48,10 @@ function quantityOf(row: QuantityRow): QuantitySample {
     source: row.sourceName,
     typedIn: Boolean(row.metadata?.HKWasUserEntered),
   };
+}
+
+function heartSampleOf(row: QuantityRow): HeartSample {
+  return Object.assign(quantityOf(row), { fromWatch: row.sourceId.startsWith(APPLE_DEVICE) });
 }
 
 function sleepOf(rows: SleepRow[]): SleepSample[] {
@@ -83,7 +89,7 @@ async function averageHeartRate({ start, end }: Span): Promise<number | null> {
     : mean(rows.map((row) => row.value));
 }
 
-async function readWorkouts(span: Span, knownHeartRate: KnownHeartRate): Promise<WorkoutSample[]> {
+async function readWorkouts(span: Span): Promise<WorkoutSample[]> {
   const options = { ...rangeOf(span), type: 'Workout' };
   const [rows, anchored] = await Promise.all([
     call('getSamples', options),
@@ -97,45 +103,54 @@ async function readWorkouts(span: Span, knownHeartRate: KnownHeartRate): Promise
         ...times,
         activity: activityNamed(row.activityName),
         durationMin: durations.get(row.id) ?? null,
-        averageHr: knownHeartRate(times) ?? (await averageHeartRate(times)),
+        averageHr: await averageHeartRate(times),
         source: row.sourceName,
       };
     }),
   );
 }
 
-async function read(span: Span, knownHeartRate: KnownHeartRate): Promise<Samples> {
+async function read(span: Span): Promise<Samples> {
   const range = rangeOf(span);
   const [sleep, hrv, restingHr, vo2Max, workouts, birth] = await Promise.all([
     call('getSleepSamples', range),
     call('getHeartRateVariabilitySamples', range),
     call('getRestingHeartRateSamples', range),
     call('getVo2MaxSamples', range),
-    readWorkouts(span, knownHeartRate),
+    readWorkouts(span),
     optional(call('getDateOfBirth', {})),
   ]);
   return {
     sleep: sleepOf(sleep),
-    hrv: hrv.map((row) =>
-      Object.assign(quantityOf(row), {
-        value: exact(row.value * 1000),
-        fromWatch: row.sourceId.startsWith(APPLE_DEVICE),
-      }),
-    ),
-    restingHr: restingHr.map(quantityOf),
+    hrv: hrv.map((row) => Object.assign(heartSampleOf(row), { value: exact(row.value * 1000) })),
+    restingHr: restingHr.map(heartSampleOf),
     vo2Max: vo2Max.map(quantityOf),
     workouts,
     birthYear: birth?.value ? Number(birth.value.slice(0, 4)) : null,
   };
 }
 
+async function firstSamples(): Promise<FirstSamples> {
+  const options = { ...rangeOf({ start: 0, end: Date.now() + DAY }), limit: 1 };
+  const startOf = (rows: { startDate: string }[] | null): number | null =>
+    rows?.[0] ? Date.parse(rows[0].startDate) : null;
+  const [sleep, hrv, restingHr, vo2Max, heartRate, [workout]] = await Promise.all([
+    call('getSleepSamples', options).then(startOf),
+    call('getHeartRateVariabilitySamples', options).then(startOf),
+    call('getRestingHeartRateSamples', options).then(startOf),
+    call('getVo2MaxSamples', options).then(startOf),
+    optional(call('getHeartRateSamples', options)).then(startOf),
+    call('getSamples', { ...options, type: 'Workout' }),
+  ]);
+  const workouts = workout ? Date.parse(workout.start) : null;
+  return { sleep, hrv, restingHr, vo2Max, heartRate, workouts };
+}
+
 export const appleHealth: HealthSource = {
-  kind: 'apple-health',
   async requestAccess() {
     // Nothing is ever written: a saved workout would be a run that never happened.
     await call('initHealthKit', { permissions: { read: READ_PERMISSIONS, write: [] } });
   },
   read,
-  sendWorkout: scheduleWorkout,
-  clearWorkouts: clearScheduledWorkouts,
+  firstSamples,
 };

@@ -10,7 +10,6 @@ import {
   birthYearOf,
   dateOfBirth,
   hrvSample,
-  isTimeAwake,
   RECORD_TYPES,
   restingHrSample,
   sleepSample,
@@ -105,7 +104,7 @@ export class RowParser {
     const { samples } = result;
     switch (row.kind) {
       case 'sleep':
-        return isTimeAwake(row) || this.add(samples.sleep, sleepSample(row, names));
+        return this.add(samples.sleep, sleepSample(row, names));
       case 'hrv':
         return this.add(samples.hrv, hrvSample(row, names));
       case 'restingHr':

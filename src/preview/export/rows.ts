@@ -3,7 +3,7 @@ import { decode, type Attributes } from 'saxen';
 
 import { parseDate, yearOf } from '@/engine/support/calendar';
 import type {
-  HrvSample,
+  HeartSample,
   QuantitySample,
   SampleType,
   SleepSample,
@@ -36,6 +36,7 @@ const STAGES = new Map<string, SleepStage>([
   [`${SLEEP_VALUE}AsleepREM`, 'rem'],
   [`${SLEEP_VALUE}AsleepUnspecified`, 'asleep'],
   [`${SLEEP_VALUE}Asleep`, 'asleep'],
+  [`${SLEEP_VALUE}Awake`, 'awake'],
   [`${SLEEP_VALUE}InBed`, 'inBed'],
 ]);
 
@@ -67,10 +68,6 @@ const metadata = (row: Row, key: string): string => text(row.children.get(key), 
 const sourceOf = (row: Row, names: Names): string =>
   names.source(text(row.attributes, 'sourceName'));
 
-export function isTimeAwake(row: Row): boolean {
-  return text(row.attributes, 'value') === `${SLEEP_VALUE}Awake`;
-}
-
 // Each of these returns null for a row that cannot be read.
 
 export function sleepSample(row: Row, names: Names): SleepSample | null {
@@ -91,8 +88,8 @@ function quantity(row: Row, names: Names, value: number | null): QuantitySample 
 const valueIn = ({ attributes }: Row, known: Units): number | null =>
   measure(text(attributes, 'value'), text(attributes, 'unit'), known);
 
-export function hrvSample(row: Row, names: Names): HrvSample | null {
-  const sample = quantity(row, names, valueIn(row, MILLISECONDS));
+function heartSample(row: Row, names: Names, known: Units): HeartSample | null {
+  const sample = quantity(row, names, valueIn(row, known));
   if (!sample) return null;
   const model = /\bmodel:([^,]*)/.exec(text(row.attributes, 'device'))?.[1] ?? '';
   return Object.assign(sample, {
@@ -100,8 +97,12 @@ export function hrvSample(row: Row, names: Names): HrvSample | null {
   });
 }
 
-export function restingHrSample(row: Row, names: Names): QuantitySample | null {
-  return quantity(row, names, valueIn(row, BEATS_A_MINUTE));
+export function hrvSample(row: Row, names: Names): HeartSample | null {
+  return heartSample(row, names, MILLISECONDS);
+}
+
+export function restingHrSample(row: Row, names: Names): HeartSample | null {
+  return heartSample(row, names, BEATS_A_MINUTE);
 }
 
 /** Health has one unit for VO₂ max, spelled in several ways. */

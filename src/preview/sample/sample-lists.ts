@@ -3,7 +3,7 @@ import { MINUTE, yearOf, type DayNumber } from '@/engine/support/calendar';
 import {
   noSamples,
   type Instant,
-  type QuantitySample,
+  type HeartSample,
   type Samples,
   type SleepSample,
   type SleepStage,
@@ -36,8 +36,8 @@ function stagesFrom(bedtime: Instant, sleepMin: number): SleepSample[] {
   return samples;
 }
 
-function quantity(start: Instant, end: Instant, value: number): QuantitySample {
-  return { start, end, value, source: SOURCE, typedIn: false };
+function quantity(start: Instant, end: Instant, value: number): HeartSample {
+  return { start, end, value, source: SOURCE, typedIn: false, fromWatch: true };
 }
 
 export function sampleLists(
@@ -65,10 +65,7 @@ export function sampleLists(
       ] as const;
       for (const [hoursOn, shift] of spots) {
         const start = at(day.bedHour + hoursOn);
-        samples.hrv.push({
-          ...quantity(start, start + MINUTE, day.hrvMs + shift),
-          fromWatch: true,
-        });
+        samples.hrv.push(quantity(start, start + MINUTE, day.hrvMs + shift));
       }
     }
     if (day.restingBpm !== null) samples.restingHr.push(quantity(at(0.1), at(20), day.restingBpm));

@@ -2,7 +2,7 @@ import { isoDate } from '@/engine/support/calendar';
 import type { Guidance } from '@/engine/guidance';
 import type { Session } from '@/engine/session/session';
 import { instantAt, type TimeZone } from '@/engine/support/time-zones';
-import type { WatchWorkout } from '@/health/source';
+import type { WatchWorkout } from '../watch/watch';
 import { shortNote } from '@/wording/recommendation-text';
 import { sessionTags, sessionTitle } from '@/wording/session-text';
 import { reasonOf, ringFace, TIER_LABEL, TIER_MARK } from '@/wording/verdict-text';

@@ -1,7 +1,4 @@
-import type { companion as phoneCompanion } from './native';
+import type { Companion } from './snapshot';
 
 /** A browser has no widgets and no watch. */
-export const companion: typeof phoneCompanion = {
-  publish: () => Promise.resolve(),
-  clear: () => Promise.resolve(),
-};
+export const companion: Companion = { publish: async () => {}, clear: async () => {} };

@@ -1,4 +1,4 @@
-import type { WatchWorkout } from '@/health/source';
+import type { WatchWorkout } from '../watch/watch';
 
 export const SNAPSHOT_VERSION = 1;
 
@@ -32,4 +32,11 @@ export interface Snapshot {
   session: SnapshotSession | null;
   /** Set once today's session is scheduled, so that the watch can offer Start. */
   sentWorkout: WatchWorkout | null;
+}
+
+export interface Companion {
+  /** Shows it on the widgets and the watch. */
+  publish(snapshot: Snapshot): Promise<void>;
+  /** Wipes the widgets now, and the watch when it is next in reach. */
+  clear(): Promise<void>;
 }
