@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { firebaseFile } from './plugins/firebase-file';
+import { legalLinks } from './plugins/legal-links';
 import { palette } from './plugins/theme';
 
 const bundleIdentifier = process.env.IOS_BUNDLE_ID || 'com.example.hradvisor';
@@ -76,7 +77,7 @@ const config: ExpoConfig = {
     themeColor: palette.page,
     backgroundColor: palette.page,
   },
-  extra: { eas: { projectId: process.env.EAS_PROJECT_ID || undefined } },
+  extra: { legalLinks, eas: { projectId: process.env.EAS_PROJECT_ID || undefined } },
   plugins: [
     ['expo-router', { sitemap: false }],
     [

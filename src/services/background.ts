@@ -1,4 +1,9 @@
-import { BackgroundFetchResult, registerTaskAsync } from 'expo-background-fetch';
+import {
+  BackgroundFetchResult,
+  BackgroundFetchStatus,
+  getStatusAsync,
+  registerTaskAsync,
+} from 'expo-background-fetch';
 import { defineTask } from 'expo-task-manager';
 
 const TASK = 'morning-refresh';
@@ -12,4 +17,9 @@ export function refreshInBackground(refresh: () => Promise<boolean>): Promise<vo
     (await refresh()) ? BackgroundFetchResult.NewData : BackgroundFetchResult.Failed,
   );
   return registerTaskAsync(TASK, { minimumInterval: MINIMUM_INTERVAL_SECONDS });
+}
+
+/** False when Background App Refresh is switched off or restricted. Registering does not tell. */
+export async function backgroundRefreshIsOn(): Promise<boolean> {
+  return (await getStatusAsync()) === BackgroundFetchStatus.Available;
 }

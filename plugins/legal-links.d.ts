@@ -1,0 +1,1 @@
+export const legalLinks: { privacy?: string; terms?: string };
