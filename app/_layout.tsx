@@ -4,6 +4,8 @@ import { useEffect, type ReactElement } from 'react';
 
 import { useAppFonts } from '@/components/shell/fonts';
 import { ErrorScreen } from '@/components/shell/ErrorScreen';
+import { BehindSheet } from '@/components/ui/BehindSheet';
+import { SheetHost } from '@/components/ui/SheetHost';
 import { Toasts } from '@/components/ui/Toasts';
 import { advisor, useApp } from '@/state/instance';
 import { keepCurrent } from '@/state/keep-current';
@@ -29,10 +31,13 @@ export default function RootLayout(): ReactElement | null {
     <>
       <StatusBar style="light" />
       {phase === 'open' ? (
-        <Stack screenOptions={SCREENS} />
+        <BehindSheet>
+          <Stack screenOptions={SCREENS} />
+        </BehindSheet>
       ) : (
-        <ErrorScreen {...STORAGE_PROBLEM[phase]} onRetry={advisor.refresh} />
+        <ErrorScreen {...STORAGE_PROBLEM[phase]} onRetry={() => advisor.refresh()} />
       )}
+      <SheetHost />
       <Toasts />
     </>
   );

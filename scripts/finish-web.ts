@@ -10,6 +10,7 @@ const ROUTES = [
   'trends',
   'settings',
   'paywall',
+  'week',
   'onboarding',
   ...FACTORS.map((kind) => `factor/${kind}`),
 ];

@@ -3,6 +3,7 @@ import { HELP, parseRequest } from '@/preview/cli/arguments';
 import { CommandError } from '@/preview/cli/command-error';
 import { readExportAt } from '@/preview/cli/disk-file';
 import { outputFor, unreadableNote } from '@/preview/cli/output';
+import { readRunnerFile } from '@/preview/cli/runner-file';
 import { ExportError } from '@/preview/export/read-export';
 
 function say(message: string): void {
@@ -18,9 +19,11 @@ function fail(error: unknown): void {
 async function run(): Promise<string> {
   const request = parseRequest(process.argv.slice(2), process.env);
   if (request === 'help') return HELP;
+  // First, so that a slip in it does not wait for a long export.
+  const told = request.runnerPath === null ? {} : await readRunnerFile(request.runnerPath);
   const found = await readExportAt(request.path);
   if (found.unreadableRows > 0) say(unreadableNote(found.unreadableRows));
-  return outputFor(found, request);
+  return outputFor(found, request, told);
 }
 
 // A reader that stops early, as `head` does, has all that it wanted.

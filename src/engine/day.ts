@@ -1,5 +1,6 @@
-/** What is known and decided about one local calendar day. Text is added in `src/wording`. */
+/** What Health says about one local calendar day, and its verdict. All of it can be rebuilt. */
 import { daysFrom, type DayNumber } from './support/calendar';
+import { RULES } from './rules';
 import type { Activity, Instant, Span } from './readings/samples';
 import type { TimeZone } from './support/time-zones';
 
@@ -7,6 +8,7 @@ import type { TimeZone } from './support/time-zones';
 export interface Sleep extends Span {
   zone: TimeZone;
   minutes: number;
+  /** What they leave of `minutes` is sleep of unknown stage. */
   stages: { rem: number; core: number; deep: number } | null;
 }
 
@@ -23,7 +25,10 @@ export interface HrvWindow {
 export interface Hrv {
   start: Instant;
   ms: number;
+  /** How many samples `ms` is the mean of. */
   samples: number;
+  /** The night's samples, wild ones included. */
+  taken: { at: Instant; ms: number; wild: boolean }[];
 }
 
 export interface Measurement {
@@ -51,15 +56,46 @@ export interface Workout extends RecordedWorkout {
   intensity: number;
 }
 
-export interface Readings {
+/** The apps and devices that wrote a morning's metric, and the one that counts. */
+export interface Sources {
+  all: string[];
+  chosen: string | null;
+}
+
+export interface NightReading {
   sleep: Sleep | null;
   window: HrvWindow | null;
   hrv: Hrv | null;
+  /** The reading that the runner called wrong. `hrv` is then null. */
+  leftOutHrv: Hrv | null;
+  hrvSources: Sources;
   /** The newest Apple Watch SDNN sample up to this night's end. */
   lastWatchHrv: Instant | null;
   restingHr: RestingHr | null;
+  restingSources: Sources;
+}
+
+export interface WorkoutDay<Each = Workout> {
+  workouts: Each[];
+  /** Health had stopped sharing workouts, so load is unknown and not zero. */
+  workoutsHidden: boolean;
   vo2Max: Measurement | null;
-  workouts: Workout[];
+}
+
+export const MAX_HR_BASES = ['own', 'workout', 'age', 'default'] as const;
+
+export interface HeartRange {
+  resting: number;
+  max: number;
+  /** Where `max` comes from. */
+  basis: (typeof MAX_HR_BASES)[number];
+}
+
+/** Carried from day to day, so that a break of any length is known. */
+export interface LastRun {
+  date: DayNumber;
+  /** By then the runner had been running regularly, at some time. */
+  regular: boolean;
 }
 
 export interface Baseline {
@@ -83,47 +119,17 @@ export interface Verdict {
   score: number | null;
 }
 
-export const CAUTIONS = [
-  'body-signal',
-  'hard-yesterday',
-  'back-from-break',
-  'low-week',
-  'enough-quality',
-] as const;
-export type CautionKind = (typeof CAUTIONS)[number];
-
-export const QUALITY_STYLES = ['intervals', 'tempo'] as const;
-export type QualityStyle = (typeof QUALITY_STYLES)[number];
-
-/** A session before it is sized and laid out in blocks. */
-export type SessionOutline =
-  | { kind: 'quality'; style: QualityStyle }
-  | { kind: 'easy' | 'walk'; minutes: number }
-  | { kind: 'off' };
-
-export const FEELINGS = ['good', 'tired', 'unwell'] as const;
-export type Feeling = (typeof FEELINGS)[number];
-
-/** What the runner said and did. It belongs to the day, so it ends at midnight. */
-export interface Choice {
-  feeling: Feeling | null;
-  plan: SessionOutline | null;
-  sent: { at: Instant; kind: 'easy' | 'walk'; minutes: number; hrZone: number } | null;
-}
-
-export interface Day extends Readings {
+export interface Day extends NightReading, WorkoutDay {
   date: DayNumber;
   /** Inside known history. Earlier days are unknown, not days of rest. */
   known: boolean;
+  heartRange: HeartRange;
+  /** Before this day. */
+  lastRun: LastRun | null;
   baseline: Baseline;
   /** The 7 days that ended yesterday. */
   sevenDayLoad: number;
   verdict: Verdict;
-  /** The reasons against a quality session. */
-  cautions: CautionKind[];
-  /** The verdict that late samples replaced. */
-  revised: { at: Instant; from: Verdict } | null;
-  choice: Choice;
 }
 
 export type History = ReadonlyMap<DayNumber, Day>;
@@ -136,10 +142,20 @@ const UNKNOWN_DAY: Omit<Day, 'date'> = {
   sleep: null,
   window: null,
   hrv: null,
+  leftOutHrv: null,
+  hrvSources: { all: [], chosen: null },
   lastWatchHrv: null,
   restingHr: null,
+  restingSources: { all: [], chosen: null },
   vo2Max: null,
   workouts: [],
+  workoutsHidden: false,
+  heartRange: {
+    resting: RULES.load.defaultRestingBpm,
+    max: RULES.load.maxHr.unknownAge,
+    basis: 'default',
+  },
+  lastRun: null,
   baseline: {
     hrvMean: null,
     hrvSd: null,
@@ -151,22 +167,19 @@ const UNKNOWN_DAY: Omit<Day, 'date'> = {
   },
   sevenDayLoad: 0,
   verdict: { tier: 'calibrating', score: null },
-  cautions: [],
-  revised: null,
-  choice: { feeling: null, plan: null, sent: null },
 };
 
-export function unknownDay(day: DayNumber): Day {
-  return { ...UNKNOWN_DAY, date: day };
+export function unknownDay(date: DayNumber): Day {
+  return { ...UNKNOWN_DAY, date };
 }
 
-export function dayOf(history: History, day: DayNumber): Day {
-  return history.get(day) ?? unknownDay(day);
+export function dayOf(history: History, date: DayNumber): Day {
+  return history.get(date) ?? unknownDay(date);
 }
 
 /** The `count` days that end on `last`, oldest first. */
 export function daysEnding(history: History, last: DayNumber, count: number): Day[] {
-  return daysFrom(last - count + 1, last).map((day) => dayOf(history, day));
+  return daysFrom(last - count + 1, last).map((date) => dayOf(history, date));
 }
 
 export function hasVerdict(tier: Tier): tier is VerdictTier {

@@ -1,54 +1,99 @@
-/** The one path from samples to assessed days. Each day sees only the days before it. */
+/** The one path from readings to judged days. Each day sees only the days before it. */
+import {
+  dayOf,
+  daysEnding,
+  type Day,
+  type HeartRange,
+  type History,
+  type LastRun,
+  type Past,
+} from './day';
+import { atMaximum, heartRangeOn, withIntensity } from './load/intensity';
+import type { Log } from './log';
+import { layOver, type Read, type Readings } from './readings/readings';
+import { isRunDay, totalLoad } from './readings/workouts';
+import { LOOK_BACK_DAYS, RULES } from './rules';
+import type { Runner } from './runner';
+import { WEEK_DAYS, type DateRange, type DayNumber } from './support/calendar';
 import { baselineOf } from './verdict/baseline';
-import { WEEK_DAYS, type DayNumber } from './support/calendar';
-import { cautionsOf } from './session/cautions';
-import { dayOf, daysEnding, type Day, type History, type Past, type Readings } from './day';
-import type { Read } from './readings/readings';
-import { LOOK_BACK_DAYS } from './rules';
 import { verdictOf } from './verdict/verdict';
-import { totalLoad } from './readings/workouts';
 
-export interface Rebuild {
-  first: DayNumber;
-  last: DayNumber;
-  /** Where known history starts. */
-  knownFrom: DayNumber;
-  birthYear: number | null;
+/** Everything that the engine is told. */
+export interface Records {
+  history: History;
+  log: Log;
+  runner: Runner;
 }
 
-export function pastOf(history: History, day: DayNumber): Day[] {
-  return daysEnding(history, day - 1, LOOK_BACK_DAYS).reverse();
+export function pastOf(history: History, date: DayNumber): Day[] {
+  return daysEnding(history, date - 1, LOOK_BACK_DAYS).reverse();
 }
 
-function assess(stored: Day, readings: Readings, past: Past): Day {
-  const day: Day = {
-    ...stored,
-    ...readings,
+function lastRunBefore(past: Past): LastRun | null {
+  const [yesterday] = past;
+  // While workouts are hidden the runner may well be running, so that is no break.
+  if (!yesterday || yesterday.workoutsHidden) return null;
+  if (!isRunDay(yesterday)) return yesterday.lastRun;
+  const { habitDays, habitRuns } = RULES.caution;
+  const regular =
+    yesterday.lastRun?.regular || past.slice(0, habitDays).filter(isRunDay).length >= habitRuns;
+  return { date: yesterday.date, regular };
+}
+
+function judge(
+  date: DayNumber,
+  readings: Readings,
+  past: Past,
+  heartRange: HeartRange,
+  leftOut: boolean,
+): Day {
+  const hrv = readings.hrv ?? readings.leftOutHrv;
+  const day = {
+    date,
     known: true,
-    baseline: baselineOf(past),
+    sleep: readings.sleep,
+    window: readings.window,
+    hrv: leftOut ? null : hrv,
+    leftOutHrv: leftOut ? hrv : null,
+    hrvSources: readings.hrvSources,
+    lastWatchHrv: readings.lastWatchHrv,
+    restingHr: readings.restingHr,
+    restingSources: readings.restingSources,
+    workouts: readings.workouts.map((workout) => withIntensity(workout, heartRange)),
+    workoutsHidden: readings.workoutsHidden,
+    vo2Max: readings.vo2Max,
+    heartRange,
+    lastRun: readings.workoutsHidden ? null : lastRunBefore(past),
+    baseline: baselineOf(readings, past),
     sevenDayLoad: totalLoad(past.slice(0, WEEK_DAYS)),
   };
-  day.verdict = verdictOf(day);
-  day.cautions = day.verdict.tier === 'ready' ? cautionsOf(day, past).map(({ kind }) => kind) : [];
-  return day;
+  return Object.assign(day, { verdict: verdictOf(day) });
 }
 
-/** The known days from `first` to `last`, with this read laid over what was stored. */
-export function rebuildDays(history: History, read: Read, rebuild: Rebuild): Day[] {
-  const first = Math.max(rebuild.first, rebuild.knownFrom);
+/**
+ * The days of the range that `read` speaks for, laid over what was stored. Without a read, the
+ * stored days are judged again, as they must be after the runner corrects something.
+ */
+export function judgeDays(
+  { history, log, runner }: Records,
+  { first, last }: DateRange,
+  read?: Read,
+): Day[] {
+  const readingsOf = read ? layOver(read) : (stored: Day) => (stored.known ? stored : null);
   const days: Day[] = [];
-  let past = pastOf(history, first);
-  for (let number = first; number <= rebuild.last; number++) {
-    const stored = dayOf(history, number);
-    const day = assess(stored, read.readingsFor(stored, past, rebuild.birthYear), past);
-    days.push(day);
+  let past: Past = pastOf(history, first);
+  let pastMax: number | null = null;
+  for (let date = first; date <= last; date++) {
+    let day = dayOf(history, date);
+    const readings = readingsOf(day, past);
+    if (readings) {
+      const heartRange = heartRangeOn(date, past, runner);
+      if (heartRange.max !== pastMax) past = atMaximum(past, heartRange.max);
+      day = judge(date, readings, past, heartRange, log.get(date)?.hrvLeftOut ?? false);
+      days.push(day);
+    }
+    pastMax = readings ? day.heartRange.max : null;
     past = [day].concat(past.slice(0, -1));
   }
   return days;
-}
-
-export function withDays(history: History, days: readonly Day[]): History {
-  const next = new Map(history);
-  for (const day of days) next.set(day.date, day);
-  return next;
 }

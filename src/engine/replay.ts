@@ -1,21 +1,44 @@
-import type { DayNumber } from './support/calendar';
+/** A whole history at once, as the app would have lived it. */
 import { hasVerdict, type Day, type History } from './day';
-import { rebuildDays, withDays } from './history';
-import { indexSamples } from './readings/readings';
-import type { Samples } from './readings/samples';
+import { judgeDays, type Records } from './history';
+import { entryOf, type Log } from './log';
+import { morningOf } from './morning';
+import { indexSamples } from './readings/sample-index';
+import { firstSamplesOf, type Samples } from './readings/samples';
+import { NEW_RUNNER, type Runner } from './runner';
+import { offerOf, situationOf } from './session/recommendation';
+import type { DayNumber } from './support/calendar';
+import { withDated } from './support/collections';
 import type { TimeZone } from './support/time-zones';
 
-/** Every day from the start of known history to `through`, as the app would have judged it. */
-export function replayHistory(
-  samples: Samples,
-  options: { zone: TimeZone; through: DayNumber },
-): History {
-  const read = indexSamples(samples, [{ from: 0, zone: options.zone }]);
-  const none: History = new Map();
-  if (read.firstDay === null) return none;
-  const [first, last] = [read.firstDay, options.through];
-  const { birthYear } = samples;
-  return withDays(none, rebuildDays(none, read, { first, last, knownFrom: first, birthYear }));
+export interface ReplayOptions {
+  zone: TimeZone;
+  through: DayNumber;
+  /** The birth year comes from the samples. */
+  runner?: Runner;
+  log?: Log;
+}
+
+/** Every day from the start of known history to `through`, with its verdict. */
+export function judgeSamples(samples: Samples, options: ReplayOptions): Records {
+  const { zone, through, runner = NEW_RUNNER, log = new Map() } = options;
+  const index = indexSamples(samples, [{ from: 0, zone }]);
+  const records = { history: new Map(), log, runner: { ...runner, birthYear: samples.birthYear } };
+  if (index.firstDay === null) return records;
+  const read = { samples: index, firstSamples: firstSamplesOf(samples), today: through };
+  const days = judgeDays(records, { first: index.firstDay, last: through }, read);
+  return { ...records, history: withDated(records.history, days) };
+}
+
+/** With each day's card in the log, as if the runner had opened the app every morning. */
+export function withEveryOffer(records: Records): Records {
+  const log = new Map(records.log);
+  const opened = { ...records, log };
+  for (const date of Array.from(records.history.keys()).sort((a, b) => a - b)) {
+    const offered = offerOf(situationOf(morningOf(opened, date)));
+    log.set(date, { ...entryOf(log, date), offered });
+  }
+  return opened;
 }
 
 /** The latest day with a verdict; failing that, with a night; failing that, the last one. */

@@ -1,4 +1,4 @@
-import { boolean, nullable, number, object, string, type InferOutput } from 'valibot';
+import { boolean, nullable, number, object, optional, string, type InferOutput } from 'valibot';
 
 import { APP_PREFIX, readRecord, writeRecord } from '@/storage/records';
 
@@ -8,7 +8,14 @@ const PreviewSchema = object({
   scenario: string(),
   /** The day that the scenario describes. The sample runner trains on from there. */
   anchor: number(),
-  opened: nullable(object({ journal: string(), day: number(), unreadableRows: number() })),
+  opened: nullable(
+    object({
+      journal: string(),
+      day: number(),
+      unreadableRows: number(),
+      later: optional(nullable(string())),
+    }),
+  ),
   showsExport: boolean(),
 });
 

@@ -1,124 +1,113 @@
 /** The app without its screens: one store, and every action that changes it. */
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Feeling, SessionOutline } from '@/engine/day';
-import { checkIn } from '@/engine/session/outline';
-import type { BillingPlan, Product } from '@/services/billing/billing';
-import { createQueue } from '@/services/queue';
+import type { Effort } from '@/engine/load/efforts';
+import type { EffortMark, Feeling, SessionOutline } from '@/engine/log';
+import type { TrainingWeek } from '@/engine/runner';
+import type { DayNumber } from '@/engine/support/calendar';
+import { singleFlight } from '@/services/single-flight';
+import { AbortError } from '@/services/timeout';
 import type { Settings } from '@/storage/settings';
-import { CLOSED, type AppState, type Context, type Services } from './app-state';
-import { changeChoice, sendToWatch, takeOffWatch, type SendResult } from './choices';
-import { loadDays } from './days';
+import { CLOSED, type AppState, type Services } from './app-state';
+import { createConnection, type Context } from './connection';
+import { publishOnChange } from './publish';
+import { historyRange } from './read-plan';
+import type { RefreshCause } from './refresh';
+import { createRefresher } from './refresher';
+import { adjust, checkIn, leaveOutNight, markEffort, setMaxHr, setWeek } from './runner-actions';
 import { changeSettings, deleteAll } from './settings';
-import { haltOnStorage, openStorage, readClock } from './opening';
-import { HISTORY_DAYS } from './read-plan';
-import { refreshSource } from './refresh';
-import { askStore, type StoreOutcome } from './subscription';
-import { singleFlight } from './tasks';
+import { checkEntitlement, subscriptionActions, type SubscriptionActions } from './subscription';
+import { sendToWatch, takeOffWatch, type SendResult } from './watch-actions';
 
-export interface Advisor {
+/** No action rejects. Those that give a boolean say whether they succeeded. */
+export interface Advisor extends SubscriptionActions {
   store: StoreApi<AppState>;
-  /** Opens storage if need be, then reads Health. Overlapping calls run as one. */
-  refresh(): Promise<boolean>;
+  /** Opens storage if need be, then reads Health. */
+  refresh(cause?: RefreshCause): Promise<boolean>;
   /** Reads the clock, and refreshes if the day or the zone has changed. */
   tick(): void;
-  /** Starts again from storage, for when the preview's profile has changed. */
-  reopen(): Promise<void>;
+  /** Runs `change` while no data source is open, then opens the one that it leads to. */
+  switchSource(change: () => Promise<void>): Promise<boolean>;
   /** Shows Health's permission sheet if it has not been answered, then refreshes. */
   connectHealth(): Promise<boolean>;
-  loadYear(): Promise<void>;
-  checkIn(feeling: Feeling | null): Promise<void>;
-  /** Null returns to the suggestion. */
-  adjust(plan: SessionOutline | null): Promise<void>;
-  sendToWatch(): Promise<SendResult>;
+  loadYear(): Promise<boolean>;
+  checkIn(feeling: Feeling | null): Promise<boolean>;
+  adjust(outline: SessionOutline | null): Promise<boolean>;
+  markEffort(effort: Effort, mark: EffortMark | null): Promise<boolean>;
+  leaveOutNight(date: DayNumber, leftOut: boolean): Promise<boolean>;
+  setWeek(change: (week: TrainingWeek | null) => TrainingWeek | null): Promise<boolean>;
+  setMaxHr(bpm: number | null): Promise<boolean>;
+  sendToWatch(): Promise<SendResult | false>;
   takeOffWatch(): Promise<boolean>;
   changeSettings(change: Partial<Settings>): Promise<boolean>;
-  getProducts(): Promise<Product[]>;
-  purchase(plan: BillingPlan): Promise<StoreOutcome>;
-  restore(): Promise<StoreOutcome>;
   deleteAll(): Promise<boolean>;
 }
 
 export function createAdvisor(services: Services): Advisor {
-  const { billing, reports } = services;
   const store = createStore<AppState>(() => CLOSED);
-  const { getState: get, setState: set } = store;
-  const inTurn = createQueue();
-  const context: Context = { services, get, set, inTurn };
+  const get = store.getState;
+  const connection = createConnection(store, services);
+  const refresher = createRefresher(connection);
+  const refresh: Advisor['refresh'] = (cause = 'foreground') => refresher(cause);
 
-  async function open(): Promise<void> {
-    await openStorage(context);
-    void askStore(context, () => billing.getEntitlement());
-  }
-
-  const refreshOnce = singleFlight(
-    async () => {
-      let read: boolean;
-      let day: number;
-      // A refresh that began yesterday has not answered for today.
-      do {
-        const { profile, settings, today } = get();
-        if (!profile || !settings.onboarded) return false;
-        day = today;
-        read = await refreshSource(context, profile);
-        if (get().profile !== profile) return false;
-      } while (get().today !== day);
-      return read;
-    },
-    () => get().profile,
+  publishOnChange(store, connection);
+  const inUse = ({ phase, settings }: AppState): boolean => phase === 'open' && settings.onboarded;
+  store.subscribe(
+    (state, before) => inUse(state) && !inUse(before) && checkEntitlement(connection.context()),
   );
 
-  async function refresh(): Promise<boolean> {
-    // At once, so that yesterday's verdict is never on screen as today's.
-    readClock(context);
-    if (get().phase !== 'open') await inTurn(async () => get().phase === 'open' || open());
-    return refreshOnce();
-  }
+  /** Binds an action to the source that is open when it is called. */
+  const action =
+    <Args extends unknown[], T>(run: (context: Context, ...args: Args) => Promise<T>) =>
+    (...args: Args): Promise<T | false> =>
+      run(connection.context(), ...args).catch((error: unknown) => {
+        if (!(error instanceof AbortError)) connection.halt(error);
+        return false;
+      });
 
   return {
     store,
     refresh,
     tick() {
       const { today, zone } = get();
-      readClock(context);
+      connection.readClock();
       if (get().today !== today || get().zone !== zone) void refresh();
     },
-    async reopen() {
-      await inTurn(open);
+    async switchSource(change) {
+      const switched = await connection.reopen(change).then(
+        () => true,
+        () => false,
+      );
       void refresh();
+      return switched;
     },
-    async connectHealth() {
+    connectHealth: action(async (context) => {
       // A failure here shows up in the read that follows, with its cause.
       await get()
-        .profile?.source.requestAccess()
+        .source?.health.requestAccess()
         .catch(() => {});
       const saved =
         get().settings.onboarded || (await changeSettings(context, { onboarded: true }));
       void refresh();
       return saved;
-    },
-    loadYear: () =>
-      inTurn(async () => {
-        const { profile, today } = get();
-        if (profile) await loadDays(context, profile.journal, today - HISTORY_DAYS, today);
-      }).then(
-        // A damaged page leaves days to fill in.
-        () => void (get().bookmark.fillFrom !== null && refresh()),
-        (error: unknown) => haltOnStorage(context, error),
-      ),
-    checkIn: (feeling) => changeChoice(context, get().today, (day) => checkIn(day, feeling)),
-    adjust: (plan) => changeChoice(context, get().today, ({ choice }) => ({ ...choice, plan })),
-    sendToWatch: singleFlight(() => sendToWatch(context)),
-    takeOffWatch: () => takeOffWatch(context),
-    changeSettings: (change) => changeSettings(context, change),
-    getProducts: () => billing.getProducts(),
-    purchase: singleFlight(async (plan: BillingPlan) => {
-      const outcome = await askStore(context, () => billing.purchase(plan));
-      if (outcome !== 'cancelled')
-        reports.send(outcome === 'subscribed' ? 'purchase-made' : 'purchase-failed');
-      return outcome;
     }),
-    restore: () => askStore(context, () => billing.restore()),
-    deleteAll: () => deleteAll(context),
+    loadYear: action(async ({ write }) => {
+      const { sync } = get();
+      await write((writer) => writer.load(historyRange(get().today)));
+      // A damaged page leaves days to read again.
+      if (sync.firstSamples && !get().sync.firstSamples) void refresh();
+      return true;
+    }),
+    checkIn: action(checkIn),
+    adjust: action(adjust),
+    markEffort: action(markEffort),
+    leaveOutNight: action(leaveOutNight),
+    setWeek: action(setWeek),
+    setMaxHr: action(setMaxHr),
+    sendToWatch: singleFlight(action(sendToWatch)),
+    takeOffWatch: singleFlight(action(takeOffWatch)),
+    changeSettings: action(changeSettings),
+    deleteAll: () => deleteAll(connection),
+    ...subscriptionActions(connection),
   };
 }

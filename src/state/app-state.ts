@@ -1,26 +1,24 @@
-import type { StoreApi } from 'zustand/vanilla';
-
-import type { DayNumber } from '@/engine/support/calendar';
 import type { History } from '@/engine/day';
+import type { Log } from '@/engine/log';
 import type { Instant } from '@/engine/readings/samples';
+import type { DayNumber } from '@/engine/support/calendar';
 import type { TimeZone } from '@/engine/support/time-zones';
 import type { HealthSource, ReadFailure } from '@/health/source';
 import type { Billing } from '@/services/billing/billing';
-import type { companion } from '@/services/companion/native';
+import type { Companion } from '@/services/companion/snapshot';
 import type { Notifier, Permission } from '@/services/notifications/notifier';
-import type { reports } from '@/services/reports';
+import type { Reports } from '@/services/reports/codes';
 import type { Watch } from '@/services/watch/watch';
 import { FREE, type Entitlement } from '@/storage/entitlement';
-import { NEVER_SYNCED, type SyncState, type Journal } from '@/storage/journal';
 import { DEFAULT_SETTINGS, type Settings } from '@/storage/settings';
+import { EMPTY_RECORDS, type SingleRecords } from '@/storage/source-records';
 
-/** Whose data is shown. A phone has one profile; the preview has the sample runner and an export. */
+/** Whose data is shown, and where it is kept. A phone has one: Apple Health. */
 export interface DataSource {
-  kind: 'apple-health' | 'sample' | 'export';
-  source: HealthSource;
-  journal: Journal;
-  /** An export is shown as of this morning, in place of today. */
-  pinnedDay: DayNumber | null;
+  name: string;
+  health: HealthSource;
+  /** The moment as of which its days are shown. */
+  asOf(now: Instant): Instant;
 }
 
 /** Everything outside the app's own logic, the clock included. */
@@ -29,29 +27,27 @@ export interface Services {
   zone(): TimeZone;
   openDataSource(): Promise<DataSource>;
   billing: Billing;
-  watch: Watch;
   notifier: Notifier;
-  companion: typeof companion;
-  reports: typeof reports;
+  companion: Companion;
+  watch: Watch;
+  reports: Reports;
 }
 
-export interface AppState {
+export interface AppState extends SingleRecords {
   /** `unreadable` and `too-new` are about storage, and nothing is written in either. */
   phase: 'closed' | 'open' | 'unreadable' | 'too-new';
-  profile: DataSource | null;
+  source: DataSource | null;
   now: Instant;
   zone: TimeZone;
   today: DayNumber;
   settings: Settings;
   entitlement: Entitlement;
   permission: Permission;
-  bookmark: SyncState;
   history: History;
-  /** The journal's pages that `history` holds in full. */
-  pages: ReadonlySet<number>;
+  log: Log;
   /** Health's recent days are being read. */
   reading: boolean;
-  /** How far the filling in of older days has come, 0 to 1. */
+  /** How far the first read of the whole history has come, 0 to 1. */
   filling: number | null;
   /** Why the last read gave nothing new. */
   problem: ReadFailure | 'empty' | null;
@@ -62,28 +58,20 @@ export interface AppState {
 }
 
 export const CLOSED: AppState = {
+  ...EMPTY_RECORDS,
   phase: 'closed',
-  profile: null,
+  source: null,
   now: 0,
   zone: 'UTC',
   today: 0,
   settings: DEFAULT_SETTINGS,
   entitlement: FREE,
   permission: 'undetermined',
-  bookmark: NEVER_SYNCED,
   history: new Map(),
-  pages: new Set(),
+  log: new Map(),
   reading: false,
   filling: null,
   problem: null,
   unsaved: false,
   repaired: false,
 };
-
-export interface Context {
-  services: Services;
-  get: StoreApi<AppState>['getState'];
-  set(change: Partial<AppState>): void;
-  /** Runs the task after every earlier one has ended. All storage is read and written in turn. */
-  inTurn<T>(task: () => Promise<T>): Promise<T>;
-}

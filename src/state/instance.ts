@@ -1,8 +1,7 @@
 /** The running app's one advisor, and the hooks through which screens read it. */
-import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
-import { guidanceFor, type Guidance } from '@/engine/guidance';
+import type { Guidance } from '@/engine/guidance';
 import { isPro } from '@/services/billing/billing';
 import { localBilling } from '@/services/billing/local-billing';
 import { companion } from '@/services/companion/native';
@@ -13,6 +12,7 @@ import { createAdvisor } from './advisor';
 import type { AppState } from './app-state';
 import { deviceNow, deviceZone } from './clock';
 import { openDataSource } from './data-source';
+import { selectGuidance } from './selectors';
 
 export const billing = localBilling(deviceNow);
 
@@ -36,8 +36,5 @@ export function usePro(): boolean {
 }
 
 export function useGuidance(): Guidance {
-  const history = useApp((state) => state.history);
-  const today = useApp((state) => state.today);
-  const settings = useApp((state) => state.settings);
-  return useMemo(() => guidanceFor(history, today, settings), [history, today, settings]);
+  return useApp(selectGuidance);
 }

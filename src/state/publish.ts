@@ -1,66 +1,69 @@
-/** From the state out to the widgets, the watch and the notifications. */
-import { mondayOf, WEEK_DAYS } from '@/engine/support/calendar';
-import { guidanceFor, type Guidance } from '@/engine/guidance';
-import { RULES } from '@/engine/rules';
-import { nightIsOver } from '@/engine/verdict/waking';
-import { summariseWeek, weekClosesAt } from '@/engine/week/summary';
+/** The log, the widgets, the watch and the notifications follow the state, from one subscription. */
+import type { StoreApi } from 'zustand/vanilla';
+
+import { withOffer } from '@/engine/log';
+import { offerOf } from '@/engine/session/recommendation';
 import { buildSnapshot } from '@/services/companion/build-snapshot';
-import type { Journal } from '@/storage/journal';
-import { morningMessage, weeklyMessage } from '@/wording/notification-text';
-import { judgedDays } from '@/wording/week-text';
-import type { Context } from './app-state';
-import { saveDays } from './days';
+import type { ReportCode } from '@/services/reports';
+import type { AppState } from './app-state';
+import type { Connection, Context } from './connection';
+import { notifyMorning, notifyWeekly } from './notifications';
+import { selectGuidance } from './selectors';
+import { clearEarlierWorkout } from './watch-actions';
+import type { Writer } from './writer';
 
-async function notifyMorning(
-  context: Context,
-  journal: Journal,
-  guidance: Guidance,
-): Promise<void> {
-  const { settings, permission, bookmark, today, now, zone, problem } = context.get();
-  const { day, past, recommendation } = guidance;
-  const wanted =
-    settings.morningNotify && permission === 'granted' && bookmark.notifiedOn !== today;
-  if (!wanted || !recommendation || problem || !nightIsOver(day, past, now, zone)) return;
-  // Recorded first: a crash in between loses one notification, where the other order repeats it.
-  if (!(await saveDays(context, journal, [], { ...bookmark, notifiedOn: today }))) return;
-  try {
-    await context.services.notifier.sendMorning(morningMessage(guidance, recommendation));
-  } catch (error) {
-    await saveDays(context, journal, [], bookmark);
-    throw error;
-  }
-}
+/** `reading` is among them so that every refresh ends with a look at the clock and the permission. */
+const INPUTS = [
+  'phase',
+  'history',
+  'log',
+  'runner',
+  'settings',
+  'today',
+  'zone',
+  'permission',
+  'reading',
+  'problem',
+] as const;
 
-function scheduleWeekly(
-  { get, services: { notifier } }: Context,
-  { recommendation }: Guidance,
-): Promise<void> {
-  const { settings, permission, history, today, now, zone } = get();
-  const monday = mondayOf(today);
-  const week =
-    settings.weeklyNotify && permission === 'granted' ? summariseWeek(history, monday) : null;
-  if (!week || judgedDays(week) === 0 || now >= weekClosesAt(monday, zone))
-    return notifier.cancelWeekly();
-  const message = weeklyMessage(week, recommendation ? today : today - 1);
-  return notifier.scheduleWeekly(message, monday + WEEK_DAYS - 1, RULES.week.closesHour);
-}
-
-/** Must run in turn. One outlet failing stops none of the others, and it never rejects. */
-export async function publish(context: Context): Promise<void> {
+/** One outlet failing stops none of the others. */
+async function publish(context: Context, writer: Writer): Promise<void> {
   const { services, get, set } = context;
-  const { profile, history, today, settings, zone } = get();
-  if (!profile || !settings.onboarded) return;
-  const guidance = guidanceFor(history, today, settings);
-  const notificationFailed = (): void => services.reports.send('notification-failed');
-  await services.notifier
-    .permission()
-    .then((permission) => set({ permission }), notificationFailed);
-  await Promise.all([
-    guidance.day.known &&
-      services.companion
-        .publish(buildSnapshot(guidance, zone))
-        .catch(() => services.reports.send('companion-failed')),
-    notifyMorning(context, profile.journal, guidance).catch(notificationFailed),
-    scheduleWeekly(context, guidance).catch(notificationFailed),
-  ]);
+  if (!get().settings.onboarded) return;
+  const attempt = (work: Promise<unknown>, code: ReportCode): Promise<unknown> =>
+    work.catch(() => services.reports.send(code));
+
+  const guidance = selectGuidance(get());
+  if (guidance.day.known) {
+    const offer = offerOf(guidance, guidance.recommendation.session.outline);
+    await writer.save({ entries: [withOffer(guidance.entry, offer, get().now)] });
+    await attempt(
+      services.companion.publish(buildSnapshot(guidance, get().zone)),
+      'companion-failed',
+    );
+  }
+  clearEarlierWorkout(context);
+  await attempt(
+    services.notifier.permission().then((permission) => set({ permission })),
+    'notification-failed',
+  );
+  await attempt(notifyMorning(context, writer, guidance), 'notification-failed');
+  await attempt(notifyWeekly(context, writer, guidance), 'notification-failed');
+}
+
+export function publishOnChange(store: StoreApi<AppState>, connection: Connection): void {
+  let waiting: AbortSignal | null = null;
+  store.subscribe((state, before) => {
+    if (state.phase !== 'open' || INPUTS.every((key) => state[key] === before[key])) return;
+    const context = connection.context();
+    // One that is waiting its turn will see this change too.
+    if (waiting === context.signal) return;
+    waiting = context.signal;
+    context
+      .write((writer) => {
+        waiting = null;
+        return publish(context, writer);
+      })
+      .catch(() => context.signal.aborted || context.services.reports.send('companion-failed'));
+  });
 }

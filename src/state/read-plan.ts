@@ -1,87 +1,66 @@
-/** Which days to ask Health for, and where the bookmark stands afterwards. */
-import { DAY, WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
-import {
-  SAMPLE_TYPES,
-  type Instant,
-  type Samples,
-  type SampleType,
-  type Span,
-} from '@/engine/readings/samples';
-import { localDay, noteZone, type TimeZone } from '@/engine/support/time-zones';
-import type { SyncState } from '@/storage/journal';
+/** Which days to ask Health for. */
+import { SHARED_TYPES, type FirstSamples, type Span } from '@/engine/readings/samples';
+import { LOOK_BACK_DAYS, RULES } from '@/engine/rules';
+import { DAY, WEEK_DAYS, type DateRange, type DayNumber } from '@/engine/support/calendar';
+import type { SyncState } from '@/storage/source-records';
 
-/** The longest look-back behind a verdict. */
-const FIRST_READ_DAYS = 120;
 /** Enough for a year of trends with a baseline behind it. */
 export const HISTORY_DAYS = 400;
-const FILL_STEP_DAYS = 50;
 
-export interface DayRange {
-  first: DayNumber;
-  last: DayNumber;
+/** All that can reach today's verdict: the look-back, and what settles its oldest days' sources. */
+const VERDICT_DAYS = LOOK_BACK_DAYS + RULES.sourceDays;
+
+/** Short enough that a step which takes long means that Health has stopped answering. */
+const STEP_DAYS = 30;
+
+export function historyRange(today: DayNumber): DateRange {
+  return { first: today - HISTORY_DAYS + 1, last: today };
 }
 
-export interface Moment {
-  now: Instant;
-  zone: TimeZone;
-  today: DayNumber;
+function sharesMore(before: FirstSamples | null, now: FirstSamples): boolean {
+  return SHARED_TYPES.some((type) => (now[type] ?? Infinity) < (before?.[type] ?? Infinity));
 }
 
-/** From a week before the last read, so that late, edited and deleted samples are picked up. */
-export function recentRange({ lastRead }: SyncState, { now, zone, today }: Moment): DayRange {
-  const earliest = today - FIRST_READ_DAYS + 1;
-  // A last read in the future means that the clock was wrong then, or is now.
-  if (lastRead === null || lastRead > now) return { first: earliest, last: today };
-  const first = Math.min(localDay(lastRead, zone), today) - WEEK_DAYS;
-  return { first: Math.max(first, earliest), last: today };
+/** Everything is read again when Health shares more than it did, on request, and once a week. */
+export function planRefresh(
+  sync: SyncState,
+  firstSamples: FirstSamples,
+  today: DayNumber,
+  pulled: boolean,
+): SyncState {
+  const { first: fillFrom } = historyRange(today);
+  if (sharesMore(sync.firstSamples, firstSamples))
+    return { ...sync, firstSamples, readThrough: null, fillFrom, filledOn: null };
+  const due = sync.fillFrom === null && Math.abs(today - (sync.filledOn ?? -Infinity)) >= WEEK_DAYS;
+  return { ...sync, firstSamples, fillFrom: pulled || due ? fillFrom : sync.fillFrom };
 }
 
-/** Oldest first, so that each step is assessed on the days that the one before it stored. */
-export function fillRanges(fillFrom: DayNumber, today: DayNumber): DayRange[] {
-  const oldest = Math.max(fillFrom, today - HISTORY_DAYS + 1);
-  const ranges: DayRange[] = [];
-  for (let last = today; last >= oldest; last -= FILL_STEP_DAYS) {
-    ranges.unshift({ first: Math.max(oldest, last - FILL_STEP_DAYS + 1), last });
-  }
-  return ranges;
+/** The quick read: from a week before the last one, and at most the look-back. */
+export function recentRange({ readThrough }: SyncState, today: DayNumber): DateRange {
+  const earliest = today - LOOK_BACK_DAYS;
+  // Having read beyond tomorrow means that the clock was wrong then, or is now.
+  const trusted = readThrough !== null && readThrough <= today + 1;
+  return {
+    first: trusted ? Math.max(earliest, Math.min(readThrough, today) - WEEK_DAYS) : earliest,
+    last: today,
+  };
+}
+
+/** The read that follows it in the foreground. */
+export function catchUpRange({ fillFrom }: SyncState, today: DayNumber): DateRange {
+  const first = Math.min(fillFrom ?? today, today - VERDICT_DAYS);
+  return { first: Math.max(first, historyRange(today).first), last: today };
+}
+
+/** Oldest first, so that each step is judged on the days that the one before it stored. */
+export function stepsOf({ first, last }: DateRange): DateRange[] {
+  const steps: DateRange[] = [];
+  for (let end = last; end >= first; end -= STEP_DAYS)
+    steps.unshift({ first: Math.max(first, end - STEP_DAYS + 1), last: end });
+  return steps;
 }
 
 /** Wide enough for the evening before the first day and all of the last, in any zone. */
-export function spanOf({ first, last }: DayRange): Span {
+export function spanOf({ first, last }: DateRange): Span {
   return { start: (first - 2) * DAY, end: (last + 2) * DAY };
-}
-
-export function typesWithRows(samples: Samples): SampleType[] {
-  return SAMPLE_TYPES.filter((type) => samples[type].length > 0);
-}
-
-export function withZone(bookmark: SyncState, { now, zone }: Moment): SyncState {
-  const readUntil = Math.min(bookmark.lastRead ?? now, now);
-  return { ...bookmark, zones: noteZone(bookmark.zones, zone, readUntil).slice() };
-}
-
-/**
- * A type that returns rows after a silence may have been switched back on in Health, so the days
- * since it was last heard from are filled in. On first launch that is every type and every day.
- */
-export function afterRecentRead(
-  bookmark: SyncState,
-  samples: Samples,
-  range: DayRange,
-  now: Instant,
-): SyncState {
-  const types = typesWithRows(samples);
-  if (types.length === 0) return bookmark;
-  const oldest = range.last - HISTORY_DAYS + 1;
-  const birthYear = samples.birthYear ?? bookmark.birthYear;
-  const lastRows = { ...bookmark.lastRows };
-  // Age sets the price of every workout.
-  let from = birthYear === bookmark.birthYear ? range.first : oldest;
-  for (const type of types) {
-    from = Math.min(from, (lastRows[type] ?? oldest) - WEEK_DAYS);
-    lastRows[type] = range.last;
-  }
-  const fillFrom =
-    from < range.first ? Math.min(from, bookmark.fillFrom ?? from) : bookmark.fillFrom;
-  return { ...bookmark, lastRead: now, lastRows, birthYear, fillFrom };
 }

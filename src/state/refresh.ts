@@ -1,121 +1,123 @@
-/** The one refresh, for the screen and the background task alike: Health → engine → storage. */
-import { dayOf, type Day } from '@/engine/day';
-import { rebuildDays } from '@/engine/history';
-import { indexSamples } from '@/engine/readings/readings';
+/** The one refresh, for the screen and the background alike: Health → engine → storage. */
+import { judgeDays } from '@/engine/history';
+import { sharedFrom } from '@/engine/readings/readings';
+import { indexSamples } from '@/engine/readings/sample-index';
 import { LOOK_BACK_DAYS } from '@/engine/rules';
-import type { Instant, Samples } from '@/engine/readings/samples';
-import { HealthError, type ReadFailure } from '@/health/source';
-import type { SyncState } from '@/storage/journal';
-import { publish } from './publish';
-import type { Context, DataSource } from './app-state';
-import { loadDays, saveDays } from './days';
-import { haltOnStorage } from './opening';
-import {
-  afterRecentRead,
-  fillRanges,
-  recentRange,
-  spanOf,
-  typesWithRows,
-  withZone,
-  type DayRange,
-} from './read-plan';
-import { withTimeout } from './tasks';
+import type { DateRange } from '@/engine/support/calendar';
+import { noteZone } from '@/engine/support/time-zones';
+import { HealthError, type HealthSource } from '@/health/source';
+import { AbortError, TimeoutError, withTimeout } from '@/services/timeout';
+import type { SyncState } from '@/storage/source-records';
+import type { AppState } from './app-state';
+import type { Context } from './connection';
+import { catchUpRange, planRefresh, recentRange, spanOf, stepsOf } from './read-plan';
+import { recordsOf } from './selectors';
 
-/** Filling in history waits for the verdict to be drawn, and lets touches through between steps. */
-const FILL_PAUSE_MS = { first: 1000, later: 50 };
+/** A wake does the morning's work only. A pull reads the whole history again. */
+export type RefreshCause = 'wake' | 'foreground' | 'pull';
 
-/** The data was deleted, or another profile opened, while Health was answering. */
-class Superseded extends Error {}
+/** For each answer, not for the whole read. */
+const HEALTH_TIMEOUT_MS = 25_000;
 
-function noteRevision(before: Day, after: Day, at: Instant): Day {
-  const { score, tier } = before.verdict;
-  const changed = score !== null && (score !== after.verdict.score || tier !== after.verdict.tier);
-  return changed ? { ...after, revised: { at, from: before.verdict } } : after;
+/** Catching up waits for the verdict to be drawn, and lets touches through between steps. */
+const PAUSE_MS = { first: 1000, later: 50 };
+
+function ask<T>({ signal }: Context, answer: Promise<T>): Promise<T> {
+  return withTimeout(answer, HEALTH_TIMEOUT_MS, signal).catch((error: unknown) => {
+    if (error instanceof HealthError || error instanceof AbortError) throw error;
+    throw new HealthError(error instanceof TimeoutError ? 'timeout' : 'failed');
+  });
 }
 
-/** Reads a range of days and stores them. Resolves to whether Health returned any rows. */
-async function syncRange(
+/** Reads and stores one step, with the progress that it makes. False if Health shares nothing. */
+async function readStep(
   context: Context,
-  profile: DataSource,
-  range: DayRange,
-  advance: (bookmark: SyncState, samples: Samples) => SyncState,
+  health: HealthSource,
+  step: DateRange,
+  progress: (sync: SyncState) => Partial<SyncState>,
 ): Promise<boolean> {
-  const { get, inTurn } = context;
-  const whileCurrent = <T>(task: () => Promise<T>): Promise<T> =>
-    inTurn(() => (get().profile === profile ? task() : Promise.reject(new Superseded())));
-
-  await whileCurrent(() =>
-    loadDays(context, profile.journal, range.first - LOOK_BACK_DAYS, range.last),
-  );
-  const answer = profile.source.read(spanOf(range));
-  const samples = await withTimeout(answer, 'timeout').catch((error: unknown) => {
-    throw error instanceof HealthError ? error : new HealthError('failed');
+  const found = await ask(context, health.read(spanOf(step)));
+  // Asked second, so that access taken away during the read is not taken for a deletion.
+  const firstSamples = await ask(context, health.firstSamples());
+  if (sharedFrom(firstSamples) === Infinity) return false;
+  await context.write(async (writer) => {
+    await writer.load({ first: step.first - LOOK_BACK_DAYS, last: step.last });
+    const { sync, now, zone, today, ...state } = context.get();
+    const zones = noteZone(sync.zones, zone, Math.min(sync.lastRead ?? now, now)).slice();
+    const runner = { ...state.runner, birthYear: found.birthYear ?? state.runner.birthYear };
+    const read = { samples: indexSamples(found, zones), firstSamples, today };
+    const days = judgeDays(recordsOf({ ...context.get(), runner }), step, read);
+    await writer.save({ days, runner, sync: { ...sync, ...progress(sync), zones, lastRead: now } });
   });
-  const hasRows = typesWithRows(samples).length > 0;
-
-  await whileCurrent(async () => {
-    const { history, today, now } = get();
-    const bookmark = advance(withZone(get().bookmark, get()), samples);
-    const read = indexSamples(samples, bookmark.zones);
-    if (!hasRows && bookmark.knownFrom === null) return;
-    const knownFrom = Math.min(bookmark.knownFrom ?? today, read.firstDay ?? today);
-    const days = rebuildDays(history, read, {
-      ...range,
-      knownFrom,
-      birthYear: bookmark.birthYear,
-    }).map((day) => (day.date === today ? noteRevision(dayOf(history, today), day, now) : day));
-    await saveDays(context, profile.journal, days, { ...bookmark, knownFrom });
-  });
-  return hasRows;
+  return true;
 }
 
-async function fillHistory(context: Context, profile: DataSource): Promise<void> {
-  const { get, set } = context;
-  const { bookmark, today } = get();
-  if (bookmark.fillFrom === null) return;
-  const ranges = fillRanges(bookmark.fillFrom, today);
-  for (const [index, range] of ranges.entries()) {
-    set({ filling: index / ranges.length });
-    await new Promise((resume) =>
-      setTimeout(resume, FILL_PAUSE_MS[index === 0 ? 'first' : 'later']),
-    );
-    await syncRange(context, profile, range, (current, samples) => {
-      // Access may have been taken away midway, which only an empty last step can show.
-      const done = range.last === today && typesWithRows(samples).length > 0 && !get().unsaved;
-      return done ? { ...current, fillFrom: null } : current;
+async function readRecentDays(
+  context: Context,
+  health: HealthSource,
+  cause: RefreshCause,
+): Promise<boolean> {
+  const { get } = context;
+  const firstSamples = await ask(context, health.firstSamples());
+  await context.write(async (writer) => {
+    await writer.load({ first: get().today - LOOK_BACK_DAYS, last: get().today });
+    await writer.save({
+      sync: planRefresh(get().sync, firstSamples, get().today, cause === 'pull'),
     });
+  });
+  for (const step of stepsOf(recentRange(get().sync, get().today))) {
+    if (!(await readStep(context, health, step, () => ({ readThrough: step.last })))) return false;
+  }
+  return true;
+}
+
+async function catchUp(context: Context, health: HealthSource): Promise<void> {
+  const { sync, today } = context.get();
+  const from = sync.firstSamples ? sharedFrom(sync.firstSamples) : 0;
+  const steps = stepsOf(catchUpRange(sync, today)).filter(
+    (step) => step.last === today || spanOf(step).end > from,
+  );
+  for (const [index, step] of steps.entries()) {
+    if (sync.filledOn === null) context.set({ filling: index / steps.length });
+    await ask(
+      context,
+      new Promise((resume) => setTimeout(resume, PAUSE_MS[index === 0 ? 'first' : 'later'])),
+    );
+    const progress = ({ fillFrom }: SyncState): Partial<SyncState> =>
+      fillFrom === null
+        ? {}
+        : step.last === today
+          ? { fillFrom: null, filledOn: today }
+          : { fillFrom: step.last + 1 };
+    if (!(await readStep(context, health, step, progress))) return;
   }
 }
 
-/** Resolves to whether Health's recent days were read. It never rejects. */
-export async function refreshSource(context: Context, profile: DataSource): Promise<boolean> {
-  const { get, set, inTurn, services } = context;
-  const setIfCurrent: Context['set'] = (change) => get().profile === profile && set(change);
+const problemAfter = (shared: boolean, { history, today }: AppState): AppState['problem'] =>
+  shared && history.has(today) ? null : 'empty';
+
+/** Resolves to whether Health's recent days were read. It rejects only when storage cannot be read. */
+export async function refreshSource(
+  context: Context,
+  health: HealthSource,
+  cause: RefreshCause,
+): Promise<boolean> {
+  const { get, set, services } = context;
   let read = false;
   // A failure is about the last attempt, but empty Health stays true until it answers otherwise.
   set({ reading: true, problem: get().problem === 'empty' ? 'empty' : null });
   try {
-    const range = recentRange(get().bookmark, get());
-    const hasRows = await syncRange(context, profile, range, (bookmark, samples) => {
-      // These days are about to be stored again, with whatever failed to be stored before.
-      set({ unsaved: false });
-      return afterRecentRead(bookmark, samples, range, get().now);
-    });
+    const shared = await readRecentDays(context, health, cause);
     read = true;
-    // An export's samples are not kept, so there is never anything new in it.
-    const complete = profile.kind === 'export' && get().history.has(range.last);
-    setIfCurrent({ reading: false, problem: hasRows || complete ? null : 'empty' });
-    await inTurn(() => publish(context));
-    if (hasRows) await fillHistory(context, profile);
+    set({ reading: false, problem: problemAfter(shared, get()) });
+    if (shared && cause !== 'wake') await catchUp(context, health);
+    set({ filling: null, problem: problemAfter(shared, get()) });
   } catch (error) {
-    if (error instanceof HealthError) {
-      if (error.reason !== 'locked') services.reports.send('health-read-failed');
-      // Today is up to date even if the older days failed; they are tried again next time.
-      if (!read) setIfCurrent({ problem: error.reason as ReadFailure });
-    } else if (get().profile === profile) {
-      haltOnStorage(context, error);
-    }
+    if (error instanceof AbortError) return false;
+    if (!(error instanceof HealthError)) throw error;
+    if (error.reason !== 'locked') services.reports.send('health-read-failed');
+    // Today stands even if the older days failed; they are tried again next time.
+    set({ reading: false, filling: null, problem: read ? get().problem : error.reason });
   }
-  setIfCurrent({ reading: false, filling: null });
   return read;
 }

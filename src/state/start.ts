@@ -3,4 +3,4 @@ import { reports } from '@/services/reports';
 import { advisor } from './instance';
 
 // Registering fails when Background App Refresh is off. Each foreground still refreshes.
-refreshInBackground(advisor.refresh).catch(() => reports.send('notification-failed'));
+refreshInBackground(() => advisor.refresh('wake')).catch(() => reports.send('notification-failed'));

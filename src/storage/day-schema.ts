@@ -1,28 +1,35 @@
 import {
   array,
   boolean,
-  literal,
   nullable,
   number,
   object,
   picklist,
   string,
-  variant,
   type GenericSchema,
 } from 'valibot';
 
-import { CAUTIONS, FEELINGS, HRV_WINDOWS, QUALITY_STYLES, TIERS, type Day } from '@/engine/day';
+import { HRV_WINDOWS, MAX_HR_BASES, TIERS, type Day } from '@/engine/day';
 import { ACTIVITIES } from '@/engine/readings/samples';
 
 const amount = number();
 const unknownOrAmount = nullable(amount);
 const span = { start: amount, end: amount };
 const measurement = { start: amount, value: amount };
-const timedKind = picklist(['easy', 'walk']);
-const verdict = object({ tier: picklist(TIERS), score: unknownOrAmount });
+const sources = object({ all: array(string()), chosen: nullable(string()) });
+const hrv = nullable(
+  object({
+    start: amount,
+    ms: amount,
+    samples: amount,
+    taken: array(object({ at: amount, ms: amount, wild: boolean() })),
+  }),
+);
 
-export const DaySchema: GenericSchema<Omit<Day, 'date'> & { day: number }> = object({
-  day: amount,
+export const VerdictSchema = object({ tier: picklist(TIERS), score: unknownOrAmount });
+
+export const DaySchema: GenericSchema<Day> = object({
+  date: amount,
   known: boolean(),
   sleep: nullable(
     object({
@@ -35,10 +42,12 @@ export const DaySchema: GenericSchema<Omit<Day, 'date'> & { day: number }> = obj
   window: nullable(
     object({ start: amount, kind: picklist(HRV_WINDOWS), spans: array(object(span)) }),
   ),
-  hrv: nullable(object({ start: amount, ms: amount, samples: amount })),
+  hrv,
+  leftOutHrv: hrv,
+  hrvSources: sources,
   lastWatchHrv: unknownOrAmount,
   restingHr: nullable(object({ ...measurement, fromYesterday: boolean() })),
-  vo2Max: nullable(object(measurement)),
+  restingSources: sources,
   workouts: array(
     object({
       ...span,
@@ -51,6 +60,10 @@ export const DaySchema: GenericSchema<Omit<Day, 'date'> & { day: number }> = obj
       intensity: amount,
     }),
   ),
+  workoutsHidden: boolean(),
+  vo2Max: nullable(object(measurement)),
+  heartRange: object({ resting: amount, max: amount, basis: picklist(MAX_HR_BASES) }),
+  lastRun: nullable(object({ date: amount, regular: boolean() })),
   baseline: object({
     hrvMean: unknownOrAmount,
     hrvSd: unknownOrAmount,
@@ -61,18 +74,5 @@ export const DaySchema: GenericSchema<Omit<Day, 'date'> & { day: number }> = obj
     usualWeekLoad: unknownOrAmount,
   }),
   sevenDayLoad: amount,
-  verdict,
-  cautions: array(picklist(CAUTIONS)),
-  revised: nullable(object({ at: amount, from: verdict })),
-  choice: object({
-    feeling: nullable(picklist(FEELINGS)),
-    plan: nullable(
-      variant('kind', [
-        object({ kind: literal('quality'), style: picklist(QUALITY_STYLES) }),
-        object({ kind: timedKind, minutes: amount }),
-        object({ kind: literal('off') }),
-      ]),
-    ),
-    sent: nullable(object({ at: amount, kind: timedKind, minutes: amount, hrZone: amount })),
-  }),
+  verdict: VerdictSchema,
 });

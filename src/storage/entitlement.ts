@@ -13,11 +13,19 @@ const EntitlementSchema = object({
   plan: nullable(picklist(['monthly', 'yearly'])),
   expiresAt: nullable(number()),
   inTrial: boolean(),
+  /** Set from the one free trial on, also after it has ended. */
+  trialEndsAt: nullable(number()),
 });
 
 export type Entitlement = InferOutput<typeof EntitlementSchema>;
 
-export const FREE: Entitlement = { pro: false, plan: null, expiresAt: null, inTrial: false };
+export const FREE: Entitlement = {
+  pro: false,
+  plan: null,
+  expiresAt: null,
+  inTrial: false,
+  trialEndsAt: null,
+};
 
 export async function readEntitlement(key: string): Promise<Entitlement> {
   return (await readRecord(key, EntitlementSchema)).value ?? FREE;

@@ -2,10 +2,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { is, number, object, safeParse, unknown, type GenericSchema } from 'valibot';
 
-const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 /** Starts every key that Delete all data removes. */
 export const APP_PREFIX = 'advisor/';
+
+export const DAMAGED_PREFIX = `${APP_PREFIX}damaged/`;
 
 const Envelope = object({ version: number(), data: unknown() });
 
@@ -26,23 +28,30 @@ function parseJson(text: string): unknown {
   }
 }
 
+/** Null for text that is no record of any version. */
+export function openEnvelope(text: string | null): { version: number; data: unknown } | null {
+  const envelope = text === null ? null : parseJson(text);
+  if (!is(Envelope, envelope)) return null;
+  if (envelope.version > FORMAT_VERSION) throw new NewerFormatError();
+  return envelope;
+}
+
 /** Rejects when storage cannot be read, so that a failure is never taken for a fresh install. */
-export async function readRecord<T>(key: string, schema: GenericSchema<T>): Promise<Stored<T>> {
+export async function readRecord<T>(
+  key: string,
+  schema: GenericSchema<unknown, T>,
+): Promise<Stored<T>> {
   const text = await AsyncStorage.getItem(key);
   if (text === null) return { value: null, damaged: false };
-  const envelope = parseJson(text);
-  if (is(Envelope, envelope)) {
-    if (envelope.version > FORMAT_VERSION) throw new NewerFormatError();
-    const parsed = safeParse(schema, envelope.data);
-    if (parsed.success) return { value: parsed.output, damaged: false };
-  }
-  // The next write replaces the record, so its text is set aside first.
-  await AsyncStorage.setItem(`${APP_PREFIX}damaged/${key}`, text);
+  const parsed = safeParse(schema, openEnvelope(text)?.data);
+  if (parsed.success) return { value: parsed.output, damaged: false };
+  await AsyncStorage.setItem(`${DAMAGED_PREFIX}${key}`, text);
+  await AsyncStorage.multiRemove([key]);
   return { value: null, damaged: true };
 }
 
-export function writeRecord(key: string, data: unknown): Promise<void> {
-  return AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data }));
+export function writeRecord(key: string, data: unknown, version = FORMAT_VERSION): Promise<void> {
+  return AsyncStorage.setItem(key, JSON.stringify({ version, data }));
 }
 
 export async function removeRecords(prefix: string): Promise<void> {

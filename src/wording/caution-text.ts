@@ -1,7 +1,10 @@
-import type { Caution, HardEffort } from '@/engine/session/cautions';
+import type { Guidance } from '@/engine/guidance';
+import { isRun, type Effort } from '@/engine/load/efforts';
+import { RULES } from '@/engine/rules';
+import type { BodySign, Caution } from '@/engine/session/cautions';
 import type { CoSignal } from '@/engine/verdict/verdict';
-import { capitalised, duration, listOf, ms, percent, weekday, whole } from './format';
-import { ACTIVITY_NAME } from './load-text';
+import { capitalised, count, dayBefore, duration, listOf, ms, weekday, whole } from './format';
+import { effortName } from './workout-text';
 
 export interface CautionText {
   /** For a notification or a widget. */
@@ -16,46 +19,79 @@ export const COST_PHRASE: Record<CoSignal, string> = {
   load: 'your week is heavier than usual',
 };
 
-function effortText({ why, workout }: HardEffort): string {
-  const time = duration(workout.minutes);
-  if (why === 'long') return `You ran ${time} yesterday`;
-  if (why === 'quality') return `You ran ${time} on a quality day yesterday`;
-  const name = workout.activity === 'hiit' ? 'HIIT' : ACTIVITY_NAME[workout.activity].toLowerCase();
-  return `Yesterday’s ${time} ${name} was hard, at ${percent(workout.reserve ?? 0)} of your heart-rate reserve`;
+function signText(sign: BodySign): string {
+  switch (sign.kind) {
+    case 'cost':
+      return COST_PHRASE[sign.signal];
+    case 'resting':
+      return `your resting rate is ${whole(sign.overBpm)} bpm over its two-month level`;
+    case 'sleep':
+      return `you slept ${duration(sign.minutes)}`;
+    case 'hrv':
+      return 'your HRV is over twice its usual level';
+  }
 }
 
-function bodySigns({
-  restingRise,
-  sleepMin,
-  costs,
-}: Extract<Caution, { kind: 'body-signal' }>): string {
-  const signs = new Map(costs.map((cost) => [cost, COST_PHRASE[cost]]));
-  if (restingRise !== null)
-    signs.set('rhr', `your resting rate is ${whole(restingRise)} bpm above usual`);
-  if (sleepMin !== null) signs.set('sleep', `you slept ${duration(sleepMin)}`);
-  return capitalised(listOf(Array.from(signs.values())));
+function effortText(effort: Effort, today: number): string {
+  const when = dayBefore(effort.date, today);
+  const on = when === 'yesterday' ? when : `on ${when}`;
+  if (effort.mark === 'race') return `You raced ${on}`;
+  if (isRun(effort) && effort.kind === 'long') return `You ran ${duration(effort.minutes)} ${on}`;
+  return `Your ${effortName(effort)} ${on} was hard`;
 }
 
-export function cautionText(caution: Caution): CautionText {
+function breakText(daysSinceRun: number, runsBack: number, { recorded }: Guidance): CautionText {
+  const done = runsBack + Number(recorded.some(isRun));
+  const left = RULES.caution.runsBack - done;
+  return {
+    short:
+      done === 0
+        ? `Your last run was ${daysSinceRun} days ago`
+        : `You are ${count(done, 'run')} back from ${daysSinceRun - 1} days off`,
+    why:
+      left === 0
+        ? 'Build from here.'
+        : `Start with ${count(left, done === 0 ? 'short, easy run' : 'more short, easy run')}.`,
+  };
+}
+
+export function cautionText(caution: Caution, guidance: Guidance): CautionText {
+  const today = guidance.day.date;
   switch (caution.kind) {
-    case 'body-signal':
-      return { short: bodySigns(caution), why: 'HRV looks good, but it is only one signal.' };
-    case 'hard-yesterday':
-      return { short: effortText(caution.effort), why: 'HRV does not see tired legs.' };
-    case 'back-from-break':
+    case 'after-unwell':
+      return { short: 'You have just been unwell', why: 'Come back gently.' };
+    case 'after-race':
       return {
-        short: `Your last run was ${caution.daysSinceRun} days ago`,
-        why: 'A few easy runs first tend to make the fast ones feel better.',
+        short: effortText(caution.effort, today),
+        why: 'Legs take longer to recover than HRV.',
       };
+    case 'body-signal':
+      return {
+        short: capitalised(listOf(caution.signs.map(signText))),
+        why: caution.signs.some(({ kind }) => kind === 'hrv')
+          ? 'That may be a misreading.'
+          : 'HRV is only one signal.',
+      };
+    case 'hard-yesterday':
+      return { short: effortText(caution.effort, today), why: 'HRV does not see tired legs.' };
+    case 'back-from-break':
+      return breakText(caution.daysSinceRun, caution.runsBack, guidance);
     case 'low-week':
       return {
-        short: `Your HRV has averaged ${ms(caution.weekMean)} this week, against a usual ${ms(caution.longerMedian)}`,
-        why: 'Today looks good only beside a low week.',
+        short: caution.hrv
+          ? `Your HRV has averaged ${ms(caution.hrv.week)} this week, against a usual ${ms(caution.hrv.usual)}`
+          : `${caution.restDays} of your last ${RULES.caution.restVerdicts.of} verdicts were Rest`,
+        why: 'Today is measured against a low week.',
       };
     case 'enough-quality':
       return {
-        short: `You went hard on ${listOf(caution.days.map(({ date: day }) => weekday(day)))}`,
-        why: 'Two hard days in a week are plenty for most runners.',
+        short: `You went hard on ${listOf(caution.efforts.map(({ date }) => weekday(date)))}`,
+        why: 'That is plenty for a week.',
       };
   }
+}
+
+/** The efforts that a caution rests on, which the runner may correct. */
+export function citedEfforts(caution: Caution): Effort[] {
+  return 'effort' in caution ? [caution.effort] : 'efforts' in caution ? caution.efforts : [];
 }

@@ -1,9 +1,9 @@
 /** The figures behind each factor, complete enough to redo the sum by hand. */
 import {
   baselineDays,
-  hrvOf,
+  hrvLike,
   normalBand,
-  restingOf,
+  restingLike,
   sleepOf,
   usualWeekSums,
   type Metric,
@@ -14,10 +14,12 @@ import type { Guidance } from '@/engine/guidance';
 import { RULES } from '@/engine/rules';
 import { mean } from '@/engine/support/stats';
 import { balancedRange, hrvZ, type FactorKind } from '@/engine/verdict/verdict';
-import { heartRange } from '@/engine/readings/workouts';
-import { hrvSourceText, usualSleepText } from './factor-text';
+import { hasRatio } from '@/engine/load/outlook';
+import type { TimeZone } from '@/engine/support/time-zones';
+import { hrvSourceText, restingFigure, usualSleepText } from './factor-text';
 import {
   bpm,
+  clockTime,
   count,
   dateRange,
   decimal,
@@ -28,7 +30,8 @@ import {
   signed,
   whole,
 } from './format';
-import { ACTIVITY_NAME, BALANCED_TEXT, priceText, workoutNotes, workoutSum } from './load-text';
+import { BALANCED_TEXT, partialHistoryText } from './load-text';
+import { easyMinuteText, MAX_HR_BASIS } from './workout-text';
 
 export interface FigureRow {
   name: string;
@@ -42,7 +45,7 @@ export interface Table {
   note?: string | null;
 }
 
-const exactMs = (value: number): string => `${decimal(value)} ms`;
+const exactMs = (value: number): string => `${decimal(value, 2)} ms`;
 
 function windowTable(
   title: string,
@@ -57,35 +60,56 @@ function windowTable(
   return { title, rows, note: rows.length === 0 ? 'Health has none from earlier days yet.' : null };
 }
 
-function hrvTables({ day, past }: Guidance): Table[] {
+function samplesTable({ hrv, leftOutHrv }: Day, zone: TimeZone): Table[] {
+  const rows = ((hrv ?? leftOutHrv)?.taken ?? []).map(({ at, ms, wild }) => ({
+    name: clockTime(at, zone),
+    value: exactMs(ms),
+    detail: wild ? 'Left out: over twice the night’s median' : undefined,
+  }));
+  return rows.length > 0 ? [{ title: 'Last night’s samples', rows }] : [];
+}
+
+function hrvTables({ day, past }: Guidance, zone: TimeZone): Table[] {
   const { hrvMean, hrvSd } = day.baseline;
   const band = normalBand(day.baseline);
   const rows = [
     { name: 'Last night', value: orNone(day.hrv?.ms, exactMs) },
     { name: 'Average', value: orNone(hrvMean, exactMs) },
     { name: 'Standard deviation', value: orNone(hrvSd, exactMs) },
-    { name: 'Normal range', value: band ? `${decimal(band[0])}–${exactMs(band[1])}` : NO_VALUE },
+    { name: 'Normal range', value: band ? `${decimal(band[0], 2)}–${exactMs(band[1])}` : NO_VALUE },
     { name: 'From your average', value: orNone(hrvZ(day), (z) => `${signed(z, 2)} SD`) },
   ];
-  const nights = baselineDays(past, hrvOf, RULES.hrv.baselineNights);
+  const nights = baselineDays(past, hrvLike(day), RULES.hrv.baselineNights);
   return [
     { title: 'This morning', rows, note: hrvSourceText(day) },
-    windowTable('Baseline nights', nights, hrvOf, exactMs),
+    ...samplesTable(day, day.sleep?.zone ?? zone),
+    windowTable('Baseline nights', nights, hrvLike(day), exactMs),
   ];
 }
 
 function restingTables({ day, past }: Guidance): Table[] {
+  const figure = (rate: number): string => `${restingFigure(day, rate)} bpm`;
   const rows = [
-    { name: 'Latest', value: orNone(day.restingHr?.value, bpm) },
-    { name: 'Average', value: orNone(day.baseline.rhrMean, bpm) },
+    { name: 'Latest', value: orNone(day.restingHr?.value, figure) },
+    { name: 'Average', value: orNone(day.baseline.rhrMean, figure) },
   ];
-  const days = baselineDays(past, restingOf, RULES.restingHr.baselineDays);
-  return [{ title: 'This morning', rows }, windowTable('Baseline mornings', days, restingOf, bpm)];
+  const days = baselineDays(past, restingLike(day), RULES.restingHr.baselineDays);
+  return [
+    { title: 'This morning', rows },
+    windowTable('Baseline mornings', days, restingLike(day), bpm),
+  ];
 }
 
 function sleepTables({ day, past }: Guidance): Table[] {
+  const { sleep } = day;
   const rows = [
-    { name: 'Last night', value: orNone(day.sleep?.minutes, duration) },
+    {
+      name: 'Last night',
+      value: orNone(sleep?.minutes, duration),
+      detail: sleep
+        ? `${clockTime(sleep.start, sleep.zone)} to ${clockTime(sleep.end, sleep.zone)}`
+        : undefined,
+    },
     { name: 'Usual range', value: usualSleepText(day) ?? NO_VALUE },
   ];
   const nights = baselineDays(past, sleepOf, RULES.sleep.usualNights);
@@ -93,16 +117,6 @@ function sleepTables({ day, past }: Guidance): Table[] {
     { title: 'This morning', rows },
     windowTable('Nights behind the range', nights, sleepOf, duration),
   ];
-}
-
-function workoutRows(days: readonly Day[]): FigureRow[] {
-  return days.flatMap(({ date: day, workouts }) =>
-    workouts.map((workout) => ({
-      name: `${shortDate(day)} · ${ACTIVITY_NAME[workout.activity]}`,
-      value: workoutSum(workout),
-      detail: workoutNotes(workout),
-    })),
-  );
 }
 
 function usualWeekTable({ day, past }: Guidance): Table {
@@ -127,44 +141,36 @@ function usualWeekTable({ day, past }: Guidance): Table {
       value: whole(usual),
       detail: `The average of all ${count(sums.length, 'total')}`,
     },
-    { name: `Balanced, ${BALANCED_TEXT}`, value: balancedRange(usual).map(whole).join('–') },
+    {
+      name: hasRatio(usual) ? `Balanced, ${BALANCED_TEXT}` : 'Balanced',
+      value: balancedRange(usual).map(whole).join('–'),
+    },
   ];
   return {
     title,
     rows: [...rows, ...totals],
-    note: 'Each small figure is the total of the 7 days ending on one date.',
+    note: `Each small figure is the total of the 7 days ending on one date.${partialHistoryText(past)}`,
   };
 }
 
-function loadTables(guidance: Guidance, birthYear: number | null): Table[] {
-  const { day, past, load } = guidance;
-  const rows = workoutRows(past.slice(0, WEEK_DAYS));
-  const { resting, max } = heartRange(day.date, past, birthYear);
-  const reserve = `Your reserve now runs from a resting ${bpm(resting)} to a maximum of ${bpm(max)}, ${birthYear === null ? 'the default without a date of birth' : 'estimated from your age'}.`;
-  const week =
-    rows.length > 0
-      ? { rows: [...rows, { name: 'Total', value: whole(day.sevenDayLoad) }], note: reserve }
-      : { rows, note: 'No workouts are recorded in these days.' };
-  return [
-    { title: `Workouts, ${dateRange(day.date - WEEK_DAYS, day.date - 1)}`, ...week },
+function loadTables(guidance: Guidance): Table[] {
+  const { resting, max, basis } = guidance.day.heartRange;
+  const rows = [
     {
-      title: 'Today',
-      rows: [
-        ...workoutRows([day]),
-        { name: '7 days ending today, so far', value: whole(load.current) },
-      ],
-      note: priceText(load.price),
+      name: 'Resting',
+      value: bpm(resting),
+      detail: `The median of ${RULES.load.restingDays} days`,
     },
+    { name: 'Maximum', value: bpm(max), detail: MAX_HR_BASIS[basis] },
+  ];
+  return [
     usualWeekTable(guidance),
+    { title: 'Heart-rate reserve', rows, note: easyMinuteText(guidance.habits) },
   ];
 }
 
 const TABLES = { hrv: hrvTables, rhr: restingTables, sleep: sleepTables, load: loadTables };
 
-export function factorTables(
-  kind: FactorKind,
-  guidance: Guidance,
-  birthYear: number | null,
-): Table[] {
-  return TABLES[kind](guidance, birthYear);
+export function factorTables(kind: FactorKind, guidance: Guidance, zone: TimeZone): Table[] {
+  return TABLES[kind](guidance, zone);
 }

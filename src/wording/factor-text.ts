@@ -1,16 +1,18 @@
 import type { Day } from '@/engine/day';
+import { hasRatio } from '@/engine/load/outlook';
+import { APPLE_WATCH } from '@/engine/readings/sources';
+import { exact } from '@/engine/support/stats';
 import { RULES } from '@/engine/rules';
 import {
   hrvZ,
-  restingRise,
   sleepShortfall,
   statusOf,
   type FactorKind,
   type Status,
 } from '@/engine/verdict/verdict';
-import { bpm, decimal, duration, ms, orNone, whole } from './format';
-import { loadRatioText } from './load-text';
-import { FALLBACK_WINDOW, hrvAgainstAverage } from './verdict-text';
+import { decimal, duration, NO_VALUE, orNone, placesFor, shown } from './format';
+import { againstUsual, loadFigures } from './load-text';
+import { FALLBACK_WINDOW, hrvAgainstAverage, hrvFigure } from './verdict-text';
 
 export interface Factor {
   kind: FactorKind;
@@ -45,14 +47,32 @@ export function usualSleepText({
   return low === high ? duration(low) : `${duration(low)} – ${duration(high)}`;
 }
 
+/** With the decimals that it takes for the gap to add up, and to lie on the chip's side of its limits. */
+export function restingFigure(day: Day, value: number): string {
+  const { restingHr, baseline } = day;
+  const places = placesFor((each) => {
+    if (!restingHr || baseline.rhrMean === null) return true;
+    const rounded = {
+      restingHr: { ...restingHr, value: shown(restingHr.value, each) },
+      baseline: { ...baseline, rhrMean: shown(baseline.rhrMean, each) },
+    };
+    return statusOf('rhr', { ...day, ...rounded }) === statusOf('rhr', day);
+  }, 1);
+  return decimal(value, places);
+}
+
 function restingDetail(day: Day): string {
-  const rise = restingRise(day);
-  if (!day.restingHr) return 'none in the 24 hours to noon';
-  const whose = day.restingHr.fromYesterday ? 'yesterday’s figure, ' : '';
-  if (rise === null) return `${whose}still learning your average`;
-  const gap = decimal(Math.abs(rise));
-  const relation = gap === '0' ? 'level with' : `${gap} ${rise < 0 ? 'below' : 'above'}`;
-  return `${whose}${relation} your average of ${orNone(day.baseline.rhrMean, bpm)}`;
+  const {
+    restingHr,
+    baseline: { rhrMean },
+  } = day;
+  if (!restingHr) return 'none in the 24 hours to noon';
+  const whose = restingHr.fromYesterday ? 'yesterday’s figure, ' : '';
+  if (rhrMean === null) return `${whose}still learning your average`;
+  const average = restingFigure(day, rhrMean);
+  const gap = exact(Number(restingFigure(day, restingHr.value)) - Number(average));
+  const relation = gap === 0 ? 'level with' : `${Math.abs(gap)} ${gap < 0 ? 'below' : 'above'}`;
+  return `${whose}${relation} your average of ${average} bpm`;
 }
 
 export function sleepDetail(day: Day): string {
@@ -66,54 +86,75 @@ export function sleepDetail(day: Day): string {
   return `${partial}${longer ? 'longer than' : 'inside'} your usual range`;
 }
 
-function describe(
-  kind: FactorKind,
-  day: Day,
-): [value: number | null, figure: string, detail: string] {
+function describe(kind: FactorKind, day: Day): Pick<Factor, 'value' | 'figure' | 'detail'> {
   switch (kind) {
     case 'hrv': {
-      const fallback = day.hrv ? 'still learning your average' : 'no overnight reading yet';
-      return [day.hrv?.ms ?? null, orNone(day.hrv?.ms, ms), hrvAgainstAverage(day) ?? fallback];
+      const value = day.hrv?.ms ?? null;
+      const fallback = day.hrv
+        ? 'still learning your average'
+        : day.leftOutHrv
+          ? 'left out by you'
+          : 'no overnight reading yet';
+      return {
+        value,
+        figure: orNone(value, (ms) => hrvFigure(day, ms)),
+        detail: hrvAgainstAverage(day) ?? fallback,
+      };
     }
-    case 'rhr':
-      return [day.restingHr?.value ?? null, orNone(day.restingHr?.value, bpm), restingDetail(day)];
+    case 'rhr': {
+      const value = day.restingHr?.value ?? null;
+      return {
+        value,
+        figure: orNone(value, (rate) => `${restingFigure(day, rate)} bpm`),
+        detail: restingDetail(day),
+      };
+    }
     case 'sleep':
-      return [day.sleep?.minutes ?? null, orNone(day.sleep?.minutes, duration), sleepDetail(day)];
+      return {
+        value: day.sleep?.minutes ?? null,
+        figure: orNone(day.sleep?.minutes, duration),
+        detail: sleepDetail(day),
+      };
     case 'load': {
-      const detail = loadRatioText(day.sevenDayLoad, day.baseline.usualWeekLoad);
-      return [day.sevenDayLoad, whole(day.sevenDayLoad), detail];
+      if (day.workoutsHidden)
+        return { value: null, figure: NO_VALUE, detail: 'Health has stopped sharing workouts' };
+      const figures = loadFigures(day.sevenDayLoad, day.baseline.usualWeekLoad);
+      return { value: day.sevenDayLoad, figure: figures.load, detail: againstUsual(day) };
     }
   }
 }
 
-export function factorOf(kind: FactorKind, day: Day): Factor {
-  const [value, figure, detail] = describe(kind, day);
+function chipOf(kind: FactorKind, day: Day, value: number | null): string {
   const status = statusOf(kind, day);
-  const aboveBand = kind === 'hrv' && (hrvZ(day) ?? 0) > 1;
-  const unknown =
-    value === null || (kind === 'load' && day.baseline.usualWeekLoad === 0)
-      ? 'No data'
-      : 'Learning';
+  const { usualWeekLoad } = day.baseline;
+  if (status === 'unknown')
+    return value === null || (kind === 'load' && usualWeekLoad === 0) ? 'No data' : 'Learning';
+  if (kind === 'hrv' && (hrvZ(day) ?? 0) > -RULES.hrv.okFromZ) return 'Strong';
+  if (kind === 'load' && !hasRatio(usualWeekLoad)) return status === 'bad' ? 'Building' : 'Light';
+  return CHIP[kind][status];
+}
+
+export function factorOf(kind: FactorKind, day: Day): Factor {
+  const { value, figure, detail } = describe(kind, day);
   return {
     kind,
     value,
-    status,
+    status: statusOf(kind, day),
     figure,
-    chip: status === 'unknown' ? unknown : aboveBand ? 'High' : CHIP[kind][status],
+    chip: chipOf(kind, day, value),
     detail,
     text: `${FACTOR_NAME[kind]}${value === null ? ':' : ` ${figure},`} ${detail}`,
   };
 }
 
 /** Where last night's HRV came from. */
-export function hrvSourceText({ hrv, window }: Day): string | null {
+export function hrvSourceText({ hrv, window, hrvSources: { chosen } }: Day): string | null {
   if (!hrv) return null;
+  const source = chosen === APPLE_WATCH ? 'Apple Watch' : chosen || 'an unnamed app';
   const when = !window
     ? `in ${FALLBACK_WINDOW}`
     : window.kind === 'sleep'
       ? 'while you slept'
       : 'while you were in bed';
-  return hrv.samples === 1
-    ? `One sample, taken ${when}.`
-    : `The mean of ${hrv.samples} samples taken ${when}.`;
+  return `${hrv.samples === 1 ? 'One sample' : `The mean of ${hrv.samples} samples`} from ${source}, taken ${when}.`;
 }

@@ -25,10 +25,14 @@ export function dateRange(first: DayNumber, last: DayNumber): string {
   return `${dayAndMonth(first)} – ${dayAndMonth(last)}`;
 }
 
-/** A later day within the week. */
+export function dayBefore(day: DayNumber, today: DayNumber): string {
+  if (today - day < 2) return day === today ? 'today' : 'yesterday';
+  return today - day < 7 ? weekday(day) : shortDate(day);
+}
+
 export function dayAhead(day: DayNumber, today: DayNumber): string {
   if (day === today + 1) return 'tomorrow';
-  return day - today < 7 ? weekday(day) : `next ${weekday(day)}`;
+  return day - today < 7 ? weekday(day) : shortDate(day);
 }
 
 export function clockTime(at: Instant, zone: TimeZone): string {
@@ -84,3 +88,20 @@ export function orNone(
 
 export const ms = (value: number): string => `${whole(value)} ms`;
 export const bpm = (value: number): string => `${decimal(value)} bpm`;
+
+/** The value as it reads when shown with that many decimals. */
+export const shown = (value: number, places: number): number => Number(decimal(value, places));
+
+const MOST_PLACES = 6;
+
+/** The fewest decimals, from `least` on, at which a sum done by hand comes out as the app's did. */
+export function placesFor(agrees: (places: number) => boolean, least = 0): number {
+  let places = least;
+  while (places < MOST_PLACES && !agrees(places)) places++;
+  return places;
+}
+
+/** "a 45 min", "an 80 min". */
+export function withArticle(phrase: string): string {
+  return `${/^(8\d?|11|18) /.test(phrase) ? 'an' : 'a'} ${phrase}`;
+}

@@ -1,5 +1,5 @@
 import { weekdayOf, WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
-import type { Recommendation, Guidance } from '@/engine/guidance';
+import type { Guidance } from '@/engine/guidance';
 import type { WeekSummary } from '@/engine/week/summary';
 import { shortNote } from './recommendation-text';
 import { weekday } from './format';
@@ -12,11 +12,17 @@ export interface Message {
   body: string;
 }
 
-export function morningMessage(guidance: Guidance, recommendation: Recommendation): Message {
-  const caution = recommendation.alternative ? ` ${shortNote(guidance, recommendation)}` : '';
+/** Null without a verdict. */
+export function morningMessage(guidance: Guidance): Message | null {
+  const {
+    day,
+    recommendation: { session, reason },
+  } = guidance;
+  if (day.verdict.score === null) return null;
+  const why = reason.kind === 'verdict' ? '' : ` ${shortNote(guidance)}`;
   return {
-    title: verdictLine(guidance.day.verdict),
-    body: `${reasonOf(guidance.day)}. Suggested: ${sessionPhrase(recommendation.session)}.${caution}`,
+    title: verdictLine(day.verdict),
+    body: `${reasonOf(day).replace(/\.?$/, '.')} Suggested: ${sessionPhrase(session)}.${why}`,
   };
 }
 

@@ -1,118 +1,102 @@
 /** The session is always a suggestion: calm, specific, and never an order. */
-import type { SessionOutline } from '@/engine/day';
-import { blockBpm, type Block, type MainBlock, type Session } from '@/engine/session/session';
-import type { HeartRange } from '@/engine/readings/workouts';
-import { duration } from './format';
+import type { HeartRange } from '@/engine/day';
+import type { SessionKind } from '@/engine/log';
+import { RULES } from '@/engine/rules';
+import {
+  blockBpm,
+  isAboveEasy,
+  type Block,
+  type MainBlock,
+  type Session,
+} from '@/engine/session/session';
+import { duration, withArticle } from './format';
 
-export const KIND_NAME: Record<SessionOutline['kind'], string> = {
+export const KIND_NAME: Record<SessionKind, string> = {
   quality: 'Quality',
+  long: 'Long run',
   easy: 'Easy run',
   walk: 'Walk',
   off: 'Day off',
 };
+
+/** From this zone on, a run is not called easy at all. */
+const HARD_ZONE = 4;
 
 function zoneText({ hrZone, hrZoneMax }: MainBlock): string {
   return `Zone ${hrZone}${hrZoneMax ? `–${hrZoneMax}` : ''}`;
 }
 
 function repeatsText({ minutes, repeats = 1 }: Block): string {
-  return repeats > 1 ? `${repeats} × ${minutes} min` : `${minutes} min`;
+  return repeats > 1 ? `${repeats} × ${minutes} min` : duration(minutes);
 }
 
-export function sessionTitle({ plan, blocks: [, main] }: Session): string {
-  if (plan.kind === 'quality' && main) return `${repeatsText(main)} ${plan.style}`;
-  return KIND_NAME[plan.kind];
+export function sessionTitle({ outline, blocks: [, main] }: Session): string {
+  if (outline.kind === 'quality' && main) return `${repeatsText(main)} ${outline.style}`;
+  return outline.kind === 'easy' && main && main.hrZone >= HARD_ZONE
+    ? `${zoneText(main)} run`
+    : KIND_NAME[outline.kind];
+}
+
+/** An hour still reads as 60 min beside the other lengths. */
+export function lengthText(minutes: number): string {
+  return minutes < RULES.effort.longRunMin ? `${minutes} min` : duration(minutes);
 }
 
 /** The session inside a sentence: "a 45 min easy run". */
 export function sessionPhrase(session: Session): string {
-  const { plan } = session;
-  if (plan.kind === 'quality') return sessionTitle(session);
-  if (plan.kind === 'off') return 'a day off';
-  return `a ${plan.minutes} min ${KIND_NAME[plan.kind].toLowerCase()}`;
+  const { outline } = session;
+  if (outline.kind === 'quality') return sessionTitle(session);
+  if (outline.kind === 'off') return 'a day off';
+  return withArticle(`${lengthText(outline.minutes)} ${sessionTitle(session).toLowerCase()}`);
 }
 
 export function sessionTags({ durationMin, blocks: [, main] }: Session): string[] {
-  return durationMin === null || !main ? ['No training'] : [`${durationMin} min`, zoneText(main)];
+  return durationMin === null || !main
+    ? ['No training']
+    : [lengthText(durationMin), zoneText(main)];
 }
 
 function bpmText(main: MainBlock, heart: HeartRange): string {
   const [low, high] = blockBpm(main, heart);
-  if (low === null) return `up to about ${high} bpm`;
-  return high === null ? `from about ${low} bpm` : `about ${low}–${high} bpm`;
+  if (low === null) return `under ${high} bpm`;
+  return high === null ? `${low}+ bpm` : `${low}–${high} bpm`;
 }
 
-export interface BlockRow {
-  name: string;
-  detail: string;
-  time: string;
-}
-
-/** `heart` is null when the runner's age is unknown; zones then go without beats a minute. */
-export function blockRows({ plan, blocks }: Session, heart: HeartRange | null): BlockRow[] {
-  const [warmup, main, cooldown] = blocks;
+/** Two lines for each block. Without any basis for a maximum, zones go without beats a minute. */
+export function blockLabels(
+  { blocks: [warmup, main, cooldown] }: Session,
+  heart: HeartRange,
+): [string, string][] {
   if (!warmup || !main || !cooldown) return [];
-  const walking = plan.kind === 'walk';
-  const quality = plan.kind === 'quality';
-  const detail = [
-    zoneText(main),
-    heart && bpmText(main, heart),
-    main.jogMinutes && `${main.jogMinutes} min jog between`,
-  ];
+  const jog = main.jogMinutes ? `, ${main.jogMinutes} min jogs` : '';
+  const beats = heart.basis === 'default' ? '' : `, ${bpmText(main, heart)}`;
   return [
-    {
-      name: 'Warm-up',
-      detail: walking
-        ? 'Stroll'
-        : quality
-          ? 'Easy jog, then a few strides'
-          : 'Walk into a gentle jog',
-      time: duration(warmup.minutes),
-    },
-    {
-      name: quality
-        ? plan.style === 'tempo'
-          ? 'Tempo'
-          : 'Intervals'
-        : walking
-          ? 'Steady walk'
-          : 'Easy running',
-      detail: detail.filter(Boolean).join(' · '),
-      time: repeatsText(main),
-    },
-    {
-      name: 'Cool-down',
-      detail: walking ? 'Stroll' : 'Slow jog or walk',
-      time: duration(cooldown.minutes),
-    },
+    ['Warm-up', duration(warmup.minutes)],
+    [`${repeatsText(main)}${jog}`, `${zoneText(main)}${beats}`],
+    ['Cool-down', duration(cooldown.minutes)],
   ];
 }
 
-export function feelText({ plan, blocks: [, main] }: Session): string {
-  switch (plan.kind) {
-    case 'quality':
-      return plan.style === 'intervals'
-        ? 'Hard but controlled: a few words at a time, with one more repeat left in you at the end.'
-        : 'Comfortably hard: short phrases only, at a pace you could hold for about an hour.';
-    case 'easy':
-      return (main?.hrZone ?? 0) > 2
-        ? 'Your chosen zone is brisker than most easy running. Full sentences should still come easily.'
-        : 'Conversational all the way: full sentences, and fresher at the end than at the start.';
-    case 'walk':
-      return 'Unhurried. It is for fresh air and loose legs, not for fitness.';
-    case 'off':
-      return 'Nothing to do today. Good meals and an early night are what help most.';
-  }
+/** Set when the easy-run zone in Settings makes a run anything but easy. */
+export function zoneWarning(hrZone: number): string | null {
+  if (hrZone <= RULES.session.highestEasyZone) return null;
+  return hrZone >= HARD_ZONE
+    ? `Zone ${hrZone} is hard running, not easy, and its load counts so. Zone 2 suits easy days.`
+    : `Zone ${hrZone} is brisker than easy running, and its load counts so.`;
 }
 
-const FIRST_MINUTES: Record<SessionOutline['kind'], string> = {
-  quality:
-    'If your legs feel heavy or your pulse runs high in the first ten minutes, an easy run is the better session.',
-  easy: 'If easy pace feels like work in the first ten minutes, slowing down or walking counts too.',
-  walk: 'If you feel worse after the first ten minutes, it is fine to head home.',
-  off: 'You know things about today that your watch does not.',
-};
-
-export function startingPointText({ kind }: SessionOutline): string {
-  return `A starting point, not a prescription. ${FIRST_MINUTES[kind]}`;
+/** How it should feel, and what to do if it does not. */
+export function feelText(session: Session): string | null {
+  if (isAboveEasy(session)) return zoneWarning(session.blocks[1]?.hrZone ?? 0);
+  switch (session.outline.kind) {
+    case 'quality':
+      return 'Hard but controlled. If the warm-up feels heavy, run easy.';
+    case 'long':
+    case 'easy':
+      return 'Conversational throughout. Walking counts too.';
+    case 'walk':
+      return 'Unhurried. Stop if you feel worse.';
+    case 'off':
+      return null;
+  }
 }

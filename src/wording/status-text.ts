@@ -1,7 +1,6 @@
-/** What the app says when it has no verdict, or when something has gone wrong. */
+/** What the app says when something has gone wrong. */
 import type { ReadFailure } from '@/health/source';
-import type { SendFailure, WatchWorkout } from '@/services/watch/watch';
-import { RULES } from '@/engine/rules';
+import type { SendFailure } from '@/services/watch/watch';
 
 export interface Explanation {
   title: string;
@@ -14,7 +13,7 @@ export const DISCLAIMER =
 export const HEALTH_PROBLEM: Record<ReadFailure | 'empty', Explanation> = {
   empty: {
     title: 'Health access needed',
-    text: 'Health returned nothing. Either this app is not allowed to read it, or your watch has not recorded anything lately.',
+    text: 'Health returned nothing. Either this app is not allowed to read it, or nothing has been recorded in it.',
   },
   locked: {
     title: 'Health is locked',
@@ -35,34 +34,16 @@ export const HEALTH_PROBLEM: Record<ReadFailure | 'empty', Explanation> = {
 };
 
 export const ACCESS_STEPS = [
-  'Open the Health app and tap your picture.',
+  'Tap Open Health, then your picture.',
   'Under Privacy, tap Apps, then HR Advisor.',
   'Tap Turn On All, then come back here.',
 ];
 
-const WEAR = 'Wear your Apple Watch to bed, charged and snug, with a Sleep Focus on.';
+export const SETTINGS_ROUTE =
+  'The same switches are in Settings, under Privacy & Security, then Health.';
 
-export const NO_VERDICT: Record<'calibrating' | 'no_data' | 'no-hrv', Explanation> = {
-  calibrating: {
-    title: 'Learning your normal',
-    text: `A verdict compares last night with ${RULES.hrv.baselineNights} earlier nights. ${WEAR}`,
-  },
-  no_data: {
-    title: 'Nothing from last night yet',
-    text: `If you wore your watch, give it a few minutes near your iPhone and refresh. For tonight: ${WEAR.charAt(0).toLowerCase()}${WEAR.slice(1)}`,
-  },
-  'no-hrv': {
-    title: 'Sleep, but no HRV',
-    text: 'Health has your sleep but no overnight HRV. Apple Watch writes it; Garmin and Whoop do not share theirs with Health. If you do wear an Apple Watch to bed, check that Health shares Heart Rate Variability with this app.',
-  },
-};
-
-export const BY_FEEL: Explanation = {
-  title: 'Go by feel today',
-  text: 'Start easy, and see how your legs and breathing are after ten minutes. If in doubt, keep it conversational.',
-};
-
-export const SEND_FAILURE: Record<SendFailure, string> = {
+export const SEND_FAILURE: Record<SendFailure | 'timeout', string> = {
+  timeout: 'The watch has not answered. If the workout arrives after all, the card will say so.',
   unsupported:
     'This iPhone or watch cannot take scheduled workouts. They need iOS 17 and watchOS 10.',
   'no-watch': 'No Apple Watch is paired with this iPhone.',
@@ -70,16 +51,6 @@ export const SEND_FAILURE: Record<SendFailure, string> = {
     'Scheduling workouts is switched off for this app. You can allow it in the Watch app, under Workout.',
   'not-scheduled': 'The workout did not reach the watch’s schedule. Please try again.',
 };
-
-export function workoutText({
-  title,
-  warmupMin,
-  zoneMin,
-  hrZone,
-  cooldownMin,
-}: WatchWorkout): string {
-  return `${title}: ${warmupMin} min warm-up, ${zoneMin} min in zone ${hrZone}, ${cooldownMin} min cool-down.`;
-}
 
 export const STORAGE_PROBLEM: Record<
   'unreadable' | 'too-new' | 'unsaved' | 'repaired',
@@ -99,11 +70,6 @@ export const STORAGE_PROBLEM: Record<
   },
   repaired: {
     title: 'A stored record was damaged',
-    text: 'It was set aside, and history is read from Health again. It is worth checking your settings.',
+    text: 'It was set aside, and history is read from Health again. It is worth checking your settings and your week.',
   },
-};
-
-export const NO_HRV_HEADLINE = {
-  label: 'No HRV',
-  reason: 'A verdict needs overnight HRV, and Health has none.',
 };

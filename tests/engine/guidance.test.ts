@@ -1,8 +1,10 @@
-import { checkIn, planKey } from '@/engine/session/outline';
+import { dayLoad } from '@/engine/readings/workouts';
+import { outlineKey } from '@/engine/session/outline';
 import { blockBpm } from '@/engine/session/session';
-import { changeNote, harderText, movedTag, moveText } from '@/wording/recommendation-text';
-import { sessionTitle } from '@/wording/session-text';
-import { diary, guide, TODAY, type Entry } from '../support/diary';
+import { keepText, moveText } from '@/wording/days-ahead-text';
+import { doneText, harderText, whyText } from '@/wording/recommendation-text';
+import { feelText, sessionTitle } from '@/wording/session-text';
+import { diary, guide, type Entry } from '../support/diary';
 
 /** On a baseline of 50 ± 5 ms, each 0.2 ms is a point. */
 const scoring = (score: number, more: Entry = {}) =>
@@ -10,10 +12,10 @@ const scoring = (score: number, more: Entry = {}) =>
 /** The same score, but one that a co-signal had a part in. */
 const resting = (score: number) => scoring(score + 10, { sleep: 470 });
 const planOf = (samples: any, choice = {}) =>
-  planKey(guide(samples, { 0: choice }).recommendation!.session.plan);
+  outlineKey(guide(samples, { 0: choice }).recommendation.session.outline);
 const optionsOf = (samples: any, choice = {}) =>
   guide(samples, { 0: choice })
-    .recommendation!.options.map(({ plan }) => planKey(plan))
+    .recommendation.options.map(({ outline }) => outlineKey(outline))
     .join(' ');
 
 describe('the session', () => {
@@ -38,7 +40,7 @@ describe('the session', () => {
       offset === 0 ? { hrv: 70 } : offset % 7 === 0 && { run: weekly },
     );
     const sessions = ['intervals', 'tempo'].map(
-      (qualityPref) => guide(samples, {}, { qualityPref }).recommendation!.session,
+      (qualityPref) => guide(samples, {}, { qualityPref }).recommendation.specified!,
     );
     expect(sessions.flatMap((session) => [sessionTitle(session), session.durationMin])).toEqual(
       expected,
@@ -47,7 +49,7 @@ describe('the session', () => {
 
   test('an easy run takes the chosen zone, and a walk zone 1', () => {
     const blocksOf = (samples: any) =>
-      guide(samples, {}, { easyZone: 3 }).recommendation!.session.blocks.map(
+      guide(samples, {}, { easyZone: 3 }).recommendation.session.blocks.map(
         ({ minutes, hrZone }) => [minutes, hrZone],
       );
     expect(blocksOf(scoring(50))).toEqual([
@@ -64,7 +66,10 @@ describe('the session', () => {
 
   test('zones are shares of heart-rate reserve, open at both ends', () => {
     const bpm = (hrZone: number, hrZoneMax?: number) =>
-      blockBpm({ type: 'zone', minutes: 1, hrZone, hrZoneMax }, { resting: 50, max: 190 });
+      blockBpm(
+        { type: 'zone', minutes: 1, hrZone, hrZoneMax },
+        { resting: 50, max: 190, basis: 'age' },
+      );
     expect([bpm(1), bpm(2), bpm(3, 4), bpm(4, 5)]).toEqual([
       [null, 134],
       [134, 148],
@@ -87,26 +92,120 @@ describe('the check-in', () => {
     const unwell = guide(scoring(80), { 0: { feeling: 'unwell' } });
     const tired = guide(scoring(80), { 0: { feeling: 'tired' } });
     expect(unwell.day.verdict).toEqual({ tier: 'ready', score: 80 });
-    expect(changeNote(unwell, unwell.recommendation!)).toContain(
-      'clinician for fever, chest pain or breathlessness',
-    );
-    expect(changeNote(tired, tired.recommendation!)).toContain(
-      'one step down from 6 × 1 min intervals',
-    );
+    expect(whyText(unwell)).toContain('clinician for fever, chest pain or breathlessness');
+    expect(sessionTitle(tired.recommendation.instead!.session)).toBe('6 × 1 min intervals');
   });
 
-  test('feeling worse drops an earlier adjustment, unless that was easier still', () => {
-    const planAfter = (plan: any, feeling: any) =>
-      checkIn(guide(scoring(80), { 0: { plan } }).day, feeling).plan;
-    const [hour, walk] = [
-      { kind: 'easy', minutes: 60 },
-      { kind: 'walk', minutes: 20 },
-    ];
-    expect([planAfter(hour, 'tired'), planAfter(hour, 'good'), planAfter(walk, 'tired')]).toEqual([
-      null,
-      hour,
-      walk,
+  test.each([
+    [80, { kind: 'easy', minutes: 60 }, 'easy-30'],
+    [80, { kind: 'easy', minutes: 20 }, 'easy-20'],
+    [80, { kind: 'walk', minutes: 20 }, 'walk-20'],
+    [60, { kind: 'easy', minutes: 20 }, 'walk-20'],
+  ])('tired at a score of %i, after choosing %j, is %s', (score, adjusted, expected) =>
+    expect(planOf(scoring(score), { adjusted, feeling: 'tired' })).toBe(expected),
+  );
+
+  test('Unwell lasts until a later answer clears it', () => {
+    const after = (said: any) => guide(scoring(80), said).recommendation;
+    expect(after({ [-5]: { feeling: 'unwell' } }).reason.kind).toBe('unwell');
+    expect(after({ [-5]: { feeling: 'unwell' }, [-1]: { feeling: 'tired' } })).toMatchObject({
+      session: { durationMin: 30 },
+      reason: { caution: { kind: 'after-unwell' } },
+    });
+  });
+});
+
+describe('without a week of the runner’s own', () => {
+  /** Three runs a week, on Monday, Wednesday and Saturday. */
+  const running = (run: number, today: Entry) =>
+    diary(-45, (offset) =>
+      offset === 0
+        ? today
+        : { hrv: 50, run: [0, -2, -4].includes(offset % 7) ? run : 0, reserve: 0.62 },
+    );
+
+  test('a caution leads with the easy run, and quality is one tap away', () => {
+    const samples = diary(-7, { 0: { hrv: 60 }, [-1]: { run: 100 } });
+    const { session, instead } = guide(samples).recommendation;
+    expect([session.outline, instead?.offered]).toEqual([{ kind: 'easy', minutes: 30 }, true]);
+    expect(planOf(samples, { adjusted: instead!.session.outline })).toBe('quality-intervals');
+  });
+
+  test('no run is over 1.2 times the longest recent one, and quality waits for longer runs', () => {
+    const guidance = guide(running(25, { hrv: 52 }));
+    expect([
+      outlineKey(guidance.recommendation.session.outline),
+      whyText(guidance),
+      moveText(guidance),
+      keepText(guidance),
+    ]).toEqual([
+      'easy-30',
+      'Kept close to your longest recent run, 25 min.',
+      'The 6 × 1 min intervals, until you are running 30 min.',
+      'Your easy runs, about 25 min each.',
     ]);
+  });
+
+  test.each([
+    [55, 'easy-30'],
+    [58, 'easy-15'],
+    [59, 'walk-20'],
+  ])('after six days of %i min against a usual 40, the range leaves %s', (run, expected) => {
+    expect(
+      planOf(
+        diary(-45, (offset) => ({
+          hrv: 50,
+          run: offset === 0 ? 0 : offset >= -6 ? run : 40,
+          ...(offset === 0 && { hrv: 50.5 }),
+        })),
+      ),
+    ).toBe(expected);
+  });
+
+  test.each([
+    [35, 'easy-35'],
+    [70, 'easy-45'],
+  ])('without a verdict, a usual %i min gives %s by feel', (run, expected) =>
+    expect(planOf(running(run, { hrv: null }))).toBe(expected),
+  );
+
+  test('Adjust has the usual easy run and the long run, and Keep has no long run in a spike', () => {
+    const runner = (scale: number) =>
+      diary(-60, (offset) => ({
+        hrv: 50,
+        run: ({ [-5]: 110, [-3]: 50, [-1]: 50 }[offset % 7] ?? 0) * (offset >= -7 ? scale : 1),
+        reserve: 0.6,
+      }));
+    expect(optionsOf(runner(1))).toMatch(/long-110 .*easy-50/);
+    expect([keepText(guide(runner(1))), keepText(guide(runner(1.5)))]).toEqual([
+      'Your long run, about 1 h 50.',
+      'Your easy runs, about 50 min each.',
+    ]);
+  });
+
+  test('a recorded walk is acknowledged, and counted once', () => {
+    const samples = diary(-45, (offset) =>
+      offset === 0 ? { hrv: 49.5, sleep: 400, run: 30, activity: 'walk' } : { hrv: 50, run: 40 },
+    );
+    const guidance = guide(samples);
+    expect([doneText(guidance), guidance.load.tomorrow?.load]).toEqual([
+      'A 30 min walk is recorded today.',
+      375,
+    ]);
+  });
+
+  test('a zone 4 run is not called easy, and is priced as hard', () => {
+    const inZone = (easyZone: number) => guide(running(60, { hrv: 50 }), {}, { easyZone });
+    const { session } = inZone(4).recommendation;
+    expect([sessionTitle(session), feelText(session)]).toEqual([
+      'Zone 4 run',
+      expect.stringContaining('hard running, not easy'),
+    ]);
+    const perMinute = ({ load, recommendation, past }: any) =>
+      (load.tomorrow.load -
+        past.slice(0, 6).reduce((sum: number, day: any) => sum + dayLoad(day), 0)) /
+      recommendation.session.durationMin;
+    expect(perMinute(inZone(4))).toBeGreaterThan(1.4 * perMinute(inZone(2)));
   });
 });
 
@@ -122,8 +221,8 @@ describe('Adjust', () => {
   });
 
   test('a choice that a revised verdict no longer allows gives way to the suggestion', () => {
-    const plan = { kind: 'quality', style: 'tempo' };
-    expect([planOf(scoring(50), { plan }), planOf(resting(20), { plan })]).toEqual([
+    const adjusted = { kind: 'quality', style: 'tempo', minutes: null };
+    expect([planOf(scoring(50), { adjusted }), planOf(resting(20), { adjusted })]).toEqual([
       'quality-tempo',
       'walk-20',
     ]);
@@ -131,11 +230,11 @@ describe('Adjust', () => {
 
   test('the harder step says what the body’s signals say', () => {
     const guidance = guide(diary(-7, { 0: { hrv: 49, sleep: 470 }, [-1]: { run: 100 } }));
-    const [harder, same] = [guidance.recommendation!.options[0], guidance.recommendation!.session];
-    expect(harderText(guidance, guidance.recommendation!, harder)).toMatch(
+    const [harder, same] = [guidance.recommendation.options[0], guidance.recommendation.session];
+    expect(harderText(guidance, harder)).toMatch(
       /HRV is 2% below .* sleep was short\. You ran 1 h 40 yesterday\./,
     );
-    expect(harderText(guidance, guidance.recommendation!, same)).toBeNull();
+    expect(harderText(guidance, same)).toBeNull();
   });
 });
 
@@ -167,7 +266,8 @@ describe('how sure', () => {
     [69, { points: 3, other: 'easy' }],
     [70, null],
     [34, null],
-    [15, { points: 3, other: 'rest' }],
+    [15, null],
+    [12, null],
   ])('a score of %i from HRV alone', (score, edge) => {
     expect(doubtOf(scoring(score))).toEqual(edge && { kind: 'near-edge', ...edge });
   });
@@ -191,40 +291,50 @@ describe('Move and Keep', () => {
       choices,
     );
   const [READY, EASY] = [{ hrv: 70 }, { hrv: 50 }];
-  const tagOf = (entries: any, choices = {}) =>
-    movedTag(week({ ...entries, 0: READY }, choices).recommendation!);
+  const fromOf = (entries: any, choices = {}) => {
+    const why = whyText(week({ ...entries, 0: READY }, choices));
+    return /^Moved from (\w+)/.exec(why)?.[1] ?? null;
+  };
 
   test('a moved session comes back on the next Ready day, once', () => {
-    expect(tagOf({ [-1]: EASY })).toBe('Moved from Tuesday');
-    expect(tagOf({ [-3]: EASY, [-2]: EASY, [-1]: EASY })).toBe('Moved from Sunday');
-    expect(tagOf({ [-3]: EASY, [-2]: READY })).toBeNull();
+    expect(fromOf({ [-1]: EASY })).toBe('Tuesday');
+    expect(fromOf({ [-3]: EASY, [-2]: EASY, [-1]: EASY })).toBe('Sunday');
+    expect(fromOf({ [-3]: EASY, [-2]: READY })).toBeNull();
   });
 
   test('swapping moves it too, and it lapses after 6 days', () => {
-    expect(tagOf({ [-2]: READY }, { [-2]: { feeling: 'tired' } })).toBe('Moved from Monday');
-    expect([tagOf({ [-6]: EASY }), tagOf({ [-7]: EASY })]).toEqual(['Moved from Thursday', null]);
+    expect(fromOf({ [-2]: READY }, { [-2]: { feeling: 'tired' } })).toBe('Monday');
+    expect([fromOf({ [-6]: EASY }), fromOf({ [-7]: EASY })]).toEqual(['Thursday', null]);
   });
 
   test('hard running settles it, and a long run does not', () => {
-    expect(tagOf({ [-4]: EASY, [-3]: { ...EASY, run: 30, reserve: 0.85 }, [-2]: EASY })).toBeNull();
-    expect(tagOf({ [-4]: EASY, [-3]: { ...EASY, run: 100 } })).toBe('Moved from Saturday');
+    expect(
+      fromOf({ [-4]: EASY, [-3]: { ...EASY, run: 30, reserve: 0.85 }, [-2]: EASY }),
+    ).toBeNull();
+    expect(fromOf({ [-4]: EASY, [-3]: { ...EASY, run: 100 } })).toBe('Saturday');
+  });
+
+  test('intervals run on a cautioned day, without a tap, caution the next day and move nothing', () => {
+    const guidance = week({
+      [-2]: EASY,
+      [-1]: { hrv: 65, sleep: 290, run: 43, reserve: 0.73 },
+      0: READY,
+    });
+    expect(guidance.recommendation).toMatchObject({
+      reason: { caution: { kind: 'hard-yesterday' } },
+      movedFrom: null,
+      move: { kind: 'nothing' },
+    });
   });
 
   test('the Move line names the session and the first day with room for it', () => {
-    const lineOf = (entries: any) => {
-      const guidance = week(entries);
-      return [
-        moveText(guidance, guidance.recommendation!),
-        guidance.recommendation!.nextQuality - TODAY,
-      ];
-    };
-    expect(lineOf({ 0: EASY })).toEqual([
-      expect.stringMatching(/6 × 1 min intervals.*tomorrow/),
-      1,
-    ]);
-    expect(lineOf({ 0: { ...EASY, run: 100 } })).toEqual([expect.stringContaining('Friday'), 2]);
-    expect(
-      lineOf({ 0: EASY, [-3]: { hrv: null, run: 100 }, [-1]: { hrv: null, run: 100 } }),
-    ).toEqual([expect.stringContaining('Sunday'), 4]);
+    const quality = { hrv: null, run: 30, reserve: 0.85 };
+    expect(moveText(week({ 0: EASY }))).toBe(
+      'The 6 × 1 min intervals, to tomorrow if you are Ready.',
+    );
+    expect(moveText(week({ 0: { ...EASY, run: 100 } }))).toContain('to Friday');
+    expect(moveText(week({ 0: EASY, [-3]: quality, [-1]: quality }))).toBe(
+      'Nothing. Quality fits again from Sunday.',
+    );
   });
 });

@@ -1,6 +1,14 @@
 import { statusOf } from '@/engine/verdict/verdict';
 import { dayLoad } from '@/engine/readings/workouts';
-import { crossingText, loadStory, partialHistoryText, roomText } from '@/wording/load-text';
+import { factorOf } from '@/wording/factor-text';
+import {
+  dropsOutText,
+  loadFigures,
+  loadStatus,
+  loadStory,
+  partialHistoryText,
+  roomText,
+} from '@/wording/load-text';
 import { at, dayFrom, diary, guide, replay, TODAY, trained } from '../support/diary';
 
 const workoutsOf = (workouts: any[], more = {}) => dayFrom({ workouts, ...more })!.workouts;
@@ -99,69 +107,122 @@ describe('the usual week', () => {
   );
 
   test.each([
-    [40, 'ok'],
-    [41, 'bad'],
-  ])('a first run back of %i min is %s', (run, status) => {
+    [40, 'ok', 'Load: a light week'],
+    [41, 'bad', 'Load: building up'],
+  ])('a first run back of %i min is %s', (run, status, line) => {
     const guidance = guide(diary(-45, { [-2]: { run } }));
     expect(statusOf('load', guidance.day)).toBe(status);
-    expect(loadStory(guidance).headline).toBe('First week back');
+    expect(loadStatus(guidance)).toContain(line);
   });
 });
 
-describe('room today', () => {
-  test('inside the range, it is the minutes to the top, rounded down', () => {
-    // The 6 days so far hold 360 of at most 546.
-    const guidance = guide(weekOf(40));
-    expect(guidance.load).toMatchObject({
-      current: 360,
-      projected: 427.5,
-      room: { kind: 'spare', minutes: 120 },
-      crossesTop: false,
+describe('the forecast', () => {
+  test('is tomorrow morning’s figure, with today’s session', () => {
+    expect(guide(weekOf(40)).load).toEqual({
+      runningMin: 280,
+      usualRunningMin: 280,
+      tomorrow: { load: 427.5, usual: 420, withSession: true, dropsOut: null },
     });
-    expect(roomText(guidance)).toContain('Up to about 2 h of easy running');
   });
 
-  test('below, it is the minutes to the bottom, rounded up', () => {
-    expect(guide(weekOf(30)).load.room).toMatchObject({ kind: 'reach', minutes: 45 });
-  });
-
-  test('above, it is the first day on which rest brings it back', () => {
-    // 6 days of 120 are 720, then 600, then 480 against a top a little over 546.
-    const guidance = guide(weekOf(80));
-    expect(guidance.load.room).toEqual({ kind: 'over', backOn: TODAY + 2 });
-    expect(roomText(guidance)).toContain('Friday at the earliest');
-  });
-
-  test('a session that would cross the top says so, and moves with Adjust', () => {
-    const samples = weekOf(52, { hrv: 51 });
-    expect(crossingText(guide(samples))).toBeNull();
-    expect(crossingText(guide(samples, { 0: { plan: { kind: 'easy', minutes: 60 } } }))).toContain(
-      '1.33×',
+  test('comes true when the runner follows it', () => {
+    const samples = diary(
+      -45,
+      (offset) => ({ hrv: 50, run: offset === 0 ? 0 : 30 + (-offset % 5) * 5 }),
+      1,
     );
+    const { load, recommendation } = guide(samples);
+    samples.workouts.push(noon(recommendation.session.durationMin!));
+    const tomorrow = replay(samples, undefined, TODAY + 1).get(TODAY + 1)!;
+    expect(load.tomorrow).toMatchObject({
+      load: tomorrow.sevenDayLoad,
+      usual: tomorrow.baseline.usualWeekLoad,
+    });
+  });
+
+  test('says why it falls when a big day drops out', () => {
+    const samples = diary(-45, (offset) => ({
+      hrv: 50,
+      run: offset === 0 ? 0 : offset === -7 ? 150 : 40,
+    }));
+    expect(dropsOutText(guide(samples))).toBe('Wednesday’s 2 h 30 drops out');
+  });
+
+  test('a choice that would go above the range says so', () => {
+    const samples = weekOf(52, { hrv: 51 });
+    expect(loadStatus(guide(samples))).toBe('Load 1.30×, balanced');
+    expect(
+      loadStatus(guide(samples, { 0: { adjusted: { kind: 'easy', minutes: 60 } } })),
+    ).toContain('goes above your range tomorrow');
   });
 
   test('a recorded run takes the place of the planned one', () => {
-    expect(guide(weekOf(40, { run: 20 })).load).toMatchObject({ current: 390, projected: null });
+    expect(guide(weekOf(40, { run: 20 })).load.tomorrow).toMatchObject({
+      load: 390,
+      withSession: false,
+    });
   });
 
   test('a minute is priced from the runner’s own easy runs, else by default', () => {
     const own = guide(
       diary(-45, (offset) => ({ hrv: 50, run: 40, reserve: offset === -2 ? 0.9 : 0.6 })),
     );
-    expect(own.load.price).toEqual({
-      perMinute: expect.closeTo(0.6 * 0.64 * Math.exp(1.152)),
+    expect(own.habits.easyMinute).toEqual({
+      load: expect.closeTo(0.6 * 0.64 * Math.exp(1.152)),
       runs: 5,
     });
-    expect(guide(weekOf(40)).load.price).toEqual({ perMinute: 1.5, runs: 0 });
+    expect(guide(weekOf(40)).habits.easyMinute).toEqual({ load: 1.5, runs: 0 });
   });
+});
+
+describe('room today', () => {
+  const roomOn = (today: object, said = {}, yesterday = 70) =>
+    roomText(
+      guide(
+        diary(-45, (offset) => ({
+          hrv: 50,
+          run: offset === -1 ? yesterday : 70,
+          ...(offset === 0 && { run: 0, ...today }),
+        })),
+        said,
+      ),
+    );
+
+  test('on an ordinary morning it ends at the runner’s usual run', () => {
+    expect(roomOn({})).toBe('Room today: up to 1 h 10 easy.');
+  });
+
+  test('there is none with low HRV, on a Rest day, when unwell, tired or cautioned, or after a run', () => {
+    const none = [
+      roomOn({ hrv: 48.6 }),
+      roomOn({ hrv: 40 }),
+      roomOn({}, { 0: { feeling: 'unwell' } }),
+      roomOn({}, { 0: { feeling: 'tired' } }),
+      roomOn({}, {}, 95),
+      roomOn({ run: 30 }),
+    ];
+    expect(none).toEqual(Array(6).fill(null));
+  });
+});
+
+test('a ratio just over the limit shows that it is, and a small usual week has none', () => {
+  expect(loadFigures(546.5, 420)).toMatchObject({ ratio: '1.301×', load: '546.5' });
+  expect(loadFigures(546, 420)).toMatchObject({ ratio: '1.30×', load: '546' });
+  expect(loadFigures(85, 1)).toMatchObject({ ratio: null, range: '1–60' });
+  expect(
+    factorOf(
+      'load',
+      dayFrom(diary(-45, (offset) => ({ run: offset === -2 ? 38 : offset % 7 === -3 ? 17 : 0 })))!,
+    ).text,
+  ).toMatch(/against a range of \d+–60$/);
 });
 
 test('each thin state has its own words', () => {
   expect(loadStory(guide(diary(-12))).sentence).toContain(
     '21 days of history, and Health has shared 12',
   );
-  expect(loadStory(guide(diary(-45))).headline).toBe('No workouts in 7 days');
+  expect(loadStatus(guide(diary(-45)))).toBe('Load: no recent workouts');
   expect(statusOf('load', guide(diary(-45)).day)).toBe('unknown');
-  expect(partialHistoryText(guide(diary(-40)))).toContain('only the last 40 days');
-  expect(partialHistoryText(guide(diary(-41)))).toBeNull();
+  expect(partialHistoryText(guide(diary(-40)).past)).toContain('only the last 40 days');
+  expect(partialHistoryText(guide(diary(-41)).past)).toBe('');
 });

@@ -1,10 +1,11 @@
 import * as fc from 'fast-check';
 
+import { guidanceFor } from '@/engine/guidance';
 import { SAMPLE_TYPES } from '@/engine/readings/samples';
 import { ledgerOf } from '@/wording/rule-text';
 import { reportDay } from '@/preview/cli/report';
 import { messySamples } from '../support/arbitrary-samples';
-import { at, replay, TODAY } from '../support/diary';
+import { at, recordsOf, replay, TODAY } from '../support/diary';
 
 const SEEDED = { seed: 20_270_106, numRuns: 150 };
 
@@ -65,11 +66,11 @@ test('a higher valid HRV last night never lowers today’s score', () => {
 test('the ledger adds up to the ring, and no text holds NaN, Infinity, undefined or null', () => {
   fc.assert(
     fc.property(messySamples, (samples) => {
-      const history = replay(samples);
-      for (const day of history.values()) {
+      const records = recordsOf(samples);
+      for (const day of records.history.values()) {
         const total = ledgerOf(day)?.lines.reduce((sum, { points }) => sum + points, 0) ?? null;
         expect(total).toBe(day.verdict.score);
-        JSON.stringify(reportDay(history, day.date), (_, value) => {
+        JSON.stringify(reportDay(guidanceFor(records, day.date)), (_, value) => {
           if (typeof value === 'string' || typeof value === 'number')
             expect(`${value}`).not.toMatch(/NaN|Infinity|undefined|null/);
           return value;

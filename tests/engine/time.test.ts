@@ -1,6 +1,6 @@
 import { HOUR, isoDate, mondayOf, parseDate } from '@/engine/support/calendar';
 import { daysEnding } from '@/engine/day';
-import { nightIsOver } from '@/engine/verdict/waking';
+import { nightState } from '@/engine/verdict/waking';
 import { lastClosedWeek, sleepOwed, summariseWeek } from '@/engine/week/summary';
 import { instantAt, localDay, offsetAt } from '@/engine/support/time-zones';
 import { at, diary, guide, replay, slept, TODAY } from '../support/diary';
@@ -78,14 +78,14 @@ test('sleep owed adds up shortfalls, and a long night pays none back', () => {
 });
 
 test.each([
-  [7, 6.9, false],
-  [7, 7, true],
-  [5.5, 5.6, true],
-  [5.4, 7.4, false],
-  [5.4, 7.5, true],
-])('for a 07:00 riser, sleep that ended at %s is over at %s: %s', (woke, now, over) => {
+  [7, 6.9, 'unfinished'],
+  [7, 7, 'whole'],
+  [5.5, 5.6, 'whole'],
+  [5.4, 7.4, 'unfinished'],
+  [5.4, 7.5, 'short'],
+])('for a 07:00 riser, sleep that ended at %s is, at %s, %s', (woke, now, over) => {
   const samples = diary(-14, { 0: { sleep: null } });
   samples.sleep.push(slept(at(0, -1), at(0, woke)));
   const { day: today, past } = guide(samples);
-  expect(nightIsOver(today, past, at(0, now), 'Europe/London')).toBe(over);
+  expect(nightState(today, past, at(0, now), 'Europe/London')).toBe(over);
 });

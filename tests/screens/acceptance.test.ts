@@ -7,7 +7,7 @@ import {
   health,
   setClock,
   state,
-  today,
+  guidance,
 } from '../support/phone';
 import { openApp, openAppWith, press, reopenApp, shown, textOf, wait } from '../support/screens';
 
@@ -16,7 +16,7 @@ import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
-import { diary, steadyHrv } from '../support/diary';
+import { at, diary, steadyHrv } from '../support/diary';
 
 const PAID = [
   'year-of-verdicts',
@@ -36,8 +36,8 @@ test('check 1: a fresh install with 4 nights shows "Calibrating, 4 of 7" and no 
   await press('onboarding-next', 'onboarding-next', 'onboarding-finish');
   expect(health.calls[0].method).toBe('initHealthKit');
   expect(textOf('verdict-reason')).toContain('Calibrating, 4 of 7');
-  expect(shown('session-card')).toBe(false);
-  expect(textOf('no-verdict')).toContain('Go by feel');
+  expect(textOf('verdict-ring')).toBe('4/7\nNights');
+  expect(textOf('session-why')).toBe('No verdict, so go by feel.');
   expect([shown('load-card'), shown('sleep-card')]).toEqual([true, true]);
 });
 
@@ -67,7 +67,7 @@ test('check 4: z = −1.2 is an Easy run in three blocks, and Send schedules it 
     hrZone: 2,
     cooldownMin: 5,
   });
-  expect(today().choice.sent?.at).toEqual(expect.any(Number));
+  expect(guidance().recommendation.sentToWatchAt).toEqual(expect.any(Number));
   expect(textOf('send-to-watch')).toContain('Sent 07:12');
   expect(textOf('toast')).toContain('Sent to your watch');
   expect(notificationAsync).toHaveBeenCalledWith('success');
@@ -119,7 +119,8 @@ test('check 9: a load of 1.5 × usual marks the factor bad and costs 10 points',
   await openAppWith(
     diary(-45, (offset) => (offset === 0 ? { hrv: 55 } : { run: offset >= -7 ? 60 : 40 })),
   );
-  expect(textOf('factor-load')).toMatch(/630\nSpike\n1\.50× your usual week of 420/);
+  expect(textOf('factor-load')).toMatch(/1\.50×\nSpike/);
+  expect(textOf('load-tick')).toContain('630 ÷ usual 420');
   expect(textOf('verdict-ring')).toContain('65');
   await press('why-score');
   const points = screen.getAllByTestId('ledger-points').map((line) => line.props.children);
@@ -137,15 +138,7 @@ test('check 10: with the weekly summary on, Sunday 18:00 lists hard, easy and re
         title: 'Your week',
         body: expect.stringContaining('2 hard, 4 easy and 1 rest day.'),
       },
-      trigger: {
-        type: 'calendar',
-        repeats: false,
-        year: 2026,
-        month: 6,
-        day: 21,
-        hour: 18,
-        minute: 0,
-      },
+      trigger: { type: 'date', date: at(4, 18) },
     },
   ]);
 });

@@ -9,11 +9,20 @@ import {
   install,
   setClock,
   state,
-  today,
+  entry,
 } from '../support/phone';
-import { openApp, openAppWith, press, reopenApp, shown, textOf, wait } from '../support/screens';
+import {
+  doubleTap,
+  openApp,
+  openAppWith,
+  press,
+  reopenApp,
+  shown,
+  textOf,
+  wait,
+} from '../support/screens';
 
-import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { act, screen } from 'expo-router/testing-library';
 import { AppState, RefreshControl } from 'react-native';
 
 import { PurchaseCancelled } from '@/services/billing/billing';
@@ -89,11 +98,11 @@ test('midnight while open: yesterday’s verdict and choice give way to the new 
   await wait(7 * 60_000);
   expect(textOf('today-date')).toBe('Thursday 18 June');
   expect(textOf('verdict-reason')).toBe('No overnight reading yet');
-  expect(today().choice.feeling).toBeNull();
+  expect(entry().feeling).toBeNull();
   expect(fakeCompanion.snapshot).toMatchObject({
     date: '2026-06-18',
     tier: 'no_data',
-    session: null,
+    session: { note: 'No verdict, so go by feel.' },
   });
 });
 
@@ -106,16 +115,14 @@ describe('Send to watch', () => {
       await press('send-to-watch');
       expect(textOf('toast')).toContain(SEND_FAILURE[failure]);
       expect(textOf('send-to-watch')).toContain('Send to watch');
-      expect(today().choice.sent).toBeNull();
+      expect(entry().sent).toBeNull();
     },
   );
 
   test('a double tap sends once', async () => {
     await openAppWith(diary(-7, { 0: { hrv: 50 } }));
     const schedule = spy(companionModule, 'scheduleWorkout');
-    const button = screen.getByTestId('send-to-watch');
-    act(() => [1, 2].forEach(() => fireEvent.press(button)));
-    await wait();
+    await doubleTap('send-to-watch', 120);
     expect(schedule).toHaveBeenCalledTimes(1);
   });
 
@@ -138,11 +145,12 @@ describe('the Paywall', () => {
     await press('tab-trends', 'locked-vo2');
   });
 
-  test('a double tap buys once and goes back once', async () => {
+  test('a double tap on a locked card buys nothing, and a purchase goes back once', async () => {
+    await press('back');
     const purchase = spy(billing, 'purchase');
-    const button = screen.getByTestId('buy');
-    act(() => [1, 2].forEach(() => fireEvent.press(button)));
-    await wait();
+    await doubleTap('locked-vo2', 100, 'buy');
+    expect(purchase).not.toHaveBeenCalled();
+    await press('buy');
     expect(purchase).toHaveBeenCalledTimes(1);
     expect(screen).toHavePathname('/trends');
     expect(shown('vo2-trend')).toBe(true);

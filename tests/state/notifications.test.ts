@@ -1,6 +1,8 @@
 import {
   advisor,
+  background,
   centre,
+  device,
   fakeCompanion,
   health,
   install,
@@ -12,24 +14,18 @@ import {
   state,
 } from '../support/phone';
 
-import { BackgroundFetchResult, registerTaskAsync } from 'expo-background-fetch';
-import { defineTask } from 'expo-task-manager';
-
 import { parseDate } from '@/engine/support/calendar';
 import { at, diary, measured, slept, TODAY } from '../support/diary';
-
-jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
-jest.mock('expo-background-fetch', () => ({
-  registerTaskAsync: jest.fn(async () => {}),
-  BackgroundFetchResult: { NoData: 1, NewData: 2, Failed: 3 },
-}));
+import { BackgroundFetchResult } from '../support/fake-background';
 
 /** Installs the evening before, with the setting on. */
 async function eveningBefore(settings: object) {
   setClock(-1, 20);
   await install(diary(-30, {}, -1));
   await advisor.changeSettings(settings);
-  centre.delivered = [];
+  await settle();
+  centre.delivered.length = 0;
+  centre.shown.clear();
 }
 
 describe('the morning notification', () => {
@@ -38,10 +34,12 @@ describe('the morning notification', () => {
   async function wake(samples = diary(-30), hour = 7.2) {
     health.samples = samples;
     setClock(0, hour);
-    await relaunch();
+    await relaunch('wake');
   }
 
-  test('carries the verdict and session, once a day, even if the verdict changes', async () => {
+  const onShow = () => centre.shown.get('morning-verdict');
+
+  test('carries the verdict and session, once a day, and a later verdict replaces it silently', async () => {
     await wake(diary(-30, { 0: { hrv: 45 } }));
     await wake(diary(-30, { 0: { hrv: 60 } }), 9);
     expect(centre.delivered).toEqual([
@@ -50,13 +48,82 @@ describe('the morning notification', () => {
         body: 'HRV 45 ms, 10% below your 7-day average of 50 ms. Suggested: a 30 min easy run.',
       },
     ]);
+    expect(onShow()?.title).toBe('Ready to train, 100');
+  });
+
+  test('does not come back once it has been swiped away', async () => {
+    await wake(diary(-30, { 0: { hrv: 45 } }));
+    centre.shown.clear();
+    await wake(diary(-30, { 0: { hrv: 60 } }), 9);
+    expect(onShow()).toBeUndefined();
+  });
+
+  test('follows a check-in, and goes when the night is left out', async () => {
+    await wake();
+    await advisor.checkIn('tired');
+    await settle();
+    expect(onShow()?.body).toContain('Suggested: a 30 min easy run. You feel tired or sore.');
+    await advisor.leaveOutNight(TODAY, true);
+    await settle();
+    expect([onShow(), centre.delivered.length]).toEqual([undefined, 1]);
+  });
+
+  test('names the signals that cost points', async () => {
+    await wake(diary(-30, { 0: { hrv: 50, sleep: 400, rhr: 57 } }));
+    expect(onShow()).toEqual({
+      title: 'Rest day, 30',
+      body: 'HRV 50 ms, level with your 7-day average of 50 ms. A high resting rate and short sleep cost 20 points. Suggested: a 30 min walk.',
+    });
+  });
+
+  describe('when only half of the night has synced', () => {
+    const halfNight = diary(-30, {}, -1);
+    halfNight.sleep.push(slept(at(0, -1), at(0, 3)));
+    halfNight.hrv.push(measured(at(0, 1), 35));
+
+    test('it waits for the rest', async () => {
+      await wake(halfNight, 7.6);
+      expect(centre.delivered).toEqual([]);
+      await wake(diary(-30), 7.7);
+      setClock(0, 9);
+      expect(centre.delivered.map(({ title }) => title)).toEqual(['Ready to train, 75']);
+    });
+
+    test('a night that really was short is told 20 minutes later, with no further wake', async () => {
+      await wake(halfNight, 7.6);
+      await wake(halfNight, 7.7);
+      setClock(0, 7.95);
+      expect(centre.delivered.map(({ title }) => title)).toEqual(['Rest day, 0']);
+      await wake(diary(-30), 8.5);
+      expect([centre.delivered.length, onShow()?.title]).toEqual([1, 'Ready to train, 75']);
+    });
+
+    test('switching it off meanwhile takes it back', async () => {
+      await wake(halfNight, 7.6);
+      await advisor.changeSettings({ morningNotify: false });
+      await settle();
+      setClock(0, 9);
+      expect(centre.delivered).toEqual([]);
+    });
+  });
+
+  test('a clock that was far ahead does not silence later mornings', async () => {
+    health.samples = diary(-30, {}, 100);
+    setClock(100, 8);
+    await refresh();
+    await wake();
+    expect(centre.delivered).toHaveLength(2);
   });
 
   test('carries a caution in short, as does the widget', async () => {
     await wake(diary(-30, { [-1]: { run: 125 }, 0: { hrv: 60 } }));
-    const caution = 'You ran 2 h 05 yesterday, so an easy run may suit better.';
-    expect(centre.delivered[0].body).toContain(caution);
-    expect(fakeCompanion.snapshot?.session?.note).toBe(caution);
+    const caution = 'You ran 2 h 05 yesterday.';
+    expect(centre.delivered[0].body).toContain(`Suggested: a 30 min easy run. ${caution}`);
+    expect(fakeCompanion.snapshot?.session).toEqual({
+      title: 'Easy run',
+      detail: '30 min · Zone 2',
+      note: caution,
+    });
   });
 
   test('waits through a 3 am waking', async () => {
@@ -99,11 +166,10 @@ describe('the morning notification', () => {
 
   test('comes from the background task, with no screen open', async () => {
     jest.requireActual('@/state/start');
-    const [name, task] = jest.mocked(defineTask).mock.calls[0];
-    expect(registerTaskAsync).toHaveBeenCalledWith(name, { minimumInterval: 900 });
+    expect(background.options).toEqual({ minimumInterval: 900 });
     const run = async () => {
       killApp();
-      const result = task({} as any);
+      const result = background.task!();
       await settle();
       return result;
     };
@@ -144,11 +210,11 @@ describe('the weekly notification', () => {
   });
 
   test.each([
-    ['the Sunday that the clocks go back', '2026-10-25', { year: 2026, month: 10, day: 25 }],
-    ['the Sunday that the clocks go forward', '2027-03-28', { year: 2027, month: 3, day: 28 }],
+    ['the Sunday that the clocks go back', '2026-10-25', '2026-10-25T18:00Z'],
+    ['the Sunday that the clocks go forward', '2027-03-28', '2027-03-28T17:00Z'],
   ])('on %s it is due until 18:00 local, and not after', async (_, date, due) => {
     await on(date, 17.9);
-    expect(weekly()?.trigger).toMatchObject({ ...due, hour: 18 });
+    expect(weekly()?.trigger).toEqual({ type: 'date', date: Date.parse(due) });
     expect(weekly()?.content.body).toContain('3 hard, 4 easy and 0 rest days.');
     await on(date, 18);
     expect(weekly()).toBeUndefined();
@@ -156,18 +222,70 @@ describe('the weekly notification', () => {
 
   test('counts a week that spans the turn of the year', async () => {
     await on('2026-12-31', 8);
-    expect(weekly()?.trigger).toMatchObject({ year: 2027, month: 1, day: 3 });
+    expect(weekly()?.trigger).toMatchObject({ date: Date.parse('2027-01-03T18:00Z') });
     await on('2027-01-03', 8);
     expect(weekly()?.content.body).toContain('3 hard, 4 easy and 0 rest days.');
     await on('2027-01-04', 8);
     expect(weekly()).toMatchObject({
-      trigger: { day: 10 },
+      trigger: { date: Date.parse('2027-01-10T18:00Z') },
       content: { body: expect.stringContaining('0 hard, 1 easy') },
     });
   });
 
   test('is taken back when switched off', async () => {
     await advisor.changeSettings({ weeklyNotify: false });
+    await settle();
     expect([weekly(), state().settings.weeklyNotify]).toEqual([undefined, false]);
+  });
+});
+
+describe('over the date line', () => {
+  const [auckland, honolulu] = ['Pacific/Auckland', 'Pacific/Honolulu'];
+  const titles = () => centre.delivered.map(({ title }) => title);
+
+  function night(offset: number, zone: string, ms: number) {
+    health.samples.sleep.push(slept(at(offset, -1, zone), at(offset, 7, zone)));
+    health.samples.hrv.push(measured(at(offset, 3, zone), ms));
+  }
+
+  async function liveIn(zone: string, last: number, settings: object) {
+    device.zone = zone;
+    setClock(last, 8, zone);
+    for (let offset = -9; offset <= last; offset++) night(offset, zone, 50);
+    await install(health.samples);
+    await advisor.changeSettings(settings);
+    await settle();
+  }
+
+  async function be(zone: string, offset: number, hour: number) {
+    device.zone = zone;
+    setClock(offset, hour, zone);
+    await refresh();
+  }
+
+  test('each morning is told once, also when its date comes round again', async () => {
+    await liveIn(auckland, 0, { morningNotify: true });
+    await be(honolulu, -1, 21);
+    await be(honolulu, 0, 0.5);
+    expect(titles()).toEqual(['Easy run, 50']);
+    night(0, honolulu, 52);
+    await be(honolulu, 0, 8);
+    await be(honolulu, 0, 9);
+    expect(titles()).toEqual(['Easy run, 50', 'Ready to train, 100']);
+  });
+
+  test('a Sunday lived twice has one summary', async () => {
+    await liveIn(auckland, 4, { weeklyNotify: true });
+    await be(auckland, 4, 19);
+    await be(honolulu, 4, 9);
+    await be(honolulu, 4, 19);
+    expect(titles()).toEqual(['Your week']);
+  });
+
+  test('a Sunday evening that was flown over still has its summary', async () => {
+    await liveIn(honolulu, 3, { weeklyNotify: true });
+    await be(auckland, 5, 9);
+    await be(auckland, 5, 20);
+    expect(titles()).toEqual(['Your week']);
   });
 });

@@ -17,7 +17,7 @@ const span = (longestHours: number) =>
       end: at(0, 0) + (start + length) * 30 * MINUTE,
     }));
 
-const source = fc.constantFrom('Watch', 'App');
+const source = fc.constantFrom('Watch', 'App', 'Ring');
 
 function list<T>(longestHours: number, fields: { [Key in keyof T]: fc.Arbitrary<T[Key]> }) {
   const row = fc
@@ -35,16 +35,16 @@ const quantity = (max: number) => ({
 export const messySamples = fc
   .record({
     sleep: list(9, {
-      stage: fc.constantFrom('core', 'deep', 'rem', 'asleep', 'inBed'),
+      stage: fc.constantFrom('core', 'deep', 'rem', 'asleep', 'awake', 'inBed'),
       zone: fc.constantFrom(null, null, 'Europe/London'),
     }),
     hrv: list(0, { ...quantity(320), fromWatch: fc.boolean() }),
-    restingHr: list(20, quantity(140)),
+    restingHr: list(20, { ...quantity(140), fromWatch: fc.boolean() }),
     vo2Max: list(0, quantity(70)),
     workouts: list(8, {
       activity: fc.constantFrom('run', 'hiit', 'walk', 'other'),
-      durationMin: fc.constantFrom(null, 30, 95),
-      averageHr: fc.constantFrom(null, 120, 170),
+      durationMin: fc.constantFrom(null, -12, 30, 95),
+      averageHr: fc.constantFrom(null, 120, 170, 200),
     }),
   })
   .map((extra) => {

@@ -1,12 +1,10 @@
 /** Builds raw samples from short descriptions of days. Offsets count from TODAY. */
 import { daysFrom, MINUTE, parseDate } from '@/engine/support/calendar';
-import type { Choice } from '@/engine/day';
 import { guidanceFor } from '@/engine/guidance';
-import { rebuildDays, withDays } from '@/engine/history';
-import { indexSamples } from '@/engine/readings/readings';
-import { replayHistory } from '@/engine/replay';
+import { emptyEntry, withFeeling, type Feeling, type LogEntry } from '@/engine/log';
 import { noSamples, type Samples } from '@/engine/readings/samples';
-import { DEFAULT_PREFERENCES } from '@/engine/session/session';
+import { judgeSamples, withEveryOffer } from '@/engine/replay';
+import { NEW_RUNNER, withUnwell } from '@/engine/runner';
 import { instantAt } from '@/engine/support/time-zones';
 
 export const ZONE = 'Europe/London';
@@ -88,29 +86,38 @@ export function diary(
 }
 
 export const replay = (samples: Partial<Samples>, zone = ZONE, through = TODAY) =>
-  replayHistory({ ...noSamples(), ...samples }, { zone, through });
+  judgeSamples({ ...noSamples(), ...samples }, { zone, through }).history;
 
 export const dayFrom = (samples: Partial<Samples>, offset = 0, zone = ZONE) =>
   replay(samples, zone).get(TODAY + offset);
 
-/** Today's guidance, with what the runner chose on any day. */
-export function guide(
-  samples: Samples,
-  choices: Record<number, Partial<Choice>> = {},
-  preferences = {},
-) {
-  const plain = replay(samples);
-  const chosen = Object.entries(choices).map(([offset, choice]) => {
-    const day = plain.get(TODAY + Number(offset))!;
-    return { ...day, choice: { ...day.choice, ...choice } };
-  });
-  const read = indexSamples(samples, [{ from: 0, zone: ZONE }]);
-  const range = {
-    first: read.firstDay!,
-    last: TODAY,
-    knownFrom: read.firstDay!,
-    birthYear: samples.birthYear,
-  };
-  const history = withDays(plain, rebuildDays(withDays(plain, chosen), read, range));
-  return guidanceFor(history, TODAY, { ...DEFAULT_PREFERENCES, ...preferences });
+export type Said = Partial<Omit<LogEntry, 'feeling'>> & { feeling?: Feeling };
+
+/** A runner who opened the app every morning, with what they said on any day. */
+export function recordsOf(samples: Samples, said: Record<number, Said> = {}, told = {}, last = 0) {
+  const log = new Map();
+  let { illnesses } = NEW_RUNNER;
+  for (const offset of Object.keys(said)
+    .map(Number)
+    .sort((a, b) => a - b)) {
+    const { feeling, ...rest } = said[offset];
+    log.set(TODAY + offset, {
+      ...withFeeling(emptyEntry(TODAY + offset), feeling ?? null),
+      ...rest,
+    });
+    if (feeling) illnesses = withUnwell(illnesses, TODAY + offset, feeling === 'unwell');
+  }
+  const runner = { ...NEW_RUNNER, illnesses, ...told };
+  return withEveryOffer(judgeSamples(samples, { zone: ZONE, through: TODAY + last, runner, log }));
 }
+
+/** Today's guidance. */
+export const guide = (samples: Samples, said: Record<number, Said> = {}, told = {}) =>
+  guidanceFor(recordsOf(samples, said, told), TODAY);
+
+/** A week from Monday, written as "off quality-60 easy-45 …". */
+export const weekFrom = (days: string) =>
+  days.split(' ').map((day) => {
+    const [kind, minutes] = day.split('-');
+    return minutes ? { kind, minutes: Number(minutes) } : { kind };
+  }) as any;

@@ -1,7 +1,10 @@
 /** An iPhone up to its native boundary. Import it first: everything above that boundary is real. */
 import { NativeModules } from 'react-native';
 
+import type { RefreshCause } from '@/state/refresh';
+import { selectGuidance } from '@/state/selectors';
 import { at, ZONE } from './diary';
+import { background } from './fake-background';
 import { fakeCompanion } from './fake-companion-module';
 import { FakeHealthKit, health } from './fake-healthkit';
 import { centre } from './fake-notifications';
@@ -10,6 +13,8 @@ import { disk } from './fake-storage';
 jest.mock('../../modules/companion', () => jest.requireActual('./fake-companion-module'));
 jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('./fake-storage'));
 jest.mock('expo-notifications', () => jest.requireActual('./fake-notifications'));
+jest.mock('expo-task-manager', () => jest.requireActual('./fake-background'));
+jest.mock('expo-background-fetch', () => jest.requireActual('./fake-background'));
 jest.mock('@/state/clock', () => ({
   deviceNow: () => Date.now(),
   deviceZone: () => mockDevice.zone,
@@ -23,10 +28,12 @@ const { advisor, billing } =
   jest.requireActual<typeof import('@/state/instance')>('@/state/instance');
 const { CLOSED } = jest.requireActual<typeof import('@/state/app-state')>('@/state/app-state');
 
-export { advisor, billing, centre, disk, fakeCompanion, health, mockDevice as device };
+export { advisor, background, billing, centre, disk, fakeCompanion, health, mockDevice as device };
 
 export const state = () => advisor.store.getState();
 export const today = () => state().history.get(state().today)!;
+export const guidance = () => selectGuidance(state());
+export const entry = () => guidance().entry;
 export const setClock = (offset: number, hour: number, zone?: string) =>
   jest.setSystemTime(at(offset, hour, zone));
 
@@ -36,15 +43,15 @@ export const settle = () => jest.advanceTimersByTimeAsync(2000);
 /** Forgets everything that is not on disk. */
 export const killApp = () => advisor.store.setState(CLOSED, true);
 
-export async function refresh() {
-  const result = advisor.refresh();
+export async function refresh(cause?: RefreshCause) {
+  const result = advisor.refresh(cause);
   await settle();
   return result;
 }
 
-export function relaunch() {
+export function relaunch(cause?: RefreshCause) {
   killApp();
-  return refresh();
+  return refresh(cause);
 }
 
 /** A fresh install, taken through onboarding with these samples in Health. */
@@ -59,7 +66,7 @@ beforeEach(() => {
   jest.useFakeTimers();
   setClock(0, 7.2);
   mockDevice.zone = ZONE;
-  for (const fake of [health, disk, centre, fakeCompanion]) fake.reset();
+  for (const fake of [background, health, disk, centre, fakeCompanion]) fake.reset();
   killApp();
 });
 

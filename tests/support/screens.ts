@@ -1,6 +1,7 @@
 /** The real routes and screens, on the phone of `phone.ts`. */
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
+import { closeSheet } from '@/components/ui/sheet';
 import { install, killApp, settle } from './phone';
 
 jest.mock('@gorhom/bottom-sheet', () => ({
@@ -20,6 +21,7 @@ export const wait = (milliseconds = 0) =>
 
 export async function openApp() {
   killApp();
+  closeSheet();
   renderRouter('app');
   await wait();
 }
@@ -34,11 +36,26 @@ export async function reopenApp() {
   await openApp();
 }
 
+/** Events have a clock of their own, which no test sets back. */
+let timeStamp = 0;
+
+function tap(testId: string, afterMs: number) {
+  fireEvent.press(screen.getByTestId(testId), { timeStamp: (timeStamp += afterMs) });
+}
+
 export async function press(...testIds: string[]) {
   for (const testId of testIds) {
-    fireEvent.press(screen.getByTestId(testId));
+    tap(testId, 2000);
     await wait();
   }
+}
+
+/** The second tap lands in the same place, on whatever is there by then. */
+export async function doubleTap(first: string, gapMs: number, second = first) {
+  tap(first, 2000);
+  await act(() => jest.advanceTimersByTimeAsync(gapMs));
+  tap(second, gapMs);
+  await wait();
 }
 
 export const shown = (testId: string) => screen.queryByTestId(testId) !== null;

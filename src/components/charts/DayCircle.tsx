@@ -12,7 +12,15 @@ export function spokenDay(day: Day): string {
 }
 
 /** A lettered circle in the tier's colour, with the tier in words under it. */
-export function DayCircle({ day, marked }: { day: Day; marked: boolean }): ReactElement {
+export function DayCircle({
+  day,
+  marked,
+  ahead,
+}: {
+  day: Day;
+  marked: boolean;
+  ahead?: boolean;
+}): ReactElement {
   const { tier } = day.verdict;
   const judged = hasVerdict(tier);
   const { fill, color, background } = tierTone[tier];
@@ -30,7 +38,7 @@ export function DayCircle({ day, marked }: { day: Day; marked: boolean }): React
         </AppText>
       </View>
       <AppText variant="small" maxScale={1}>
-        {judged ? TIER_WORD[tier] : NO_VALUE}
+        {judged ? TIER_WORD[tier] : ahead ? '' : NO_VALUE}
       </AppText>
     </View>
   );

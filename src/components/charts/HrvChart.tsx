@@ -7,6 +7,7 @@ import { ms, orNone } from '@/wording/format';
 import { EmptyState } from '../ui/EmptyState';
 import { Card } from '../ui/Card';
 import { AppText } from '../ui/AppText';
+import { layout } from '../ui/layout';
 import { endsOf, LineChart } from './LineChart';
 
 /** Overnight HRV, each night against the normal range that it was judged by. */
@@ -27,18 +28,19 @@ export function HrvChart({
       <Card testID={testID} title={title}>
         <EmptyState
           icon="pulse"
-          title="No HRV yet"
-          text="Wear your Apple Watch to bed and each night appears here."
+          title={`No HRV in these ${nights.length} nights`}
+          text="Each night that an Apple Watch records appears here."
         />
       </Card>
     );
   }
   const { value, band } = readings[readings.length - 1] ?? {};
+  const amber = readings.some(({ flagged }) => flagged) ? ' Amber: below.' : '';
   const caption = band
-    ? `The band is your normal range, now ${Math.round(band[0])}–${ms(band[1])}.`
-    : 'Your normal range appears once there is a baseline.';
+    ? `Band: normal range.${amber}`
+    : `Your normal range appears once there is a baseline.${amber}`;
   return (
-    <Card testID={testID} title={title} value={orNone(value, ms)}>
+    <Card testID={testID} title={title} value={orNone(value, ms)} style={layout.stackSm}>
       <LineChart
         readings={readings}
         ends={endsOf(nights)}

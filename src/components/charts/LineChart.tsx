@@ -7,7 +7,7 @@ import { dayAndMonth, monthAndYear, whole } from '@/wording/format';
 import { ChartFrame, useCardWidth } from './ChartFrame';
 import { dotPath, linePath, stretches, type Point } from './paths';
 
-const HEIGHT = 132;
+const HEIGHT = 104;
 const AXIS_WIDTH = 30;
 const INSET = 8;
 

@@ -6,8 +6,8 @@ import { palette, tone, typography } from '@/theme';
 import { ChartFrame, useCardWidth } from './ChartFrame';
 import { boxPath, dotPath } from './paths';
 
-const HEIGHT = 46;
-const MIDDLE = 14;
+const HEIGHT = 40;
+const MIDDLE = 10;
 const INSET = 9;
 
 export type MarkShape = 'dot' | 'ring' | 'tick';

@@ -1,24 +1,28 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
+import { RULES } from '@/engine/rules';
 import type { FactorKind } from '@/engine/verdict/verdict';
 import { useApp, useGuidance } from '@/state/instance';
 import { statusTone } from '@/theme';
 import { FACTOR_NAME, factorOf } from '@/wording/factor-text';
 import { factorTables } from '@/wording/factor-tables';
-import { capitalised } from '@/wording/format';
-import { RULE_TEXT } from '@/wording/rule-text';
+import { capitalised, shortDate } from '@/wording/format';
+import { ruleText } from '@/wording/rule-text';
 import { FigureTable } from '../ui/FigureTable';
 import { layout } from '../ui/layout';
 import { Screen } from '../ui/Screen';
 import { Card } from '../ui/Card';
 import { Pill } from '../ui/Pill';
 import { AppText } from '../ui/AppText';
+import { LeaveOutNight } from './LeaveOutNight';
+import { Workouts } from './Workouts';
 
 export function FactorScreen({ kind }: { kind: FactorKind }): ReactElement {
   const guidance = useGuidance();
-  const birthYear = useApp((state) => state.bookmark.birthYear);
-  const { figure, chip, status, detail } = factorOf(kind, guidance.day);
+  const zone = useApp((state) => state.zone);
+  const { day, past } = guidance;
+  const { figure, chip, status, detail } = factorOf(kind, day);
   return (
     <Screen testID="factor-detail" title={FACTOR_NAME[kind]} pushed>
       <View>
@@ -30,14 +34,26 @@ export function FactorScreen({ kind }: { kind: FactorKind }): ReactElement {
         </View>
         <AppText variant="lead">{capitalised(detail)}</AppText>
       </View>
-      {factorTables(kind, guidance, birthYear).map(({ title, rows, note }) => (
+      {kind === 'hrv' && (
+        <>
+          <LeaveOutNight day={day} />
+          {past
+            .slice(0, RULES.baselineWithinDays)
+            .filter(({ leftOutHrv }) => leftOutHrv)
+            .map((night) => (
+              <LeaveOutNight key={night.date} day={night} label={shortDate(night.date)} />
+            ))}
+        </>
+      )}
+      {kind === 'load' && <Workouts guidance={guidance} />}
+      {factorTables(kind, guidance, zone).map(({ title, rows, note }) => (
         <Card key={title} title={title}>
           {rows.length > 0 && <FigureTable rows={rows} />}
           {note && <AppText variant={rows.length > 0 ? 'small' : 'body'}>{note}</AppText>}
         </Card>
       ))}
       <Card testID="factor-rule" title="The rule">
-        {RULE_TEXT[kind].map((paragraph) => (
+        {ruleText(kind, guidance).map((paragraph) => (
           <AppText key={paragraph}>{paragraph}</AppText>
         ))}
       </Card>

@@ -6,6 +6,7 @@ import { RULES } from '@/engine/rules';
 import { advisor, useApp } from '@/state/instance';
 import { palette, radii, space, tone } from '@/theme';
 import { DISCLAIMER, STORAGE_PROBLEM } from '@/wording/status-text';
+import { platform } from '../shell/platform';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
@@ -38,7 +39,6 @@ const CARDS = [
 export function OnboardingScreen(): ReactElement {
   const [step, setStep] = useState(0);
   const [busy, setBusy] = useState(false);
-  const onPhone = useApp((state) => state.profile?.kind === 'apple-health');
   const onboarded = useApp((state) => state.settings.onboarded);
   const { icon, title, text, more } = CARDS[step] ?? CARDS[0];
   if (onboarded) return <Redirect href="/" />;
@@ -57,7 +57,7 @@ export function OnboardingScreen(): ReactElement {
       ) : (
         <Button
           testID="onboarding-finish"
-          label={onPhone ? 'Connect Apple Health' : 'Continue with sample data'}
+          label={platform.text.finishOnboarding}
           busy={busy}
           onPress={finish}
         />

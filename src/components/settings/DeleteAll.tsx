@@ -2,20 +2,19 @@ import { useState, type ReactElement } from 'react';
 
 import { advisor } from '@/state/instance';
 import { palette } from '@/theme';
+import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { IconRow } from '../ui/IconRow';
-import { Sheet } from '../ui/Sheet';
-import { Touchable } from '../ui/Touchable';
+import { closeSheet, openSheet } from '../ui/sheet';
 import { toast } from '../ui/Toasts';
-import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
 
-export function DeleteAll(): ReactElement {
-  const [step, setStep] = useState<'idle' | 'asking' | 'deleting'>('idle');
-
+function Confirm(): ReactElement {
+  const [busy, setBusy] = useState(false);
   async function confirm(): Promise<void> {
-    setStep('deleting');
+    setBusy(true);
     const whole = await advisor.deleteAll();
-    setStep('idle');
+    closeSheet();
     if (!whole)
       toast(
         'danger',
@@ -23,40 +22,44 @@ export function DeleteAll(): ReactElement {
         'Part of it could not be reached. Please delete again from Settings.',
       );
   }
-
   return (
     <>
-      <Touchable testID="delete-all" onPress={() => setStep('asking')}>
-        <IconRow
-          icon="trash"
-          color={palette.dangerText}
-          title="Delete all data"
-          text="Apple Health is left as it is."
-        />
-      </Touchable>
-      {step !== 'idle' && (
-        <Sheet testID="delete-sheet" title="Delete all data?" onClose={() => setStep('idle')}>
-          <AppText>
-            This removes your verdicts, check-ins and settings, and clears notifications, widgets
-            and the watch. It cannot be undone. Apple Health is left as it is, and a purchase can be
-            restored.
-          </AppText>
-          <Button
-            testID="confirm-delete"
-            variant="danger"
-            icon="trash"
-            label="Delete everything"
-            busy={step === 'deleting'}
-            onPress={confirm}
-          />
-          <Button
-            testID="cancel-delete"
-            variant="secondary"
-            label="Keep my data"
-            onPress={() => setStep('idle')}
-          />
-        </Sheet>
-      )}
+      <AppText>
+        This removes your verdicts, check-ins, week and settings, and clears notifications, widgets
+        and the watch. It cannot be undone. Apple Health is left as it is, and so is a subscription.
+      </AppText>
+      <Button
+        testID="confirm-delete"
+        variant="danger"
+        icon="trash"
+        label="Delete everything"
+        busy={busy}
+        onPress={confirm}
+      />
+      <Button
+        testID="cancel-delete"
+        variant="secondary"
+        label="Keep my data"
+        onPress={closeSheet}
+      />
     </>
+  );
+}
+
+export function DeleteAll(): ReactElement {
+  return (
+    <Touchable
+      testID="delete-all"
+      onPress={() =>
+        openSheet({ title: 'Delete all data?', testID: 'delete-sheet', content: <Confirm /> })
+      }
+    >
+      <IconRow
+        icon="trash"
+        color={palette.dangerText}
+        title="Delete all data"
+        text="Apple Health is left as it is."
+      />
+    </Touchable>
   );
 }

@@ -2,27 +2,28 @@ import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ZONES } from '@/engine/session/session';
-import { advisor, useApp } from '@/state/instance';
-import type { Settings } from '@/storage/settings';
+import { ZONES } from '@/engine/runner';
+import { useApp } from '@/state/instance';
 import { space, tone } from '@/theme';
 import { DISCLAIMER } from '@/wording/status-text';
 import { subscriptionText } from '@/wording/subscription-text';
-import { PreviewBanner } from '../preview/PreviewBanner';
-import { openSystemSettings } from '../shell/system-settings';
-import { Button } from '../ui/Button';
+import { zoneWarning } from '@/wording/session-text';
+import { weekTotal } from '@/wording/training-week-text';
+import { LegalLinks } from '../shell/LegalLinks';
+import { platform } from '../shell/platform';
+import { saveSettings } from '../shell/save';
 import { RadioGroup } from '../ui/RadioGroup';
 import { Icon } from '../ui/Icon';
 import { IconRow } from '../ui/IconRow';
 import { layout } from '../ui/layout';
-import { Note } from '../ui/Note';
 import { Screen } from '../ui/Screen';
 import { Card, ListCard, SectionTitle } from '../ui/Card';
 import { Touchable } from '../ui/Touchable';
-import { toast } from '../ui/Toasts';
 import { AppText } from '../ui/AppText';
 import { DeleteAll } from './DeleteAll';
-import { SwitchRow } from './SwitchRow';
+import { SwitchRow } from '../ui/SwitchRow';
+import { MaxHeartRate } from './MaxHeartRate';
+import { NotificationSettings } from './NotificationSettings';
 
 const STYLE_OPTIONS = [
   { value: 'intervals', label: 'Intervals', detail: 'Short and fast' },
@@ -35,11 +36,6 @@ const ZONE_OPTIONS = ZONES.map((value) => ({
   spoken: `Zone ${value}`,
 }));
 
-async function save(change: Partial<Settings>): Promise<void> {
-  if (!(await advisor.changeSettings(change)))
-    toast('danger', 'Not saved', 'The setting could not be stored. Please try again.');
-}
-
 function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View style={layout.stackSm}>
@@ -49,63 +45,26 @@ function Group({ title, children }: { title: string; children: ReactNode }): Rea
   );
 }
 
-function PermissionNote(): ReactElement | null {
-  const permission = useApp((state) => state.permission);
-  if (permission === 'unavailable')
-    return (
-      <Note icon="information-circle">Notifications arrive on an iPhone, not in this preview.</Note>
-    );
-  if (permission !== 'denied') return null;
-  return (
-    <>
-      <Note
-        testID="notifications-refused"
-        icon="notifications-off"
-        tone={tone.amber}
-        title="Notifications are off in iOS"
-      >
-        Nothing arrives until you allow them for this app.
-      </Note>
-      <Button
-        testID="allow-notifications"
-        variant="secondary"
-        label="Open Settings"
-        onPress={() => openSystemSettings('app')}
-      />
-    </>
-  );
-}
-
 export function SettingsScreen(): ReactElement {
   const settings = useApp((state) => state.settings);
+  const week = useApp((state) => state.runner.week);
+  const warning = zoneWarning(settings.easyZone);
   const subscription = useApp(({ entitlement, now, zone }) =>
     subscriptionText(entitlement, now, zone),
   );
   return (
     <Screen testID="settings" title="Settings">
       <Group title="Notifications">
-        <ListCard>
-          <SwitchRow
-            testID="morning-notify"
-            icon="sunny"
-            title="Morning verdict"
-            text="Once a day, after you wake and unlock your iPhone."
-            on={settings.morningNotify}
-            onChange={(morningNotify) => save({ morningNotify })}
-          />
-          <View style={layout.divided} />
-          <SwitchRow
-            testID="weekly-notify"
-            icon="calendar"
-            title="Weekly summary"
-            text="Sunday at 18:00."
-            on={settings.weeklyNotify}
-            onChange={(weeklyNotify) => save({ weeklyNotify })}
-          />
-        </ListCard>
-        {(settings.morningNotify || settings.weeklyNotify) && <PermissionNote />}
+        <NotificationSettings />
       </Group>
       <Group title="Sessions">
+        <ListCard>
+          <Touchable testID="your-week" onPress={() => router.push('/week')}>
+            <IconRow icon="calendar" title="Your week" text={week ? weekTotal(week) : 'Off'}>
+              <Icon name="chevron-forward" size={16} />
+            </IconRow>
+          </Touchable>
+        </ListCard>
         <Card>
           <AppText variant="strong">Quality session</AppText>
           <RadioGroup
@@ -113,7 +72,7 @@ export function SettingsScreen(): ReactElement {
             testID="quality"
             options={STYLE_OPTIONS}
             selected={settings.qualityPref}
-            onSelect={(qualityPref) => save({ qualityPref })}
+            onSelect={(qualityPref) => saveSettings({ qualityPref })}
           />
           <AppText variant="strong" style={styles.second}>
             Easy-run zone
@@ -123,23 +82,30 @@ export function SettingsScreen(): ReactElement {
             testID="zone"
             options={ZONE_OPTIONS}
             selected={settings.easyZone}
-            onSelect={(easyZone) => save({ easyZone })}
+            onSelect={(easyZone) => saveSettings({ easyZone })}
           />
-          <AppText variant="small">
-            Zone 2 suits most runners. Your watch applies its own heart-rate zones.
+          <AppText
+            testID="zone-note"
+            variant="small"
+            color={warning ? tone.amber.color : undefined}
+          >
+            {warning ?? 'Zone 2 suits most runners. Apple Watch applies its own heart-rate zones.'}
           </AppText>
+          <View style={styles.second}>
+            <MaxHeartRate />
+          </View>
         </Card>
       </Group>
-      <Group title="Subscription">
+      <Group title="Long-range trends">
         <ListCard>
           <Touchable testID="manage-subscription" onPress={() => router.push('/paywall')}>
-            <IconRow icon="star" title="Your plan" text={subscription}>
+            <IconRow icon="star" title="Subscription" text={subscription}>
               <Icon name="chevron-forward" size={16} />
             </IconRow>
           </Touchable>
         </ListCard>
       </Group>
-      <PreviewBanner full />
+      <platform.SettingsSection />
       <Group title="Privacy">
         <ListCard>
           <SwitchRow
@@ -148,7 +114,7 @@ export function SettingsScreen(): ReactElement {
             title="Anonymous reports"
             text="Crashes and usage, never a health value."
             on={settings.analyticsOn}
-            onChange={(analyticsOn) => save({ analyticsOn })}
+            onChange={(analyticsOn) => saveSettings({ analyticsOn })}
           />
           <View style={layout.divided} />
           <DeleteAll />
@@ -157,6 +123,7 @@ export function SettingsScreen(): ReactElement {
       <Group title="Not medical advice">
         <AppText testID="disclaimer">{DISCLAIMER}</AppText>
       </Group>
+      <LegalLinks />
     </Screen>
   );
 }

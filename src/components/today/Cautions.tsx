@@ -1,70 +1,76 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import type { Recommendation } from '@/engine/guidance';
-import { advisor } from '@/state/instance';
-import { tone } from '@/theme';
-import { cautionText } from '@/wording/caution-text';
+import type { Guidance } from '@/engine/guidance';
+import type { Caution } from '@/engine/session/cautions';
+import { space, tone } from '@/theme';
+import { cautionText, citedEfforts } from '@/wording/caution-text';
 import { count } from '@/wording/format';
-import { Button } from '../ui/Button';
+import { otherCautions } from '@/wording/recommendation-text';
+import { openMarks } from '../factor/MarkSheet';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { Note } from '../ui/Note';
+import { TextLink } from '../ui/TextLink';
+import { Touchable } from '../ui/Touchable';
 
-interface Props {
-  recommendation: Recommendation;
-  /** The runner has been out already, so there is no choice left to offer. */
-  decided: boolean;
+/** One that cites a workout opens it, so that the runner can correct the app. */
+export function CautionLine({
+  caution,
+  guidance,
+}: {
+  caution: Caution;
+  guidance: Guidance;
+}): ReactElement {
+  const { short, why } = cautionText(caution, guidance);
+  const efforts = citedEfforts(caution);
+  const text = (
+    <AppText
+      testID={`caution-${caution.kind}`}
+      color={tone.amber.color}
+      style={efforts.length > 0 && layout.fill}
+    >
+      {`${short}. ${why}`}
+    </AppText>
+  );
+  if (efforts.length === 0) return text;
+  return (
+    <Touchable
+      testID="correct-effort"
+      accessibilityHint="Say how hard it was"
+      onPress={() => openMarks(efforts)}
+      style={styles.cited}
+    >
+      {text}
+      <Icon name="create" color={tone.amber.color} />
+    </Touchable>
+  );
 }
 
-/** The first caution with its figures, the rest one tap away, and the easy run as the main button. */
-export function Cautions({
-  recommendation: { cautions, alternative, session },
-  decided,
-}: Props): ReactElement | null {
+/** Those that the line of why does not carry. After the first, they are one tap away. */
+export function OtherCautions({ guidance }: { guidance: Guidance }): ReactElement {
   const [showAll, setShowAll] = useState(false);
-  if (cautions.length === 0) return null;
-  const hidden = cautions.length - 1;
+  const cautions = otherCautions(guidance);
+  const { reason, done } = guidance.recommendation;
+  const atFirst = reason.kind === 'caution' && done.length === 0 ? 0 : 1;
+  const more = cautions.length - atFirst;
   return (
-    <View style={layout.stackSm}>
-      {cautions.slice(0, showAll ? undefined : 1).map((caution) => {
-        const { short, why } = cautionText(caution);
-        return (
-          <Note
-            key={caution.kind}
-            testID={`caution-${caution.kind}`}
-            icon="alert-circle"
-            tone={tone.amber}
-            title={short}
-          >
-            {why}
-          </Note>
-        );
-      })}
-      {hidden > 0 && (
-        <Button
+    <>
+      {cautions.slice(0, showAll ? undefined : atFirst).map((caution) => (
+        <CautionLine key={caution.kind} caution={caution} guidance={guidance} />
+      ))}
+      {more > 0 && (
+        <TextLink
           testID="more-cautions"
-          variant="link"
           icon={showAll ? 'chevron-up' : 'chevron-down'}
-          label={showAll ? 'Show fewer' : count(hidden, 'more caution')}
+          label={showAll ? 'Show fewer' : count(more, 'more caution')}
           onPress={() => setShowAll(!showAll)}
         />
       )}
-      {alternative && !decided && (
-        <>
-          <Button
-            testID="run-easy"
-            icon="leaf"
-            label={`Run easy instead · ${alternative.durationMin} min`}
-            onPress={() => advisor.adjust(alternative.plan)}
-          />
-          <Button
-            testID="keep-quality"
-            variant="secondary"
-            label="Keep the quality session"
-            onPress={() => advisor.adjust(session.plan)}
-          />
-        </>
-      )}
-    </View>
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  cited: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+});

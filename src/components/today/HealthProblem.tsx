@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { advisor } from '@/state/instance';
 import type { AppState } from '@/state/app-state';
-import { ACCESS_STEPS, HEALTH_PROBLEM } from '@/wording/status-text';
+import { ACCESS_STEPS, HEALTH_PROBLEM, SETTINGS_ROUTE } from '@/wording/status-text';
 import { EmptyState } from '../ui/EmptyState';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
@@ -34,17 +34,20 @@ export function HealthProblem({
               ))}
             </View>
             <Button
-              testID="open-settings"
-              icon="settings"
-              label="Open Settings"
-              onPress={() => openSystemSettings('app')}
-            />
-            <Button
               testID="open-health"
-              variant="secondary"
               icon="heart"
               label="Open Health"
               onPress={() => openSystemSettings('health')}
+            />
+            <AppText variant="small" style={layout.centreText}>
+              {SETTINGS_ROUTE}
+            </AppText>
+            <Button
+              testID="open-settings"
+              variant="secondary"
+              icon="settings"
+              label="Open Settings"
+              onPress={() => openSystemSettings('app')}
             />
           </>
         )}

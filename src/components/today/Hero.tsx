@@ -4,17 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import type { Guidance } from '@/engine/guidance';
 import { scoreChange } from '@/engine/verdict/verdict';
 import { useApp } from '@/state/instance';
-import { palette, space, tierTone } from '@/theme';
+import { palette, space, tierTone, tone } from '@/theme';
 import { NO_VALUE } from '@/wording/format';
-import { heldText } from '@/wording/rule-text';
-import {
-  changeText,
-  doubtText,
-  reasonOf,
-  revisedText,
-  ringFace,
-  TIER_LABEL,
-} from '@/wording/verdict-text';
+import { missingText } from '@/wording/missing-text';
+import { changeText, headlineOf, noteOf } from '@/wording/verdict-text';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
 import { useLargeText, useScaledWidth, AppText } from '../ui/AppText';
@@ -69,46 +62,36 @@ export function LoadingHero(): ReactElement {
   );
 }
 
-export function Hero({
-  guidance: { day, past, doubt },
-  label,
-  reason,
-}: {
-  guidance: Guidance;
-  label?: string;
-  reason?: string;
-}): ReactElement {
+export function Hero({ guidance }: { guidance: Guidance }): ReactElement {
+  const { day, past, missing } = guidance;
   const zone = useApp((state) => state.zone);
   const { fill, color } = tierTone[day.verdict.tier];
+  const { label, reason, ring } = headlineOf(guidance);
   const change = past[0] ? scoreChange(day, past[0]) : null;
-  const held = heldText(day);
-  const revised = revisedText(day, zone);
+  const [note, cause] = [noteOf(guidance, zone), missing && missingText(missing)];
   return (
-    <View style={layout.stackMd}>
+    <View style={layout.stackSm}>
       <RingAndLabel
-        ring={<Ring testID="verdict-ring" face={ringFace(day)} fill={fill} />}
-        label={label ?? TIER_LABEL[day.verdict.tier]}
+        ring={<Ring testID="verdict-ring" face={ring} fill={fill} />}
+        label={label}
         color={color}
         aside={change === null ? null : changeText(change)}
       >
-        {day.verdict.score !== null && <WhyThisScore day={day} />}
+        {day.verdict.score !== null && <WhyThisScore />}
       </RingAndLabel>
-      <AppText testID="verdict-reason" variant="lead" color={palette.text}>
-        {reason ?? reasonOf(day)}
-      </AppText>
-      {held && (
-        <Note testID="verdict-held" icon="information-circle">
-          {held}
-        </Note>
-      )}
-      {doubt && (
-        <Note testID="verdict-doubt" icon="help-circle">
-          {doubtText(doubt)}
-        </Note>
-      )}
-      {revised && (
-        <Note testID="verdict-revised" icon="sync">
-          {revised}
+      <View>
+        <AppText testID="verdict-reason" variant="lead" color={palette.text}>
+          {reason}
+        </AppText>
+        {note && (
+          <AppText testID={`verdict-${note.kind}`} color={palette.textMuted}>
+            {note.text}
+          </AppText>
+        )}
+      </View>
+      {cause && (
+        <Note testID="no-verdict" icon="watch" tone={tone.grey} title={cause.title}>
+          {cause.text}
         </Note>
       )}
     </View>

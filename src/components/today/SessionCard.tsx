@@ -1,34 +1,104 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { FEELINGS } from '@/engine/day';
-import type { Recommendation, Guidance } from '@/engine/guidance';
+import type { Guidance } from '@/engine/guidance';
+import { isAboveEasy } from '@/engine/session/session';
+import { statusOf } from '@/engine/verdict/verdict';
 import { advisor } from '@/state/instance';
-import { space, tierTone, tone } from '@/theme';
-import {
-  changeNote,
-  FEELING_LABEL,
-  keepText,
-  movedTag,
-  moveText,
-  reminderText,
-  runsText,
-} from '@/wording/recommendation-text';
-import { crossingText } from '@/wording/load-text';
-import { feelText, sessionTags, sessionTitle, startingPointText } from '@/wording/session-text';
+import { palette, space, statusTone, tierTone, tone } from '@/theme';
+import { keepText, moveText } from '@/wording/days-ahead-text';
+import { goesAbove, loadStatus } from '@/wording/load-text';
+import { doneText, whyText } from '@/wording/recommendation-text';
+import { feelText, lengthText, sessionPhrase, sessionTitle } from '@/wording/session-text';
+import { AppText, useLargeText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { RadioGroup } from '../ui/RadioGroup';
+import { Card, SectionTitle } from '../ui/Card';
+import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
-import { Card, SectionTitle } from '../ui/Card';
-import { Pill } from '../ui/Pill';
-import { useLargeText, AppText } from '../ui/AppText';
-import { Adjust } from './Adjust';
-import { Cautions } from './Cautions';
+import { TextLink } from '../ui/TextLink';
+import { openAdjust } from './AdjustSheet';
+import { CautionLine, OtherCautions } from './Cautions';
 import { SendToWatch } from './SendToWatch';
 import { SessionBlocks } from './SessionBlocks';
 
-const FEELING_OPTIONS = FEELINGS.map((value) => ({ value, label: FEELING_LABEL[value] }));
+interface Props {
+  guidance: Guidance;
+}
+
+function Why({ guidance }: Props): ReactElement {
+  const { reason } = guidance.recommendation;
+  const done = doneText(guidance);
+  if (done && reason.kind !== 'unwell')
+    return (
+      <Note testID="session-ran" icon="checkmark-circle" tone={tone.green}>
+        {done}
+      </Note>
+    );
+  if (reason.kind === 'caution')
+    return <CautionLine caution={reason.caution} guidance={guidance} />;
+  const byRunner = ['unwell', 'tired', 'chosen'].includes(reason.kind);
+  return (
+    <AppText testID={byRunner ? 'session-changed' : 'session-why'}>{whyText(guidance)}</AppText>
+  );
+}
+
+/** The way to the session that gave way, or back from the runner's own choice. */
+function Alternative({ guidance }: Props): ReactElement | null {
+  const { reason, instead, session, recommended, cautions, done } = guidance.recommendation;
+  if (reason.kind === 'unwell')
+    return (
+      <Button
+        testID="feel-better"
+        icon="sunny"
+        label="I’m better"
+        onPress={() => advisor.checkIn(null)}
+      />
+    );
+  if (reason.kind === 'chosen') {
+    const cautioned =
+      session.outline.kind === 'quality' &&
+      cautions.length > 0 &&
+      recommended.outline.kind === 'easy';
+    return (
+      <TextLink
+        testID={cautioned ? 'run-easy' : 'undo-adjust'}
+        icon="arrow-undo"
+        label={cautioned ? 'Run easy instead' : 'Back to the suggestion'}
+        onPress={() => advisor.adjust(null)}
+      />
+    );
+  }
+  if (!instead || done.length > 0) return null;
+  const { outline } = instead.session;
+  const label = `Instead of ${sessionPhrase(instead.session)}`;
+  if (!instead.offered || reason.kind === 'tired')
+    return (
+      <AppText testID="session-instead" color={palette.textMuted}>
+        {label}
+      </AppText>
+    );
+  return (
+    <TextLink
+      testID={outline.kind === 'quality' ? 'keep-quality' : 'keep-planned'}
+      icon="swap-horizontal"
+      label={label}
+      accessibilityHint="Switches to that session"
+      onPress={() => advisor.adjust(outline)}
+    />
+  );
+}
+
+function LoadStatus({ guidance }: Props): ReactElement {
+  const status = statusOf('load', guidance.day);
+  const { color } = statusTone[goesAbove(guidance) && status !== 'bad' ? 'warn' : status];
+  return (
+    <View testID="load-status" accessible style={styles.load}>
+      <Icon name="barbell" size={16} color={color} />
+      <AppText style={layout.fill}>{loadStatus(guidance)}</AppText>
+    </View>
+  );
+}
 
 function Aside({ name, text }: { name: 'Move' | 'Keep'; text: string }): ReactElement {
   const stacked = useLargeText();
@@ -42,98 +112,56 @@ function Aside({ name, text }: { name: 'Move' | 'Keep'; text: string }): ReactEl
   );
 }
 
-export function SessionCard({
-  guidance,
-  recommendation,
-}: {
-  guidance: Guidance;
-  recommendation: Recommendation;
-}): ReactElement {
-  const { day } = guidance;
-  const { session } = recommendation;
-  const { feeling } = day.choice;
-  const moved = movedTag(recommendation);
-  const changed = changeNote(guidance, recommendation);
-  const ran = runsText(guidance);
-  const reminder = reminderText(guidance, recommendation);
-  const crossing = crossingText(guidance);
+export function SessionCard({ guidance }: Props): ReactElement {
+  const { day, recommendation } = guidance;
+  const { session, done } = recommendation;
+  const { fill } = tierTone[day.verdict.tier];
+  const feel = done.length === 0 && feelText(session);
   return (
-    <Card testID="session-card" style={{ borderColor: tierTone[day.verdict.tier].fill }}>
+    <Card testID="session-card" style={{ borderColor: fill }}>
       <View>
-        <View style={[layout.spaceBetween, styles.top]}>
-          <SectionTitle>Suggested today</SectionTitle>
-          <Adjust guidance={guidance} recommendation={recommendation} />
+        <View style={layout.spaceBetween}>
+          <SectionTitle>A starting point</SectionTitle>
+          <TextLink testID="adjust" icon="options" label="Adjust" onPress={openAdjust} />
         </View>
-        <AppText testID="session-title" variant="display" maxScale={1.5}>
-          {sessionTitle(session)}
-        </AppText>
+        <View style={[layout.spaceBetween, styles.title]}>
+          <AppText testID="session-title" variant="display" maxScale={1.5} style={layout.shrink}>
+            {sessionTitle(session)}
+          </AppText>
+          {session.durationMin !== null && (
+            <AppText testID="session-tags" variant="figure" color={palette.textSoft}>
+              {lengthText(session.durationMin)}
+            </AppText>
+          )}
+        </View>
       </View>
-      <View testID="session-tags" style={layout.wrap}>
-        {sessionTags(session).map((tag) => (
-          <Pill key={tag} text={tag} />
-        ))}
-        {moved && <Pill text={moved} icon="arrow-redo" />}
-      </View>
-
-      {ran && (
-        <Note testID="session-ran" icon="checkmark-circle" tone={tone.green}>
-          {ran}
-        </Note>
-      )}
-      {changed && (
-        <Note testID="session-changed" icon="swap-vertical" tone={tone.grey}>
-          {changed}
-        </Note>
-      )}
-      {recommendation.adjusted && (
-        <Button
-          testID="undo-adjust"
-          variant="link"
-          icon="arrow-undo"
-          label="Back to the suggestion"
-          onPress={() => advisor.adjust(null)}
-        />
-      )}
-      {session.plan.kind === 'quality' && (
-        <Cautions recommendation={recommendation} decided={ran !== null} />
-      )}
-
-      <SessionBlocks guidance={guidance} session={session} />
-      <AppText>{feelText(session)}</AppText>
-      {reminder && (
-        <Note testID="session-reminder" icon="information-circle" tone={tone.grey}>
-          {reminder}
-        </Note>
-      )}
-      {crossing && (
-        <Note testID="session-crossing" icon="trending-up" tone={tone.amber}>
-          {crossing}
-        </Note>
-      )}
-      <SendToWatch recommendation={recommendation} secondary={ran !== null} />
-
-      <View style={[layout.divided, styles.part]}>
-        <SectionTitle>How do you feel?</SectionTitle>
-        <RadioGroup
-          name="How do you feel?"
-          testID="feel"
-          options={FEELING_OPTIONS}
-          selected={feeling}
-          onSelect={(value) => advisor.checkIn(value === feeling ? null : value)}
-        />
-      </View>
-      <View style={[layout.divided, styles.part]}>
-        <Aside name="Move" text={moveText(guidance, recommendation)} />
-        <Aside name="Keep" text={keepText(guidance, recommendation)} />
-        <AppText variant="small">{startingPointText(session.plan)}</AppText>
+      <Why guidance={guidance} />
+      <Alternative guidance={guidance} />
+      <SessionBlocks session={session} heartRange={day.heartRange} fill={fill} />
+      <SendToWatch recommendation={recommendation} />
+      <LoadStatus guidance={guidance} />
+      <OtherCautions guidance={guidance} />
+      <View style={[layout.divided, styles.foot]}>
+        <Aside name="Move" text={moveText(guidance)} />
+        <Aside name="Keep" text={keepText(guidance)} />
+        {feel && (
+          <AppText
+            testID="session-feel"
+            variant="small"
+            color={isAboveEasy(session) ? tone.amber.color : undefined}
+          >
+            {feel}
+          </AppText>
+        )}
       </View>
     </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { marginTop: -space.md, marginBottom: -space.xs },
+  title: { alignItems: 'baseline', marginTop: space.xs },
+  load: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   aside: { flexDirection: 'row' },
   asideName: { minWidth: space.xxxl, paddingRight: space.sm },
-  part: { gap: space.sm, paddingTop: space.md },
+  foot: { gap: space.xs, paddingTop: space.md },
 });

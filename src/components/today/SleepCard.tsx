@@ -1,23 +1,16 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Day, Sleep } from '@/engine/day';
 import { sleepShortfall } from '@/engine/verdict/verdict';
-import { palette } from '@/theme';
+import { palette, radii, space } from '@/theme';
 import { sleepDetail, usualSleepText } from '@/wording/factor-text';
-import { capitalised, clockTime, duration } from '@/wording/format';
+import { capitalised, duration } from '@/wording/format';
 import { RangeScale } from '../charts/RangeScale';
 import { EmptyState } from '../ui/EmptyState';
 import { layout } from '../ui/layout';
-import { ProgressBar } from '../ui/ProgressBar';
 import { Card } from '../ui/Card';
 import { AppText } from '../ui/AppText';
-
-const STAGES = [
-  ['rem', 'REM', palette.restText],
-  ['core', 'Core', palette.textMuted],
-  ['deep', 'Deep', palette.rest],
-] as const;
 
 /** Room on the scale, on each side, for a label. */
 const MARGIN_SHARE = 0.3;
@@ -38,6 +31,40 @@ function UsualScale({ day, sleep }: { day: Day; sleep: Sleep }): ReactElement | 
   );
 }
 
+/** The parts always add up to the night. */
+function Stages({ sleep: { stages, minutes } }: { sleep: Sleep }): ReactElement {
+  if (!stages)
+    return <AppText variant="small">This night was recorded without sleep stages.</AppText>;
+  const unstaged = minutes - stages.rem - stages.core - stages.deep;
+  const parts = [
+    { name: 'REM', time: stages.rem, fill: palette.restText },
+    { name: 'Core', time: stages.core, fill: palette.textMuted },
+    { name: 'Deep', time: stages.deep, fill: palette.rest },
+    ...(unstaged > 0 ? [{ name: 'Unstaged', time: unstaged, fill: palette.edgeStrong }] : []),
+  ];
+  return (
+    <View testID="sleep-stages" style={layout.stackXs}>
+      <View aria-hidden style={styles.bar}>
+        {parts.map(({ name, time, fill }) => (
+          <View key={name} style={[styles.part, { flex: time, backgroundColor: fill }]} />
+        ))}
+      </View>
+      <View style={layout.spaceBetween}>
+        {parts.map(({ name, time, fill }) => (
+          <View key={name} accessible style={styles.key}>
+            <View style={[styles.dot, { backgroundColor: fill }]} />
+            <AppText
+              variant="small"
+              color={palette.textSoft}
+              style={layout.shrink}
+            >{`${name} ${duration(time)}`}</AppText>
+          </View>
+        ))}
+      </View>
+    </View>
+  );
+}
+
 export function SleepCard({ day }: { day: Day }): ReactElement {
   const { sleep } = day;
   if (!sleep) {
@@ -46,35 +73,39 @@ export function SleepCard({ day }: { day: Day }): ReactElement {
         <EmptyState
           icon="bed"
           title="No sleep recorded"
-          text="Turn on sleep tracking in the Watch app, and wear your watch to bed."
+          text="Health has none for last night. Sleep tracking is set up in the Watch app."
         />
       </Card>
     );
   }
-  const { stages, minutes, start, end, zone } = sleep;
   const owed = sleepShortfall(day);
   return (
-    <Card testID="sleep-card" title="Last night’s sleep" value={duration(minutes)}>
-      <View>
-        <AppText variant="strong">{capitalised(sleepDetail(day))}</AppText>
-        <AppText testID="sleep-owed">
-          {`${clockTime(start, zone)} to ${clockTime(end, zone)}${owed === null ? '' : ` · Owed ${duration(owed)}`}`}
+    <Card
+      testID="sleep-card"
+      title="Last night’s sleep"
+      value={duration(sleep.minutes)}
+      style={layout.stackSm}
+    >
+      <View style={layout.spaceBetween}>
+        <AppText style={layout.shrink}>
+          {capitalised(owed ? 'under your usual range' : sleepDetail(day))}
         </AppText>
+        {owed !== null && (
+          <AppText
+            testID="sleep-owed"
+            color={palette.textMuted}
+          >{`Owed ${duration(owed)}`}</AppText>
+        )}
       </View>
       <UsualScale day={day} sleep={sleep} />
-      {stages ? (
-        STAGES.map(([stage, name, fill]) => (
-          <View key={stage} accessible style={layout.stackXs}>
-            <View style={layout.spaceBetween}>
-              <AppText>{name}</AppText>
-              <AppText variant="figure">{duration(stages[stage])}</AppText>
-            </View>
-            <ProgressBar share={stages[stage] / minutes} fill={fill} />
-          </View>
-        ))
-      ) : (
-        <AppText variant="small">This night was recorded without sleep stages.</AppText>
-      )}
+      <Stages sleep={sleep} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', gap: 2, height: 8 },
+  part: { borderRadius: radii.sm / 2 },
+  key: { flexDirection: 'row', alignItems: 'center', gap: space.xs, maxWidth: '100%' },
+  dot: { width: 8, height: 8, borderRadius: radii.pill },
+});

@@ -1,39 +1,43 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { clockMinutes } from '@/engine/support/time-zones';
 import { advisor, useApp } from '@/state/instance';
-import { palette, radii } from '@/theme';
-import { fullDate, longDate } from '@/wording/format';
-import { greeting } from '@/wording/verdict-text';
+import { palette, radii, space } from '@/theme';
+import { platform } from '../shell/platform';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';
 import { AppText } from '../ui/AppText';
 
 export function TodayHeader(): ReactElement {
-  const today = useApp((state) => state.today);
   const reading = useApp((state) => state.reading);
-  const fromExport = useApp((state) => state.profile?.kind === 'export');
-  const hello = useApp((state) => greeting(clockMinutes(state.now, state.zone)));
+  const { title, text } = platform.useTodayHeading();
   return (
     <View style={layout.row}>
       <View style={layout.fill}>
         <AppText variant="label" color={palette.action} maxScale={1.3}>
           HR Advisor
         </AppText>
-        <AppText variant="heading" role="heading" aria-level={1} maxScale={1.5}>
-          {fromExport ? fullDate(today) : hello}
-        </AppText>
-        <AppText testID="today-date" color={palette.textMuted}>
-          {fromExport ? 'The latest morning in your export' : longDate(today)}
-        </AppText>
+        <View style={styles.heading}>
+          <AppText
+            variant="heading"
+            role="heading"
+            aria-level={1}
+            maxScale={1.5}
+            style={layout.shrink}
+          >
+            {title}
+          </AppText>
+          <AppText testID="today-date" color={palette.textMuted} style={layout.shrink}>
+            {text}
+          </AppText>
+        </View>
       </View>
       <Touchable
         testID="refresh"
         aria-label={reading ? 'Reading Health' : 'Refresh'}
         aria-busy={reading}
-        onPress={advisor.refresh}
+        onPress={() => advisor.refresh('pull')}
         style={styles.refresh}
       >
         {reading ? (
@@ -47,6 +51,7 @@ export function TodayHeader(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: space.sm },
   refresh: {
     alignItems: 'center',
     justifyContent: 'center',

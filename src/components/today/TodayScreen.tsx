@@ -1,62 +1,54 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
-import { daysEnding } from '@/engine/day';
 import type { Guidance } from '@/engine/guidance';
 import { advisor, useApp, useGuidance } from '@/state/instance';
 import { FREE_DAYS } from '@/services/billing/billing';
 import { palette } from '@/theme';
 import { HrvChart } from '../charts/HrvChart';
-import { PreviewBanner } from '../preview/PreviewBanner';
 import { FillProgress } from '../shell/FillProgress';
+import { platform } from '../shell/platform';
 import { Screen } from '../ui/Screen';
-import { SheetRehearsal } from '../ui/Sheet';
+import { WeekCard } from '../week/WeekCard';
+import { CheckIn } from './CheckIn';
 import { Factors } from './Factors';
 import { HealthProblem } from './HealthProblem';
 import { Hero, LoadingHero } from './Hero';
 import { LoadCard } from './LoadCard';
-import { NoVerdict } from './NoVerdict';
+import { NotifyOffer } from './NotifyOffer';
 import { SessionCard } from './SessionCard';
 import { SleepCard } from './SleepCard';
 import { StatusNotes } from './StatusNotes';
 import { TodayHeader } from './TodayHeader';
-import { WeekCard } from './WeekCard';
 
-/** Everything under the first screen. It is drawn after the verdict, so that it never delays it. */
-function Evidence({ guidance }: { guidance: Guidance }): ReactElement | null {
-  const history = useApp((state) => state.history);
-  const drawn = useDeferredValue(true, false);
-  if (!drawn) return null;
-  const { day } = guidance;
+/** Everything under the first screen. It is drawn after the verdict and the session, so that it never delays them. */
+const Evidence = memo(function Evidence({ guidance }: { guidance: Guidance }): ReactElement {
+  const { day, past } = guidance;
   return (
     <>
+      {day.verdict.score !== null && <NotifyOffer />}
+      <WeekCard guidance={guidance} />
       <Factors day={day} />
       <LoadCard guidance={guidance} />
-      <HrvChart testID="hrv-chart" nights={daysEnding(history, day.date, FREE_DAYS.hrv)} />
+      <HrvChart testID="hrv-chart" nights={[day, ...past].slice(0, FREE_DAYS.hrv).reverse()} />
       <SleepCard day={day} />
-      <WeekCard />
       <FillProgress />
-      <SheetRehearsal />
     </>
   );
-}
+});
 
 function Morning({ guidance }: { guidance: Guidance }): ReactElement {
   const problem = useApp((state) => state.problem);
-  const { day, recommendation } = guidance;
-  if (!recommendation && problem) return <HealthProblem problem={problem} />;
+  const { day } = guidance;
+  const deferred = useDeferredValue<Guidance | null>(guidance, null);
+  if (day.verdict.score === null && problem) return <HealthProblem problem={problem} />;
   if (!day.known) return <LoadingHero />;
   return (
     <>
-      {recommendation ? (
-        <>
-          <Hero guidance={guidance} />
-          <SessionCard guidance={guidance} recommendation={recommendation} />
-        </>
-      ) : (
-        <NoVerdict guidance={guidance} />
-      )}
-      <Evidence guidance={guidance} />
+      <Hero guidance={guidance} />
+      <CheckIn feeling={guidance.feeling} />
+      <SessionCard guidance={guidance} />
+      {deferred?.day.known && <Evidence guidance={deferred} />}
     </>
   );
 }
@@ -67,7 +59,7 @@ export function TodayScreen(): ReactElement {
   const [pulled, setPulled] = useState(false);
   function pull(): void {
     setPulled(true);
-    void advisor.refresh().then(() => setPulled(false));
+    void advisor.refresh('pull').then(() => setPulled(false));
   }
   return (
     <Screen
@@ -81,8 +73,8 @@ export function TodayScreen(): ReactElement {
       }
     >
       <TodayHeader />
-      <PreviewBanner />
-      <StatusNotes overVerdict={guidance.recommendation !== null} />
+      <platform.TodayBanner />
+      <StatusNotes overVerdict={guidance.day.verdict.score !== null} />
       <Morning guidance={guidance} />
     </Screen>
   );

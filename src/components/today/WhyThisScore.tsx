@@ -1,28 +1,29 @@
-import { useState, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Day } from '@/engine/day';
+import { useGuidance } from '@/state/instance';
 import { palette, space, tierTone, tone } from '@/theme';
 import { signed } from '@/wording/format';
-import { heldText, ledgerOf, TIERS_TEXT } from '@/wording/rule-text';
-import { TIER_LABEL } from '@/wording/verdict-text';
+import { ledgerOf, TIERS_TEXT } from '@/wording/rule-text';
+import { heldText, TIER_LABEL } from '@/wording/verdict-text';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
-import { Sheet } from '../ui/Sheet';
-import { Touchable } from '../ui/Touchable';
+import { openSheet } from '../ui/sheet';
+import { TextLink } from '../ui/TextLink';
 import { AppText } from '../ui/AppText';
 
 const colorOf = (points: number): string =>
   points === 0 ? palette.textMuted : points > 0 ? tone.green.color : tone.red.color;
 
 /** Signed points that add up to the ring. */
-function ScoreSheet({ day, onClose }: { day: Day; onClose(): void }): ReactElement | null {
+function Ledger(): ReactElement | null {
+  const { day } = useGuidance();
   const ledger = ledgerOf(day);
   if (!ledger) return null;
   const { color } = tierTone[day.verdict.tier];
   const held = heldText(day);
   return (
-    <Sheet testID="score-sheet" title="Why this score" onClose={onClose}>
+    <>
       {ledger.lines.map(({ points, text }, index) => (
         <View key={index} accessible style={layout.row}>
           <AppText
@@ -57,26 +58,18 @@ function ScoreSheet({ day, onClose }: { day: Day; onClose(): void }): ReactEleme
         </Note>
       )}
       <AppText variant="small">{TIERS_TEXT}</AppText>
-    </Sheet>
-  );
-}
-
-export function WhyThisScore({ day }: { day: Day }): ReactElement {
-  const [open, setOpen] = useState(false);
-  return (
-    <>
-      <Touchable testID="why-score" onPress={() => setOpen(true)} style={styles.link}>
-        <AppText variant="control" color={palette.actionText}>
-          Why this score?
-        </AppText>
-      </Touchable>
-      {open && <ScoreSheet day={day} onClose={() => setOpen(false)} />}
     </>
   );
 }
 
+export function WhyThisScore(): ReactElement {
+  const open = (): void =>
+    openSheet({ title: 'Why this score', testID: 'score-sheet', content: <Ledger /> });
+  return <TextLink testID="why-score" label="Why this score?" onPress={open} style={styles.link} />;
+}
+
 const styles = StyleSheet.create({
-  link: { justifyContent: 'center', marginBottom: -space.md },
+  link: { marginTop: 0 },
   points: { width: space.xxxl, textAlign: 'right' },
   total: { paddingTop: space.md },
 });

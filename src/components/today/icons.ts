@@ -1,9 +1,10 @@
-import type { SessionOutline } from '@/engine/day';
+import type { SessionKind } from '@/engine/log';
 import type { FactorKind } from '@/engine/verdict/verdict';
 import type { IconName } from '../ui/Icon';
 
-export const PLAN_ICON: Record<SessionOutline['kind'], IconName> = {
+export const SESSION_ICON: Record<SessionKind, IconName> = {
   quality: 'flash',
+  long: 'trail-sign',
   easy: 'leaf',
   walk: 'walk',
   off: 'moon',

@@ -1,12 +1,11 @@
 import { router } from 'expo-router';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View, type LayoutRectangle, type ScrollView } from 'react-native';
 
 import { WEEK_DAYS, weekdayOf } from '@/engine/support/calendar';
 import { daysEnding, type Day } from '@/engine/day';
 import { RULES } from '@/engine/rules';
 import { lastClosedWeek, summariseWeek } from '@/engine/week/summary';
-import { instantAt } from '@/engine/support/time-zones';
 import { FREE_DAYS } from '@/services/billing/billing';
 import { advisor, useApp, usePro } from '@/state/instance';
 import { palette, space } from '@/theme';
@@ -56,29 +55,16 @@ export function TrendsScreen(): ReactElement {
   const pro = usePro();
   const history = useApp((state) => state.history);
   const today = useApp((state) => state.today);
-  const profile = useApp((state) => state.profile);
-  // An export is seen from the morning that it is pinned to.
-  const closedWeek = useApp(({ now, zone }) =>
-    lastClosedWeek(profile?.pinnedDay == null ? now : instantAt(today, 12, zone), zone),
-  );
+  const source = useApp((state) => state.source);
+  const closedWeek = useApp(({ now, zone }) => lastClosedWeek(source?.asOf(now) ?? now, zone));
   const [wanted, setWanted] = useState<Period>('week');
   const scrollRef = useRef<ScrollView>(null);
   const tapped = useRef<PaidCard | null>(null);
-  useEffect(() => void (pro && advisor.loadYear()), [pro, profile]);
+  useEffect(() => void (pro && advisor.loadYear()), [pro, source]);
 
-  // The same elements each time, so that switching the period draws only the cards that it changes.
-  const { last, year, week, forAnyPeriod } = useMemo(() => {
-    const last = (count: number): Day[] => daysEnding(history, today, count);
-    const year = last((YEAR_WEEKS - 1) * WEEK_DAYS + weekdayOf(today) + 1);
-    const week = summariseWeek(history, closedWeek);
-    const forAnyPeriod = {
-      hrv: <HrvChart testID="hrv-60" nights={last(PAID_HRV_NIGHTS)} />,
-      vo2: <Vo2Trend days={year} />,
-      sleep: <SleepOwed days={last(RULES.sleep.owedNights)} />,
-      week: <WeekBreakdown week={week} />,
-    };
-    return { last, year, week, forAnyPeriod };
-  }, [history, today, closedWeek]);
+  const last = (count: number): Day[] => daysEnding(history, today, count);
+  const year = last((YEAR_WEEKS - 1) * WEEK_DAYS + weekdayOf(today) + 1);
+  const week = summariseWeek(history, closedWeek);
 
   if (history.size === 0) {
     return (
@@ -99,7 +85,10 @@ export function TrendsScreen(): ReactElement {
       ? last(WEEK_DAYS)
       : year.filter(({ date: day }) => (today - day) % WEEK_DAYS === 0);
   const open: Record<PaidCard, ReactElement | false> = {
-    ...forAnyPeriod,
+    hrv: <HrvChart testID="hrv-60" nights={last(PAID_HRV_NIGHTS)} />,
+    vo2: <Vo2Trend days={year} />,
+    sleep: <SleepOwed days={last(RULES.sleep.owedNights)} />,
+    week: <WeekBreakdown week={week} />,
     year: period === 'week' && <YearOfVerdicts days={year} />,
     load: <LoadTrend period={period} days={loadDays} />,
   };

@@ -28,11 +28,13 @@ export function Button({
   variant = 'primary',
   icon,
   busy = false,
+  onPress,
   ...rest
 }: Props): ReactElement {
   const { background, edge, color } = VARIANTS[variant];
   return (
     <Touchable
+      onPress={() => onPress()}
       disabled={busy}
       aria-busy={busy}
       style={[

@@ -62,8 +62,8 @@ export function RadioGroup<Value extends string | number>(props: Props<Value>): 
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', gap: 6 },
-  stacked: { flexDirection: 'column' },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  stacked: { flexDirection: 'column', flexWrap: 'nowrap' },
   grow: { flexGrow: 1, flexShrink: 1 },
   option: {
     justifyContent: 'center',

@@ -65,6 +65,8 @@ export function Screen({
       <ScrollView
         ref={scrollRef}
         tabIndex={0}
+        automaticallyAdjustKeyboardInsets
+        keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={[layout.column, styles.content]}
       >
@@ -85,6 +87,6 @@ const styles = StyleSheet.create({
     paddingTop: space.sm,
   },
   back: { alignItems: 'center', justifyContent: 'center' },
-  content: { flexGrow: 1, gap: space.lg, padding: space.lg, paddingBottom: space.xl },
+  content: { flexGrow: 1, gap: space.lg, padding: space.lg },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

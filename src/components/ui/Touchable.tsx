@@ -10,17 +10,26 @@ import {
 } from 'react-native';
 
 import { duration, size } from '@/theme';
+import { isSecondTap } from './double-tap';
 import { animationDuration } from './motion';
 
 const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'children'> {
   style?: StyleProp<ViewStyle>;
+  /** Quick taps all count, as on a stepper. Otherwise a double tap is one tap. */
+  repeatable?: boolean;
   children: ReactNode;
 }
 
 /** Every control: thumb-sized, with a role, and it shows that it is pressed. */
-export function Touchable({ style, role = 'button', ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  style,
+  role = 'button',
+  repeatable,
+  onPress,
+  ...rest
+}: TouchableProps): ReactElement {
   const [scale] = useState(() => new Animated.Value(1));
   const [pressed, setPressed] = useState(false);
   const show = (down: boolean): void => {
@@ -36,6 +45,7 @@ export function Touchable({ style, role = 'button', ...rest }: TouchableProps): 
   return (
     <AnimatedPressable
       role={role}
+      onPress={(event) => (repeatable || !isSecondTap(event)) && onPress?.(event)}
       onPressIn={() => show(true)}
       onPressOut={() => show(false)}
       style={[styles.target, style, pressed && styles.pressed, { transform: [{ scale }] }]}

@@ -1,113 +1,125 @@
-/** Turns one read of samples into each day's readings, on top of what was stored before. */
-import { DAY, type DayNumber } from '../support/calendar';
-import { groupBy } from '../support/collections';
-import type { Day, Past, Readings } from '../day';
+/**
+ * Lays one read of Health over what was stored. Health is right about everything that it shares,
+ * deletions included. What it does not share stays as stored: a type that has gone silent, and the
+ * time before its earliest sample of any type.
+ */
+import type { Day, NightReading, Past, RecordedWorkout, WorkoutDay } from '../day';
 import { RULES } from '../rules';
-import type { Instant, Samples, Span } from './samples';
-import { nightsByDay } from './sleep';
-import {
-  latestStart,
-  morningAfter,
-  overnightHrv,
-  restingHrOf,
-  smallHours,
-  usable,
-  vo2MaxOf,
-  watchOnly,
-} from './vitals';
-import { heartRange, withIntensity, recordedWorkouts, withoutCopies } from './workouts';
-import { instantAt, localDay, zoneAt, type ZoneLog } from '../support/time-zones';
+import { DAY, type DayNumber } from '../support/calendar';
+import { present } from '../support/collections';
+import { instantAt, localDay, zoneAt, type TimeZone } from '../support/time-zones';
+import { withoutCopies } from './copies';
+import type { SampleIndex } from './sample-index';
+import { SAMPLE_TYPES, type FirstSamples, type Instant, type SampleType } from './samples';
+import { chooseSource, fromChosen } from './sources';
+import { latestStart, overnightHrv, restingHrOf, samplesIn, smallHours, vo2MaxOf } from './vitals';
+
+export type Readings = NightReading & WorkoutDay<RecordedWorkout>;
 
 export interface Read {
-  /** The first date on which these samples hold a night, an HRV sample, a resting rate or a workout. */
-  firstDay: DayNumber | null;
-  readingsFor(stored: Day, past: Past, birthYear: number | null): Readings;
+  samples: SampleIndex;
+  firstSamples: FirstSamples;
+  today: DayNumber;
 }
 
-function earliestStart(rows: readonly Span[]): Instant {
-  let earliest = Infinity;
-  for (const { start } of rows) if (start < earliest) earliest = start;
-  return earliest;
+/** From when Health shares anything; Infinity if it shares nothing. */
+export function sharedFrom(firstSamples: FirstSamples): Instant {
+  return Math.min(...SAMPLE_TYPES.map((type) => firstSamples[type]).filter(present));
 }
 
-/**
- * Revoked access looks the same as deletion. So a read replaces a type's stored data only from
- * its earliest returned row on, and not at all when the type came back empty.
- */
-function outlives(stored: { start: Instant } | null, earliestRow: Instant): boolean {
-  return stored !== null && stored.start < earliestRow;
-}
+type Keeps = (type: SampleType, stored: { start: Instant } | null) => boolean;
 
-export function indexSamples(samples: Samples, zones: ZoneLog): Read {
-  const dayAt = (at: Instant): DayNumber => localDay(at, zoneAt(at, zones));
-  const startDay = ({ start }: Span): DayNumber => dayAt(start);
+function nightReading(
+  samples: SampleIndex,
+  stored: Day,
+  past: Past,
+  zone: TimeZone,
+  keeps: Keeps,
+): NightReading {
+  const { date } = stored;
+  const night = keeps('sleep', stored.window) ? stored : samples.nights.get(date);
+  const spans = night?.window?.spans ?? smallHours(date, zone);
 
-  const nights = nightsByDay(samples.sleep, zones);
-  const hrv = usable(samples.hrv, RULES.hrv.validMs);
-  const watchHrv = hrv.filter((sample) => sample.fromWatch);
-  const resting = usable(samples.restingHr, RULES.restingHr.validBpm);
-  const restingByDay = groupBy(resting, ({ end }) =>
-    morningAfter(end, dayAt(end), zoneAt(end, zones)),
-  );
-  const vo2ByDay = groupBy(usable(samples.vo2Max, RULES.vo2Max.valid), startDay);
-  const workoutsByDay = groupBy(recordedWorkouts(samples.workouts), startDay);
-  const since = {
-    sleep: earliestStart(samples.sleep),
-    hrv: earliestStart(samples.hrv),
-    restingHr: earliestStart(samples.restingHr),
-    vo2Max: earliestStart(samples.vo2Max),
-    workouts: earliestStart(samples.workouts),
-  };
-
-  let firstDay = Infinity;
-  for (const [day, night] of nights) if (night.sleep && day < firstDay) firstDay = day;
-  for (const day of workoutsByDay.keys()) firstDay = Math.min(firstDay, day);
-  for (const first of [hrv[0], resting[0]])
-    if (first) firstDay = Math.min(firstDay, startDay(first));
-
-  function readingsFor(stored: Day, past: Past, birthYear: number | null): Readings {
-    const { date: day } = stored;
-    const zone = zoneAt(instantAt(day, RULES.sleep.morningHour, zoneAt(day * DAY, zones)), zones);
-    const night = outlives(stored.window, since.sleep) ? stored : nights.get(day);
-
-    const spans = night?.window?.spans ?? smallHours(day, zone);
+  let { hrvSources, lastWatchHrv, restingHr, restingSources } = stored;
+  let hrv = stored.hrv ?? stored.leftOutHrv;
+  if (!keeps('hrv', hrv)) {
     const nightEnd = spans[spans.length - 1]?.end ?? 0;
-    const lastWatchHrv = latestStart(watchHrv, nightEnd) ?? past[0]?.lastWatchHrv ?? null;
-    const overnight = outlives(stored.hrv, since.hrv)
-      ? stored
-      : {
-          hrv: overnightHrv(watchOnly(lastWatchHrv, nightEnd) ? watchHrv : hrv, spans),
-          lastWatchHrv,
-        };
-
-    const rates = restingByDay.get(day);
-    const vo2 = vo2ByDay.get(day);
-    const recorded = [
-      ...stored.workouts.filter((workout) => outlives(workout, since.workouts)),
-      ...(workoutsByDay.get(day) ?? []).map((workout) => ({
-        ...workout,
-        averageHr:
-          workout.averageHr ??
-          stored.workouts.find(({ start }) => start === workout.start)?.averageHr ??
-          null,
-      })),
-    ];
-    const heart = recorded.length > 0 && heartRange(day, past, birthYear);
-
-    return {
-      sleep: night?.sleep ?? null,
-      window: night?.window ?? null,
-      hrv: overnight.hrv,
-      lastWatchHrv: overnight.lastWatchHrv,
-      restingHr: outlives(stored.restingHr, since.restingHr)
-        ? stored.restingHr
-        : rates
-          ? restingHrOf(rates, instantAt(day, 0, zone))
-          : null,
-      vo2Max: outlives(stored.vo2Max, since.vo2Max) ? stored.vo2Max : vo2 ? vo2MaxOf(vo2) : null,
-      workouts: heart ? withoutCopies(recorded, past).map((w) => withIntensity(w, heart)) : [],
-    };
+    const overnight = samplesIn(samples.hrv, spans);
+    lastWatchHrv = latestStart(samples.watchHrv, nightEnd) ?? past[0]?.lastWatchHrv ?? null;
+    // By day too: other apps write a different measure as SDNN, so any recent watch shuts them out.
+    const watchWrote = lastWatchHrv !== null && nightEnd - lastWatchHrv <= RULES.sourceDays * DAY;
+    hrvSources = chooseSource(overnight, past, (day) => day.hrvSources, watchWrote);
+    hrv = overnightHrv(fromChosen(overnight, hrvSources));
   }
+  if (!keeps('restingHr', restingHr)) {
+    const rates = samples.restingHr.get(date) ?? [];
+    restingSources = chooseSource(rates, past, (day) => day.restingSources);
+    const chosen = fromChosen(rates, restingSources);
+    restingHr = chosen.length > 0 ? restingHrOf(chosen, instantAt(date, 0, zone)) : null;
+  }
+  return {
+    sleep: night?.sleep ?? null,
+    window: night?.window ?? null,
+    hrv,
+    leftOutHrv: null,
+    hrvSources,
+    lastWatchHrv,
+    restingHr,
+    restingSources,
+  };
+}
 
-  return { firstDay: firstDay === Infinity ? null : firstDay, readingsFor };
+/** Workouts used to come and now none does, not even an old one. Days read before then stand. */
+function workoutsHidden({ firstSamples, today }: Read, stored: Day, past: Past): boolean {
+  if (firstSamples.workouts !== null) return false;
+  if (stored.known && stored.date < today) return stored.workoutsHidden;
+  return [stored, ...past].some((day) => day.workoutsHidden || day.workouts.length > 0);
+}
+
+function workoutDay(
+  read: Read,
+  stored: Day,
+  past: Past,
+  keeps: Keeps,
+): WorkoutDay<RecordedWorkout> {
+  const { samples, firstSamples } = read;
+  const withStoredHeartRate = (workout: RecordedWorkout): RecordedWorkout => ({
+    ...workout,
+    averageHr:
+      workout.averageHr ??
+      stored.workouts.find(({ start }) => start === workout.start)?.averageHr ??
+      null,
+  });
+  const fresh = samples.workouts.get(stored.date) ?? [];
+  const recorded = [
+    ...stored.workouts.filter((workout) => keeps('workouts', workout)),
+    ...(firstSamples.heartRate === null ? fresh.map(withStoredHeartRate) : fresh),
+  ];
+  const vo2 = samples.vo2Max.get(stored.date);
+  return {
+    workouts: withoutCopies(recorded, past),
+    workoutsHidden: workoutsHidden(read, stored, past),
+    vo2Max: keeps('vo2Max', stored.vo2Max) ? stored.vo2Max : vo2 ? vo2MaxOf(vo2) : null,
+  };
+}
+
+/** The function gives null for a day that this read says nothing about. */
+export function layOver(read: Read): (stored: Day, past: Past) => Readings | null {
+  const { samples, firstSamples } = read;
+  const { zones, firstDay } = samples;
+  const from = sharedFrom(firstSamples);
+  const firstShared = from === Infinity ? from : localDay(from, zoneAt(from, zones));
+  const keeps: Keeps = (type, stored) =>
+    stored !== null && (firstSamples[type] === null || stored.start < from);
+
+  return (stored, past) => {
+    const { date } = stored;
+    const known = stored.known || past[0]?.known || date >= (firstDay ?? Infinity);
+    if (!known || date < firstShared) return null;
+    const zone = zoneAt(instantAt(date, RULES.sleep.morningHour, zoneAt(date * DAY, zones)), zones);
+    return Object.assign(
+      nightReading(samples, stored, past, zone, keeps),
+      workoutDay(read, stored, past, keeps),
+    );
+  };
 }

@@ -3,8 +3,8 @@ import { HOUR, type DayNumber } from '../support/calendar';
 import { compareText, groupBy, sortedBy } from '../support/collections';
 import type { HrvWindow, Sleep } from '../day';
 import { RULES } from '../rules';
-import type { SleepSample, SleepStage, Span } from './samples';
-import { coveredMinutes, joinSpans } from '../support/spans';
+import type { SleepSample, Span } from './samples';
+import { countUpTo, coveredMinutes, joinSpans, withoutSpans } from '../support/spans';
 import { roundWhole, sum } from '../support/stats';
 import {
   instantAt,
@@ -91,20 +91,43 @@ function bestSource(periods: Period[], day: DayNumber): Period[] {
   return (staged ?? nights[0])?.night ?? [];
 }
 
+/** Deep wins over REM, and REM over core. Running totals are rounded, so that the parts add up. */
 function stagesOf(samples: SleepSample[]): Sleep['stages'] {
-  const minutesIn = (stage: SleepStage): number =>
-    roundWhole(coveredMinutes(samples.filter((sample) => sample.stage === stage)));
-  if (!samples.some(isStaged)) return null;
-  return { rem: minutesIn('rem'), core: minutesIn('core'), deep: minutesIn('deep') };
+  const staged = samples.filter(isStaged);
+  if (staged.length === 0) return null;
+  const deepOrRem = staged.filter(({ stage }) => stage !== 'core');
+  const deep = roundWhole(coveredMinutes(deepOrRem.filter(({ stage }) => stage === 'deep')));
+  const upToRem = roundWhole(coveredMinutes(deepOrRem));
+  return { rem: upToRem - deep, core: roundWhole(coveredMinutes(staged)) - upToRem, deep };
+}
+
+/** Some apps write one row for the whole night, and their time awake on top of it. */
+function lessTimeAwake(asleep: SleepSample[], awake: SleepSample[]): SleepSample[] {
+  if (awake.length === 0) return asleep;
+  const cuts = joinSpans(sortedBy(awake, inOrder), 0);
+  return asleep.flatMap((row) => {
+    const first = Math.max(0, countUpTo(cuts, row.start) - 1);
+    return withoutSpans(row, cuts.slice(first, countUpTo(cuts, row.end)));
+  });
 }
 
 function nightsOf(
   all: SleepSample[],
+  awake: SleepSample[],
   kind: 'sleep' | 'inBed',
   zones: ZoneLog,
 ): [DayNumber, Night][] {
   const bySource = Array.from(groupBy(all, (sample) => sample.source));
-  const periods = bySource.flatMap(([source, own]) => periodsOf(source, own, zones));
+  const periods = bySource.flatMap(([source, own]) =>
+    periodsOf(
+      source,
+      lessTimeAwake(
+        own,
+        awake.filter((row) => row.source === source),
+      ),
+      zones,
+    ),
+  );
   return Array.from(groupBy(periods, dateOf)).flatMap(([day, ofDate]): [DayNumber, Night][] => {
     const night = bestSource(ofDate, day);
     const [first, last] = [night[0], night[night.length - 1]];
@@ -123,10 +146,13 @@ function nightsOf(
 }
 
 export function nightsByDay(samples: SleepSample[], zones: ZoneLog): Map<DayNumber, Night> {
-  const inBed = samples.filter((s) => s.end > s.start && s.stage === 'inBed');
-  const asleep = samples.filter(
-    (s) => s.end > s.start && s.stage !== 'inBed' && s.stage !== 'awake',
+  const byKind = groupBy(
+    samples.filter(({ start, end }) => end > start),
+    ({ stage }) => (stage === 'inBed' || stage === 'awake' ? stage : 'asleep'),
   );
-  // Listed last, so that sleep takes the place of time in bed.
-  return new Map([...nightsOf(inBed, 'inBed', zones), ...nightsOf(asleep, 'sleep', zones)]);
+  // Sleep is listed last, so that it takes the place of time in bed.
+  return new Map([
+    ...nightsOf(byKind.get('inBed') ?? [], [], 'inBed', zones),
+    ...nightsOf(byKind.get('asleep') ?? [], byKind.get('awake') ?? [], 'sleep', zones),
+  ]);
 }

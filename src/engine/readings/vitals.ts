@@ -1,10 +1,11 @@
 /** From heart samples to one overnight HRV, resting rate and VO2 max a date. */
-import { DAY, type DayNumber } from '../support/calendar';
+import type { DayNumber } from '../support/calendar';
 import { compareText, distinctBy } from '../support/collections';
 import type { Hrv, Measurement, RestingHr } from '../day';
 import { RULES } from '../rules';
 import type { HeartSample, Instant, QuantitySample, Span } from './samples';
-import { sum, within } from '../support/stats';
+import { countUpTo } from '../support/spans';
+import { median, sum, within } from '../support/stats';
 import { instantAt, type TimeZone } from '../support/time-zones';
 
 const inOrder = (a: QuantitySample & { fromWatch?: boolean }, b: typeof a): number =>
@@ -20,18 +21,6 @@ export function usable<T extends QuantitySample>(all: T[], valid: readonly [numb
   return distinctBy(measured, inOrder);
 }
 
-/** How many of the samples, in order of start, start at or before `at`. */
-function countUpTo(samples: readonly Span[], at: Instant): number {
-  let low = 0;
-  let high = samples.length;
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if ((samples[middle]?.start ?? at) <= at) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
 export function latestStart(samples: readonly Span[], upTo: Instant): Instant | null {
   return samples[countUpTo(samples, upTo) - 1]?.start ?? null;
 }
@@ -42,18 +31,21 @@ export function smallHours(day: DayNumber, zone: TimeZone): Span[] {
   return [{ start: instantAt(day, from, zone), end: instantAt(day, to, zone) }];
 }
 
-/** Other apps write a different measure as SDNN, so a recent Apple Watch shuts them out. */
-export function watchOnly(lastWatchHrv: Instant | null, nightEnd: Instant): boolean {
-  return lastWatchHrv !== null && nightEnd - lastWatchHrv <= RULES.hrv.watchOnlyDays * DAY;
-}
-
-export function overnightHrv(samples: readonly HeartSample[], window: Span[]): Hrv | null {
-  const taken = window.flatMap(({ start, end }) =>
+export function samplesIn(samples: readonly HeartSample[], window: Span[]): HeartSample[] {
+  return window.flatMap(({ start, end }) =>
     samples.slice(countUpTo(samples, start - 1), countUpTo(samples, end)),
   );
-  if (!taken[0]) return null;
-  const ms = sum(taken.map((sample) => sample.value)) / taken.length;
-  return { start: taken[0].start, ms, samples: taken.length };
+}
+
+/** The mean of one night's samples, less any wild one: a loose strap reads several times too high. */
+export function overnightHrv(samples: readonly HeartSample[]): Hrv | null {
+  if (!samples[0]) return null;
+  const { needsSamples, timesMedian } = RULES.hrv.wild;
+  const middle = samples.length < needsSamples ? null : median(samples.map(({ value }) => value));
+  const limit = (middle ?? Infinity) * timesMedian;
+  const taken = samples.map(({ start, value }) => ({ at: start, ms: value, wild: value > limit }));
+  const kept = taken.filter(({ wild }) => !wild).map(({ ms }) => ms);
+  return { start: samples[0].start, ms: sum(kept) / kept.length, samples: kept.length, taken };
 }
 
 /** The date whose morning a resting rate can inform: it ended in the 24 hours up to that noon. */

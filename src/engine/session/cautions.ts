@@ -1,97 +1,172 @@
-/** What HRV cannot see: the reasons to think twice about a quality session. */
-import { baselineValues, hrvOf } from '../verdict/baseline';
-import { present } from '../support/collections';
-import { CAUTIONS, type CautionKind, type Day, type Past, type Workout } from '../day';
-import { meantQuality } from './outline';
+/** What one night's HRV cannot see: the reasons to think twice about a quality session. */
+import type { Day } from '../day';
+import type { Effort } from '../load/efforts';
+import type { Morning } from '../morning';
+import { isRunDay } from '../readings/workouts';
 import { RULES } from '../rules';
-import { exact, median } from '../support/stats';
-import { costsOf, restingRise, type CoSignal } from '../verdict/verdict';
+import type { DayNumber } from '../support/calendar';
+import { present } from '../support/collections';
+import { clamp, exact, median } from '../support/stats';
+import { baselineValues, hrvLike, restingLike } from '../verdict/baseline';
+import { costsOf, isSteady, statusOf, type CoSignal } from '../verdict/verdict';
 
-const { caution: RULE, hardEffort: HARD } = RULES;
+const { caution: RULE } = RULES;
 
-export interface HardEffort {
-  why: 'long' | 'intense' | 'quality';
-  workout: Workout;
-}
+export type BodySign =
+  | { kind: 'cost'; signal: CoSignal }
+  | { kind: 'resting'; overBpm: number }
+  | { kind: 'sleep'; minutes: number }
+  | { kind: 'hrv'; ms: number };
 
-/** Each with the figures behind it. In `body-signal`, a signal that is not a cause is null or empty. */
+/** Each with the figures behind it. `lastDay` is the last date on which it holds. */
 export type Caution =
-  | { kind: 'body-signal'; restingRise: number | null; sleepMin: number | null; costs: CoSignal[] }
-  | { kind: 'hard-yesterday'; effort: HardEffort }
-  | { kind: 'back-from-break'; daysSinceRun: number }
-  | { kind: 'low-week'; weekMean: number; longerMedian: number }
-  | { kind: 'enough-quality'; days: Day[] };
+  | { kind: 'after-unwell'; lastDay: DayNumber }
+  | { kind: 'after-race'; lastDay: DayNumber; effort: Effort }
+  | { kind: 'body-signal'; signs: BodySign[] }
+  | { kind: 'hard-yesterday'; effort: Effort }
+  | { kind: 'back-from-break'; daysSinceRun: number; runsBack: number }
+  | { kind: 'low-week'; hrv: { week: number; usual: number } | null; restDays: number }
+  | { kind: 'enough-quality'; efforts: Effort[] };
 
-export function hardEffortOf(day: Day): HardEffort | null {
-  for (const workout of day.workouts) {
-    const { minutes, reserve } = workout;
-    const run = workout.activity === 'run';
-    if (minutes < HARD.leastMin) continue;
-    if (run && minutes >= HARD.longRunMin) return { why: 'long', workout };
-    if (reserve !== null && reserve >= HARD.reserve) return { why: 'intense', workout };
-    const brisk = reserve === null || reserve >= HARD.qualityReserve;
-    if (run && brisk && meantQuality(day)) return { why: 'quality', workout };
-  }
-  return null;
+/** These hold whatever the verdict, and keep every run short. */
+export type Recovery = Extract<
+  Caution,
+  { kind: 'after-unwell' | 'after-race' | 'back-from-break' }
+>;
+
+export function isRecovery(caution: Caution): caution is Recovery {
+  const { kind } = caution;
+  return kind === 'after-unwell' || kind === 'after-race' || kind === 'back-from-break';
 }
 
-function bodySignal(day: Day): Caution | null {
-  const rise = restingRise(day) ?? 0;
-  const sleepMin = day.sleep?.minutes ?? Infinity;
+/** The body is behind, which is a reason to run less and not only slower. */
+export function isRunDown({ kind }: Caution): boolean {
+  return kind === 'body-signal' || kind === 'low-week';
+}
+
+/**
+ * Nothing hints at trouble, so the card may speak of doing more. A baseline soon gets used to a
+ * cold, so a steady morning with a raised pulse, or soon after a Rest day, is not enough.
+ */
+export function isSound({ day, past }: Morning): boolean {
+  const lately = past.slice(0, RULE.restVerdicts.of);
+  return (
+    isSteady(day) &&
+    statusOf('rhr', day) !== 'warn' &&
+    !lately.some(({ verdict }) => verdict.tier === 'rest')
+  );
+}
+
+function afterUnwell({ day, runner, feeling }: Morning): Caution | null {
+  if (feeling === 'unwell') return null;
+  const lastDays = runner.illnesses.map(({ from, until }) =>
+    until !== null && until <= day.date
+      ? until - 1 + clamp(until - from, ...RULE.afterUnwellDays)
+      : 0,
+  );
+  const lastDay = Math.max(0, ...lastDays);
+  return lastDay >= day.date ? { kind: 'after-unwell', lastDay } : null;
+}
+
+export function afterRace(efforts: readonly Effort[], date: DayNumber): Recovery | null {
+  const { minutesADay, days: limits, halvedUnder } = RULE.afterRace;
+  const holding = efforts
+    .filter(({ raceSized }) => raceSized)
+    .map((effort) => {
+      const days = clamp(Math.ceil(exact(effort.minutes / minutesADay)), ...limits);
+      const gentle = effort.reserve !== null && effort.reserve < halvedUnder;
+      const lastDay = effort.date + (gentle ? Math.ceil(days / 2) : days);
+      return { kind: 'after-race' as const, lastDay, effort };
+    })
+    .filter(({ lastDay }) => lastDay >= date);
+  return holding.sort((a, b) => b.lastDay - a.lastDay)[0] ?? null;
+}
+
+function longerMedian(values: readonly number[]): number | null {
+  return values.length >= RULE.medianNeeds ? median(values) : null;
+}
+
+function bodySignal({ day, past }: Morning): Caution | null {
+  const { hrv, restingHr, sleep } = day;
+  const usualResting = longerMedian(baselineValues(past, restingLike(day), Infinity));
+  const usualHrv = longerMedian(baselineValues(past, hrvLike(day), Infinity));
+  const overBpm = restingHr && usualResting !== null ? exact(restingHr.value - usualResting) : 0;
   const costs = costsOf(day);
-  const raised = rise >= RULE.restingOverBpm;
-  const sleepless = sleepMin < RULE.sleepUnderMin;
-  if (!raised && !sleepless && costs.length < 2) return null;
-  return {
-    kind: 'body-signal',
-    restingRise: raised ? rise : null,
-    sleepMin: sleepless ? sleepMin : null,
-    costs: costs.length < 2 ? [] : costs,
-  };
+
+  const signs = new Map<string, BodySign>();
+  for (const signal of costs)
+    if (costs.length > 1 || signal === 'rhr') signs.set(signal, { kind: 'cost', signal });
+  if (overBpm >= RULE.restingOverMedianBpm) signs.set('rhr', { kind: 'resting', overBpm });
+  if (sleep && sleep.minutes < RULE.sleepUnderMin)
+    signs.set('sleep', { kind: 'sleep', minutes: sleep.minutes });
+  if (hrv && usualHrv !== null && hrv.ms > usualHrv * RULE.hrvTimesMedian)
+    signs.set('hrv', { kind: 'hrv', ms: hrv.ms });
+  return signs.size > 0 ? { kind: 'body-signal', signs: Array.from(signs.values()) } : null;
 }
 
-function hardYesterday(_: Day, [yesterday]: Past): Caution | null {
-  const effort = yesterday && hardEffortOf(yesterday);
+function hardYesterday({ day, efforts }: Morning): Caution | null {
+  const effort = efforts.find(({ date, kind }) => date === day.date - 1 && kind !== 'easy');
   return effort ? { kind: 'hard-yesterday', effort } : null;
 }
 
-/** The days since a regular runner's last run, if they are at least `leastDays`. */
-export function lastBreak(past: Past, leastDays: number): number | null {
-  const ran = (day: Day): boolean =>
-    day.workouts.some((w) => w.activity === 'run' && w.minutes >= RULE.breakRunMin);
-  const last = past.findIndex(ran);
-  const daysSinceRun = last + 1;
-  if (daysSinceRun < leastDays || daysSinceRun > RULE.breakDays[1]) return null;
-  const habit = past.slice(last, last + RULE.habitDays).filter(ran).length >= RULE.habitRuns;
-  return habit ? daysSinceRun : null;
+function backFromBreak({ day, past }: Morning): Caution | null {
+  if (day.workoutsHidden) return null;
+  const breakBefore = ({ date, lastRun }: Day): number =>
+    lastRun?.regular && date - lastRun.date >= RULE.breakDays ? date - lastRun.date : 0;
+  const mornings = [day, ...past.filter(isRunDay).slice(0, RULE.runsBack - 1)];
+  const runsBack = mornings.findIndex(breakBefore);
+  const firstBack = mornings[runsBack];
+  return firstBack
+    ? { kind: 'back-from-break', daysSinceRun: breakBefore(firstBack), runsBack }
+    : null;
 }
 
-function backFromBreak(_: Day, past: Past): Caution | null {
-  const daysSinceRun = lastBreak(past, RULE.breakDays[0]);
-  return daysSinceRun === null ? null : { kind: 'back-from-break', daysSinceRun };
+function lowWeek({ day, past }: Morning): Caution | null {
+  const week = day.baseline.hrvMean;
+  const others = baselineValues(past, hrvLike(day), Infinity).slice(RULES.hrv.baselineNights);
+  const usual = longerMedian(others);
+  const low =
+    day.hrv &&
+    week !== null &&
+    usual !== null &&
+    exact(week / usual) <= RULE.lowWeekShare &&
+    day.hrv.ms < usual;
+
+  const { count, of } = RULE.restVerdicts;
+  const restDays = past
+    .slice(0, RULE.recentDays + 1)
+    .filter(({ verdict }) => verdict.score !== null)
+    .slice(0, of)
+    .filter(({ verdict }) => verdict.tier === 'rest').length;
+  if (!low && restDays < count) return null;
+  return { kind: 'low-week', hrv: low ? { week, usual } : null, restDays };
 }
 
-function lowWeek({ hrv, baseline: { hrvMean: weekMean } }: Day, past: Past): Caution | null {
-  const others = baselineValues(past, hrvOf, Infinity).slice(RULES.hrv.baselineNights);
-  const longerMedian = others.length >= RULE.lowWeekNeeds ? median(others) : null;
-  if (!hrv || weekMean === null || longerMedian === null) return null;
-  const low = exact(weekMean / longerMedian) <= RULE.lowWeekShare && hrv.ms < longerMedian;
-  return low ? { kind: 'low-week', weekMean, longerMedian } : null;
+/** Those in the days before `date` that count towards enough quality, oldest first. */
+export function recentQuality<T extends Pick<Effort, 'date' | 'kind'>>(
+  efforts: readonly T[],
+  date: DayNumber,
+): T[] {
+  const recent = efforts.filter(
+    (each) => each.kind === 'quality' && each.date < date && date - each.date <= RULE.recentDays,
+  );
+  return recent.filter((each, index) => each.date !== recent[index - 1]?.date).reverse();
 }
 
-function enoughQuality(_: Day, past: Past): Caution | null {
-  const days = past.slice(0, RULE.recentDays).filter(hardEffortOf).reverse();
-  return days.length >= RULE.recentHardDays ? { kind: 'enough-quality', days } : null;
+function enoughQuality({ day, efforts }: Morning): Caution | null {
+  const recent = recentQuality(efforts, day.date);
+  return recent.length >= RULE.recentQuality ? { kind: 'enough-quality', efforts: recent } : null;
 }
 
-const CHECKS: Record<CautionKind, (day: Day, past: Past) => Caution | null> = {
-  'body-signal': bodySignal,
-  'hard-yesterday': hardYesterday,
-  'back-from-break': backFromBreak,
-  'low-week': lowWeek,
-  'enough-quality': enoughQuality,
-};
-
-export function cautionsOf(day: Day, past: Past): Caution[] {
-  return CAUTIONS.map((kind) => CHECKS[kind](day, past)).filter(present);
+/** Everything that holds, whatever the verdict, in the order in which it is told. */
+export function cautionsOf(morning: Morning): Caution[] {
+  return [
+    afterUnwell(morning),
+    afterRace(morning.efforts, morning.day.date),
+    bodySignal(morning),
+    hardYesterday(morning),
+    backFromBreak(morning),
+    lowWeek(morning),
+    enoughQuality(morning),
+  ].filter(present);
 }

@@ -1,20 +1,13 @@
-/** A plan, sized to the runner and laid out in blocks. */
-import { WEEK_DAYS } from '../support/calendar';
-import type { Past, SessionOutline, QualityStyle } from '../day';
+/** An outline, sized to the runner and laid out in blocks. */
+import type { HeartRange } from '../day';
+import type { Habits } from '../load/habits';
+import { intensityAt } from '../load/intensity';
+import type { SessionOutline } from '../log';
 import { RULES } from '../rules';
-import { exact, roundWhole, sum } from '../support/stats';
-import { runsOf, type HeartRange } from '../readings/workouts';
+import type { QualityStyle } from '../runner';
+import { roundWhole } from '../support/stats';
 
 const { session: RULE } = RULES;
-
-export const ZONES: readonly number[] = [1, 2, 3, 4, 5];
-
-export interface Preferences {
-  qualityPref: QualityStyle;
-  easyZone: number;
-}
-
-export const DEFAULT_PREFERENCES: Preferences = { qualityPref: 'intervals', easyZone: 2 };
 
 export interface Block {
   type: 'warmup' | 'zone' | 'cooldown';
@@ -31,14 +24,9 @@ export interface MainBlock extends Block {
 }
 
 export interface Session {
-  plan: SessionOutline;
+  outline: SessionOutline;
   durationMin: number | null;
   blocks: [] | [Block, MainBlock, Block];
-}
-
-export function weeklyRunMinutes(past: Past): number {
-  const runs = past.slice(0, RULE.quality.volumeDays).flatMap(runsOf);
-  return exact((sum(runs.map((run) => run.minutes)) * WEEK_DAYS) / RULE.quality.volumeDays);
 }
 
 /** No jog follows the last repeat. */
@@ -46,46 +34,92 @@ export function blockMinutes({ minutes, repeats = 1, jogMinutes = 0 }: Block): n
   return repeats * minutes + (repeats - 1) * jogMinutes;
 }
 
-function qualityBlock(style: QualityStyle, weeklyMin: number): MainBlock {
-  const row = RULE.qualityByVolume.reduce((fit, next) =>
-    weeklyMin >= next.fromWeeklyMin ? next : fit,
-  );
-  const [repeats, minutes] = row[style];
+/** The biggest set that the runner's volume calls for and the time allows, or else the smallest. */
+function qualityBlock(style: QualityStyle, weeklyMin: number, totalMin: number | null): MainBlock {
   const [hrZone, hrZoneMax] = RULE.qualityZones[style];
-  const jogMinutes = repeats > 1 ? Math.min(minutes, RULE.quality.longestJogMin) : 0;
-  return { type: 'zone', minutes, hrZone, hrZoneMax, repeats, jogMinutes };
+  const blockFor = (row: (typeof RULE.qualityByVolume)[number]): MainBlock => {
+    const [repeats, minutes] = row[style];
+    const jogMinutes = repeats > 1 ? Math.min(minutes, RULE.quality.longestJogMin) : 0;
+    return { type: 'zone', minutes, hrZone, hrZoneMax, repeats, jogMinutes };
+  };
+  const time = (totalMin ?? Infinity) - RULE.quality.leastEasyMin;
+  return blockFor(
+    RULE.qualityByVolume.reduce((fit, row) =>
+      weeklyMin >= row.fromWeeklyMin && blockMinutes(blockFor(row)) <= time ? row : fit,
+    ),
+  );
 }
 
-export function sessionFrom(plan: SessionOutline, weeklyMin: number, easyZone: number): Session {
-  if (plan.kind === 'off') return { plan, durationMin: null, blocks: [] };
-  const { warmupMin, cooldownMin } = RULE[plan.kind];
-  const main: MainBlock =
-    plan.kind === 'quality'
-      ? qualityBlock(plan.style, weeklyMin)
-      : {
-          type: 'zone',
-          minutes: plan.minutes - warmupMin - cooldownMin,
-          hrZone: plan.kind === 'easy' ? easyZone : RULE.walk.zone,
-        };
+function around(
+  outline: SessionOutline,
+  warmup: number,
+  main: MainBlock,
+  cooldown: number,
+): Session {
   return {
-    plan,
-    durationMin: warmupMin + blockMinutes(main) + cooldownMin,
+    outline,
+    durationMin: warmup + blockMinutes(main) + cooldown,
     blocks: [
-      { type: 'warmup', minutes: warmupMin, hrZone: null },
+      { type: 'warmup', minutes: warmup, hrZone: null },
       main,
-      { type: 'cooldown', minutes: cooldownMin, hrZone: null },
+      { type: 'cooldown', minutes: cooldown, hrZone: null },
     ],
   };
 }
 
-/** The block's heart rates. Zone 1 has no floor and zone 5 no ceiling. */
-export function blockBpm(
-  block: MainBlock,
-  { resting, max }: HeartRange,
-): [number | null, number | null] {
-  const bpmAt = (edge: number): number | null => {
-    const share = RULE.zoneEdges[edge];
-    return share === undefined ? null : roundWhole(resting + share * (max - resting));
-  };
-  return [bpmAt(block.hrZone - 2), bpmAt((block.hrZoneMax ?? block.hrZone) - 1)];
+export function sessionFrom(outline: SessionOutline, weeklyMin: number, easyZone: number): Session {
+  if (outline.kind === 'off') return { outline, durationMin: null, blocks: [] };
+  if (outline.kind === 'quality') {
+    const { warmupMin, cooldownMin, leastEasyMin } = RULE.quality;
+    const main = qualityBlock(outline.style, weeklyMin, outline.minutes);
+    const usualMin = warmupMin + cooldownMin;
+    const easyMin =
+      outline.minutes === null
+        ? usualMin
+        : Math.max(leastEasyMin, outline.minutes - blockMinutes(main));
+    const warmup = roundWhole((easyMin * warmupMin) / usualMin);
+    return around(outline, warmup, main, easyMin - warmup);
+  }
+  const { kind, minutes } = outline;
+  const { warmupMin, cooldownMin } = kind === 'walk' ? RULE.walk : RULE.easy;
+  // In a very short session each end takes a third at most, so that the middle keeps some time.
+  const most = minutes > warmupMin + cooldownMin ? Infinity : Math.floor(minutes / 3);
+  const [warmup, cooldown] = [Math.min(warmupMin, most), Math.min(cooldownMin, most)];
+  const hrZone = kind === 'walk' ? RULE.walk.zone : easyZone;
+  return around(
+    outline,
+    warmup,
+    { type: 'zone', minutes: minutes - warmup - cooldown, hrZone },
+    cooldown,
+  );
+}
+
+/** A run in a zone that is too high to be called easy. */
+export function isAboveEasy({ outline: { kind }, blocks: [, main] }: Session): boolean {
+  return kind !== 'quality' && (main?.hrZone ?? 0) > RULE.highestEasyZone;
+}
+
+/** Work is priced at the middle of its zones, and the rest as the runner's own easy running. */
+export function sessionLoad(session: Session, { easyMinute }: Habits): number {
+  const {
+    outline,
+    durationMin,
+    blocks: [, main],
+  } = session;
+  if (!main || durationMin === null) return 0;
+  if (outline.kind === 'walk') return durationMin * RULES.load.estimatedIntensity.walk;
+  if (outline.kind !== 'quality' && !isAboveEasy(session)) return durationMin * easyMinute.load;
+  const [low, high] = reserveRange(main);
+  const work = Math.max(easyMinute.load, intensityAt(((low ?? 0) + (high ?? 1)) / 2));
+  const workMin = blockMinutes({ ...main, jogMinutes: 0 });
+  return workMin * work + (durationMin - workMin) * easyMinute.load;
+}
+
+/** Zone 1 has no floor and zone 5 no ceiling. */
+function reserveRange({ hrZone, hrZoneMax = hrZone }: MainBlock): (number | null)[] {
+  return [RULE.zoneEdges[hrZone - 2] ?? null, RULE.zoneEdges[hrZoneMax - 1] ?? null];
+}
+
+export function blockBpm(block: MainBlock, { resting, max }: HeartRange): (number | null)[] {
+  return reserveRange(block).map((share) => share && roundWhole(resting + share * (max - resting)));
 }

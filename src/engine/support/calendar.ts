@@ -35,3 +35,9 @@ export function daysFrom(first: DayNumber, last: DayNumber): DayNumber[] {
   for (let day = first; day <= last; day++) days.push(day);
   return days;
 }
+
+/** Both ends included. */
+export interface DateRange {
+  first: DayNumber;
+  last: DayNumber;
+}

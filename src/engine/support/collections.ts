@@ -37,3 +37,19 @@ export function compareText(a: string, b: string): number {
 export function present<T>(value: T | null | undefined): value is T {
   return value !== null && value !== undefined;
 }
+
+/** A copy of the map with these items in it, each under its date. */
+export function withDated<T extends { date: number }>(
+  map: ReadonlyMap<number, T>,
+  items: readonly T[],
+): ReadonlyMap<number, T> {
+  if (items.length === 0) return map;
+  const next = new Map(map);
+  for (const item of items) next.set(item.date, item);
+  return next;
+}
+
+/** For plain data whose keys are in one order. */
+export function sameData(a: unknown, b: unknown): boolean {
+  return a === b || JSON.stringify(a) === JSON.stringify(b);
+}

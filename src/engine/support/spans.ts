@@ -1,5 +1,5 @@
 import { MINUTE } from './calendar';
-import type { Span } from '../readings/samples';
+import type { Instant, Span } from '../readings/samples';
 
 export function minutesOf(span: Span): number {
   return (span.end - span.start) / MINUTE;
@@ -30,4 +30,29 @@ export function coveredMinutes(spans: readonly Span[]): number {
     reached = end;
   }
   return covered / MINUTE;
+}
+
+/** What is left of a span once the cuts, in order of start, are taken out. */
+export function withoutSpans<T extends Span>(span: T, cuts: readonly Span[]): T[] {
+  const left: T[] = [];
+  let start = span.start;
+  for (const cut of cuts) {
+    if (cut.start >= span.end) break;
+    if (cut.start > start) left.push({ ...span, start, end: cut.start });
+    start = Math.max(start, cut.end);
+  }
+  if (start < span.end) left.push(start === span.start ? span : { ...span, start });
+  return left;
+}
+
+/** How many of the spans, in order of start, start at or before `at`. */
+export function countUpTo(spans: readonly Span[], at: Instant): number {
+  let low = 0;
+  let high = spans.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if ((spans[middle]?.start ?? at) <= at) low = middle + 1;
+    else high = middle;
+  }
+  return low;
 }

@@ -46,3 +46,11 @@ export function exact(value: number): number {
 export function roundWhole(value: number): number {
   return Math.sign(value) * Math.round(exact(Math.abs(value))) + 0;
 }
+
+export function roundTo(value: number, step: number): number {
+  return roundWhole(value / step) * step;
+}
+
+export function floorTo(value: number, step: number): number {
+  return Math.floor(exact(value / step)) * step;
+}

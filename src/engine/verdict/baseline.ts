@@ -1,6 +1,7 @@
 /** What is usual for this runner, from earlier days alone. */
 import { WEEK_DAYS } from '../support/calendar';
-import type { Baseline, Day, Past } from '../day';
+import type { Baseline, Day, NightReading, Past } from '../day';
+import type { Readings } from '../readings/readings';
 import { RULES } from '../rules';
 import { mean, percentile, roundWhole, sampleSd } from '../support/stats';
 import { dayLoad } from '../readings/workouts';
@@ -8,7 +9,6 @@ import { dayLoad } from '../readings/workouts';
 export type Metric = (day: Day) => number | undefined;
 
 export const hrvOf: Metric = (day) => day.hrv?.ms;
-export const restingOf: Metric = (day) => day.restingHr?.value;
 export const sleepOf: Metric = (day) => day.sleep?.minutes;
 
 /** The `count` latest days that have the metric and are recent enough for a baseline. */
@@ -21,33 +21,43 @@ export function baselineDays(past: Past, metric: Metric, count: number): Day[] {
   return days;
 }
 
+/** Devices measure differently, so a baseline counts only the days from this morning's source. */
+export function hrvLike({ hrvSources: { chosen } }: NightReading): Metric {
+  return (day) => (day.hrvSources.chosen === chosen ? day.hrv?.ms : undefined);
+}
+
+export function restingLike({ restingSources: { chosen } }: NightReading): Metric {
+  return (day) => (day.restingSources.chosen === chosen ? day.restingHr?.value : undefined);
+}
+
 export function baselineValues(past: Past, metric: Metric, count: number): number[] {
   return baselineDays(past, metric, count).map(metric) as number[];
 }
 
 /** The seven-day sums behind the usual week, newest first: only those inside known history. */
-export function usualWeekSums(past: Past): number[] {
+export function usualWeekSums(past: Past, amountOf: (day: Day) => number = dayLoad): number[] {
   const [newest, oldest] = RULES.load.usualEndsDaysAgo;
   const sums: number[] = [];
   const running = [0];
   for (const day of past.slice(newest - 1, oldest - 1 + WEEK_DAYS)) {
-    if (!day.known) break;
+    if (!day.known || day.workoutsHidden) break;
     const count = running.length;
-    const total = (running[count - 1] ?? 0) + dayLoad(day);
+    const total = (running[count - 1] ?? 0) + amountOf(day);
     running.push(total);
     if (count >= WEEK_DAYS) sums.push(total - (running[count - WEEK_DAYS] ?? 0));
   }
   return sums;
 }
 
-export function usualWeekLoad(past: Past): number | null {
-  const sums = usualWeekSums(past);
+/** The usual week's load, or its amount of something else. */
+export function usualWeek(past: Past, amountOf?: (day: Day) => number): number | null {
+  const sums = usualWeekSums(past, amountOf);
   return sums.length >= RULES.load.usualNeedsSums ? mean(sums) : null;
 }
 
-export function baselineOf(past: Past): Baseline {
-  const hrv = baselineValues(past, hrvOf, RULES.hrv.baselineNights);
-  const resting = baselineValues(past, restingOf, RULES.restingHr.baselineDays);
+export function baselineOf(today: Readings, past: Past): Baseline {
+  const hrv = baselineValues(past, hrvLike(today), RULES.hrv.baselineNights);
+  const resting = baselineValues(past, restingLike(today), RULES.restingHr.baselineDays);
   const sleep = baselineValues(past, sleepOf, RULES.sleep.usualNights);
   const calibrated = hrv.length === RULES.hrv.baselineNights;
   const usualSleep = (share: number): number | null =>
@@ -59,7 +69,7 @@ export function baselineOf(past: Past): Baseline {
     rhrMean: resting.length >= RULES.restingHr.baselineNeeds ? mean(resting) : null,
     usualSleepLow: usualSleep(RULES.sleep.usualPercentiles[0]),
     usualSleepHigh: usualSleep(RULES.sleep.usualPercentiles[1]),
-    usualWeekLoad: usualWeekLoad(past),
+    usualWeekLoad: today.workoutsHidden ? null : usualWeek(past),
   };
 }
 
@@ -73,12 +83,4 @@ export function normalBand({ hrvMean, hrvSd }: Baseline): [number, number] | nul
 /** The "4" of "4 of 7". It includes last night. */
 export function nightsCollected(day: Day): number {
   return Math.min(RULES.hrv.baselineNights, day.baseline.nightsUsed + (day.hrv ? 1 : 0));
-}
-
-/** Several nights of sleep and never any HRV: a watch that does not write it, not a slow start. */
-export function sleepsWithoutHrv(day: Day, past: Past): boolean {
-  const needs = RULES.hrv.missingAfterNights;
-  return (
-    nightsCollected(day) === 0 && baselineDays([day, ...past], sleepOf, needs).length === needs
-  );
 }

@@ -1,5 +1,5 @@
 /** How thin the evidence behind a verdict is. */
-import { baselineDays, hrvOf } from './baseline';
+import { baselineDays, hrvLike } from './baseline';
 import type { Day, Past, VerdictTier } from '../day';
 import { RULES } from '../rules';
 import { scoreFrom, scoringOf, sleepShortfall, type Scoring } from './verdict';
@@ -13,13 +13,14 @@ export type Doubt =
   | { kind: 'tipped-by-sleep'; shortMin: number; otherwise: VerdictTier }
   | { kind: 'near-edge'; points: number; other: VerdictTier };
 
-/** The nearest other tier that a slightly different HRV would have given. */
-function nearEdge({ z, costs, tier }: Scoring): Doubt | null {
+/** The tier across the nearest of the two edges that the runner can see on the ring. */
+function nearEdge({ z, costs, tier, heldAtEasy }: Scoring): Doubt | null {
   const zPerPoint = SCORE.fullScaleZ / SCORE.middle;
-  for (let points = 1; points <= RULE.edgePoints; points++) {
+  for (let points = 1; points <= RULE.edgePoints && !heldAtEasy; points++) {
     for (const shift of [points, -points]) {
-      const other = scoreFrom(z + shift * zPerPoint, costs).tier;
-      if (other !== tier) return { kind: 'near-edge', points, other };
+      const other = scoreFrom(z + shift * zPerPoint, costs);
+      if (other.tier !== tier && !other.heldAtEasy)
+        return { kind: 'near-edge', points, other: other.tier };
     }
   }
   return null;
@@ -32,7 +33,7 @@ export function doubtOf(day: Day, past: Past): Doubt | null {
   if (day.hrv?.samples === 1) return { kind: 'single-sample' };
   if (!day.sleep) return { kind: 'no-sleep', inBed: day.window !== null };
 
-  const oldest = baselineDays(past, hrvOf, RULES.hrv.baselineNights).pop() ?? day;
+  const oldest = baselineDays(past, hrvLike(day), RULES.hrv.baselineNights).pop() ?? day;
   const days = day.date - oldest.date;
   if (days > RULE.spreadDays) return { kind: 'spread-baseline', days };
 

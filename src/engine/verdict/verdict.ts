@@ -3,7 +3,7 @@ import type { Day, Verdict, VerdictTier } from '../day';
 import { RULES } from '../rules';
 import { clamp, exact, roundWhole } from '../support/stats';
 
-export type Morning = Pick<Day, 'hrv' | 'restingHr' | 'sleep' | 'baseline' | 'sevenDayLoad'>;
+export type Signals = Pick<Day, 'hrv' | 'restingHr' | 'sleep' | 'baseline' | 'sevenDayLoad'>;
 
 export const CO_SIGNALS = ['rhr', 'sleep', 'load'] as const;
 export const FACTORS = ['hrv', ...CO_SIGNALS] as const;
@@ -24,20 +24,20 @@ export interface Scoring {
   heldAtEasy: boolean;
 }
 
-export function hrvZ({ hrv, baseline: { hrvMean, hrvSd } }: Morning): number | null {
+export function hrvZ({ hrv, baseline: { hrvMean, hrvSd } }: Signals): number | null {
   return hrv && hrvMean !== null && hrvSd !== null ? exact((hrv.ms - hrvMean) / hrvSd) : null;
 }
 
-export function hrvDeltaPct({ hrv, baseline: { hrvMean } }: Morning): number | null {
+export function hrvDeltaPct({ hrv, baseline: { hrvMean } }: Signals): number | null {
   return hrv && hrvMean !== null ? roundWhole(((hrv.ms - hrvMean) / hrvMean) * 100) : null;
 }
 
-export function restingRise({ restingHr, baseline: { rhrMean } }: Morning): number | null {
+export function restingRise({ restingHr, baseline: { rhrMean } }: Signals): number | null {
   return restingHr && rhrMean !== null ? exact(restingHr.value - rhrMean) : null;
 }
 
 /** Minutes below the usual range: what the night owes. */
-export function sleepShortfall({ sleep, baseline: { usualSleepLow } }: Morning): number | null {
+export function sleepShortfall({ sleep, baseline: { usualSleepLow } }: Signals): number | null {
   return sleep && usualSleepLow !== null ? Math.max(0, usualSleepLow - sleep.minutes) : null;
 }
 
@@ -55,34 +55,34 @@ export function loadPosition(load: number, usual: number): LoadPosition {
 const graded = (value: number | null, grade: (value: number) => Status): Status =>
   value === null ? 'unknown' : grade(value);
 
-export function statusOf(kind: FactorKind, morning: Morning): Status {
+export function statusOf(kind: FactorKind, signals: Signals): Status {
   const { hrv, restingHr, sleep } = RULES;
   switch (kind) {
     case 'hrv':
-      return graded(hrvZ(morning), (z) =>
+      return graded(hrvZ(signals), (z) =>
         z <= hrv.badAtZ ? 'bad' : z < hrv.okFromZ ? 'warn' : 'ok',
       );
     case 'rhr':
-      return graded(restingRise(morning), (rise) =>
+      return graded(restingRise(signals), (rise) =>
         rise > restingHr.badOverBpm ? 'bad' : rise > restingHr.warnOverBpm ? 'warn' : 'ok',
       );
     case 'sleep':
-      return graded(sleepShortfall(morning), (short) =>
+      return graded(sleepShortfall(signals), (short) =>
         short >= sleep.badShortfallMin ? 'bad' : short > 0 ? 'warn' : 'ok',
       );
     case 'load':
-      return graded(morning.baseline.usualWeekLoad, (usual) => {
+      return graded(signals.baseline.usualWeekLoad, (usual) => {
         // Not one workout in six weeks is missing data, not a balanced week.
-        if (usual === 0 && morning.sevenDayLoad === 0) return 'unknown';
-        const position = loadPosition(morning.sevenDayLoad, usual);
+        if (usual === 0 && signals.sevenDayLoad === 0) return 'unknown';
+        const position = loadPosition(signals.sevenDayLoad, usual);
         return position === 'above' ? 'bad' : position === 'below' ? 'warn' : 'ok';
       });
   }
 }
 
-export function costsOf(morning: Morning): CoSignal[] {
+export function costsOf(signals: Signals): CoSignal[] {
   return CO_SIGNALS.filter((kind) => {
-    const status = statusOf(kind, morning);
+    const status = statusOf(kind, signals);
     return status === 'bad' || (kind === 'sleep' && status === 'warn');
   });
 }
@@ -96,19 +96,25 @@ export function scoreFrom(z: number, costs: CoSignal[]): Scoring {
   return { z, hrvPoints: fromHrv - middle, costs, score, tier, heldAtEasy };
 }
 
-export function scoringOf(morning: Morning): Scoring | null {
-  const z = hrvZ(morning);
-  return z === null ? null : scoreFrom(z, costsOf(morning));
+export function scoringOf(signals: Signals): Scoring | null {
+  const z = hrvZ(signals);
+  return z === null ? null : scoreFrom(z, costsOf(signals));
 }
 
-export function verdictOf(morning: Morning): Verdict {
-  const scoring = scoringOf(morning);
+export function verdictOf(signals: Signals): Verdict {
+  const scoring = scoringOf(signals);
   if (scoring) return { tier: scoring.tier, score: scoring.score };
-  return { tier: morning.baseline.hrvMean === null ? 'calibrating' : 'no_data', score: null };
+  return { tier: signals.baseline.hrvMean === null ? 'calibrating' : 'no_data', score: null };
 }
 
 /** In points, and only when both days have a score. */
 export function scoreChange(today: Day, yesterday: Day): number | null {
   const [now, before] = [today.verdict.score, yesterday.verdict.score];
   return now === null || before === null ? null : now - before;
+}
+
+/** HRV is not under its normal range, and nothing costs points. So is a morning without a verdict. */
+export function isSteady(signals: Signals): boolean {
+  const z = hrvZ(signals);
+  return z === null || (z >= RULES.hrv.okFromZ && costsOf(signals).length === 0);
 }

@@ -12,14 +12,17 @@ const wakeMinutes = ({ sleep, date: day }: Day): number | null =>
   sleep && clockMinutes(sleep.end, sleep.zone, day);
 
 /**
- * Health cannot tell a 3 am waking from getting up. So sleep that ended well before the runner's
- * usual time counts as over only once that time has passed.
+ * `whole`: sleep has ended near the usual time. `short`: it ended well before, or is missing, and
+ * the usual time has passed, so the rest may still be on the watch. Until then it is `unfinished`,
+ * since Health cannot tell a 3 am waking from getting up.
  */
-export function nightIsOver(day: Day, past: Past, now: Instant, zone: TimeZone): boolean {
-  if (day.sleep && now < day.sleep.end) return false;
+export type NightState = 'unfinished' | 'short' | 'whole';
+
+export function nightState(day: Day, past: Past, now: Instant, zone: TimeZone): NightState {
+  if (day.sleep && now < day.sleep.end) return 'unfinished';
   const recent = baselineDays(past, sleepOf, RULE.nights).map(wakeMinutes).filter(present);
   const usual = median(recent) ?? RULE.defaultHour * 60;
   const woke = wakeMinutes(day);
-  if (woke !== null && woke >= usual - RULE.earlyMin) return true;
-  return clockMinutes(now, zone, day.date) >= usual + RULE.graceMin;
+  if (woke !== null && woke >= usual - RULE.earlyMin) return 'whole';
+  return clockMinutes(now, zone, day.date) >= usual + RULE.graceMin ? 'short' : 'unfinished';
 }

@@ -7,7 +7,7 @@ import { isZone } from '../export/names';
 
 import { quoted, UsageError } from './command-error';
 
-export const HELP = `Usage: hr-advisor-replay FILE [--tz ZONE] [--date YYYY-MM-DD] [--json]
+export const HELP = `Usage: hr-advisor-replay FILE [--tz ZONE] [--date YYYY-MM-DD] [--runner FILE] [--json]
    or: npm run -s replay -- FILE [options]
 
 Runs the app's engine on an Apple Health export and prints the latest morning
@@ -17,6 +17,7 @@ open Health on the iPhone, tap your picture, then Export All Health Data.
   --tz ZONE          The time zone you live in, such as Europe/Paris.
                      The default is this computer's.
   --date YYYY-MM-DD  Print this morning instead.
+  --runner FILE      A JSON file with the runner's week, maxHr and feelings.
   --json             Print a JSON array of every day, or of the day asked for.
   -h, --help         Print this help.`;
 
@@ -24,6 +25,7 @@ export interface Request {
   path: string;
   zone: TimeZone;
   day: DayNumber | null;
+  runnerPath: string | null;
   json: boolean;
 }
 
@@ -32,6 +34,7 @@ type Environment = Partial<Record<string, string>>;
 const OPTIONS = {
   tz: { type: 'string' },
   date: { type: 'string' },
+  runner: { type: 'string' },
   json: { type: 'boolean' },
   help: { type: 'boolean', short: 'h' },
 } as const;
@@ -80,7 +83,9 @@ export function parseRequest(args: string[], env: Environment): Request | 'help'
 
   // `npm run` starts in the package's folder, and keeps for itself any option before `--`.
   const throughNpm = env.npm_lifecycle_event === 'replay';
-  const kept = ['tz', 'date', 'json'].find((name) => env[`npm_config_${name}`] !== undefined);
+  const kept = ['tz', 'date', 'runner', 'json'].find(
+    (name) => env[`npm_config_${name}`] !== undefined,
+  );
   if (throughNpm && kept && !options.has(kept))
     throw new UsageError(
       `npm kept --${kept} for itself. Write: npm run -s replay -- FILE --${kept}`,
@@ -90,8 +95,11 @@ export function parseRequest(args: string[], env: Environment): Request | 'help'
   if (!file) throw new UsageError('Name the export.zip or export.xml to read. See --help.');
   if (another !== undefined)
     throw new UsageError(`Name one file only: ${quoted(another)} is a second. See --help.`);
+  const folder = (throughNpm && env.INIT_CWD) || '.';
+  const runner = options.get('runner');
   return {
-    path: resolve((throughNpm && env.INIT_CWD) || '.', file),
+    path: resolve(folder, file),
+    runnerPath: runner === undefined ? null : resolve(folder, runner),
     zone: zoneOf(options.get('tz')),
     day: dayOf(options.get('date')),
     json: options.has('json'),

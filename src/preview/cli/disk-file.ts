@@ -20,9 +20,9 @@ async function openFile(path: string): Promise<{ handle: FileHandle; size: numbe
     throw refusal(path, REASONS[code] ?? `cannot be opened (${code})`);
   };
   const found = await stat(path).catch(cannotOpen);
-  if (found.isDirectory()) throw refusal(path, 'is a folder. Name the export.xml inside it');
-  if (!found.isFile())
-    throw refusal(path, 'is a pipe or a device. Save the export to a file first');
+  if (found.isDirectory())
+    throw refusal(path, 'is a folder. Name the file inside it, such as export.xml');
+  if (!found.isFile()) throw refusal(path, 'is a pipe or a device. Save it to a file first');
   return { handle: await open(path).catch(cannotOpen), size: found.size };
 }
 
@@ -44,6 +44,16 @@ export async function readExportAt(path: string): Promise<HealthExport> {
   };
   try {
     return await readExport(file);
+  } finally {
+    await handle.close();
+  }
+}
+
+export async function readSmallFile(path: string, mostBytes: number): Promise<string> {
+  const { handle, size } = await openFile(path);
+  try {
+    if (size > mostBytes) throw refusal(path, `is larger than ${mostBytes} bytes`);
+    return new TextDecoder().decode(await handle.readFile());
   } finally {
     await handle.close();
   }

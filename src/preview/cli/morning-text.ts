@@ -1,68 +1,64 @@
 /** One morning as lines of text, for the command line. */
-import { isoDate, type DayNumber } from '@/engine/support/calendar';
-import type { History } from '@/engine/day';
-import { guidanceFor, type Recommendation, type Guidance } from '@/engine/guidance';
-import { DEFAULT_PREFERENCES } from '@/engine/session/session';
+import type { Guidance } from '@/engine/guidance';
+import { isoDate } from '@/engine/support/calendar';
 import { FACTORS } from '@/engine/verdict/verdict';
-import {
-  keepText,
-  movedTag,
-  moveText,
-  reminderText,
-  runsText,
-} from '@/wording/recommendation-text';
 import { cautionText } from '@/wording/caution-text';
+import { keepText, moveText } from '@/wording/days-ahead-text';
 import { factorOf } from '@/wording/factor-text';
 import { fullDate } from '@/wording/format';
-import { crossingText, roomText } from '@/wording/load-text';
-import { heldText } from '@/wording/rule-text';
+import { loadStatus, roomText } from '@/wording/load-text';
+import { missingText } from '@/wording/missing-text';
+import { doneText, otherCautions, whyText } from '@/wording/recommendation-text';
 import {
-  blockRows,
+  blockLabels,
   feelText,
   sessionPhrase,
   sessionTags,
   sessionTitle,
-  startingPointText,
 } from '@/wording/session-text';
-import { doubtText, reasonOf, verdictLine } from '@/wording/verdict-text';
+import { headlineOf, noteOf, verdictLine } from '@/wording/verdict-text';
 
 type Line = string | null;
 
-function sessionLines(guidance: Guidance, recommendation: Recommendation): Line[] {
-  const { session, alternative } = recommendation;
-  const facts = [...sessionTags(session), movedTag(recommendation)].filter(Boolean).join(', ');
-  const cautions = alternative ? recommendation.cautions.map(cautionText) : [];
+function sessionLines(guidance: Guidance): Line[] {
+  const { session, instead } = guidance.recommendation;
+  const lines = [
+    whyText(guidance),
+    instead && `Instead of ${sessionPhrase(instead.session)}.`,
+    ...otherCautions(guidance).map(
+      (caution) => `Caution: ${cautionText(caution, guidance).short}.`,
+    ),
+    blockLabels(session, guidance.day.heartRange)
+      .map((label) => label.join(', '))
+      .join(' | '),
+    feelText(session),
+    `${loadStatus(guidance)}.`,
+    roomText(guidance),
+    `Move: ${moveText(guidance)}`,
+    `Keep: ${keepText(guidance)}`,
+    doneText(guidance),
+  ];
   return [
-    `Suggested: ${sessionTitle(session)} (${facts})`,
-    ...cautions.map(({ short, why }) => `  Caution: ${short}. ${why}`),
-    alternative && `  The easy alternative is ${sessionPhrase(alternative)}.`,
-    ...blockRows(session, null).map((row) => `  ${row.time.padEnd(11)} ${row.name}: ${row.detail}`),
-    `  ${feelText(session)}`,
-    `  Move: ${moveText(guidance, recommendation)}`,
-    `  Keep: ${keepText(guidance, recommendation)}`,
-    runsText(guidance),
-    reminderText(guidance, recommendation),
-    crossingText(guidance),
-    startingPointText(session.plan),
+    `Suggested, as a starting point: ${sessionTitle(session)} (${sessionTags(session).join(', ')})`,
+    ...lines.map((line) => line && `  ${line}`),
   ];
 }
 
-export function morningText(history: History, date: DayNumber): string {
-  const guidance = guidanceFor(history, date, DEFAULT_PREFERENCES);
-  const { day, recommendation, doubt } = guidance;
-  const factors = FACTORS.map((kind) => factorOf(kind, day));
+export function morningText(guidance: Guidance): string {
+  const { day, missing } = guidance;
+  const { label, reason } = headlineOf(guidance);
+  const cause = missing && missingText(missing);
   const paragraphs: Line[][] = [
     [
-      `${fullDate(date)} (${isoDate(date)})`,
-      verdictLine(day.verdict),
-      reasonOf(day),
-      heldText(day),
-      doubt && doubtText(doubt),
+      `${fullDate(day.date)} (${isoDate(day.date)})`,
+      cause ? label : verdictLine(day.verdict),
+      reason,
+      cause ? `${cause.title}. ${cause.text}` : (noteOf(guidance, 'UTC')?.text ?? null),
     ],
-    [...factors.map(({ chip, text }) => `  ${chip.padEnd(11)} ${text}`), roomText(guidance)],
-    recommendation
-      ? sessionLines(guidance, recommendation)
-      : ['No session without a verdict: go by feel.'],
+    FACTORS.map((kind) => factorOf(kind, day)).map(
+      ({ chip, text }) => `  ${chip.padEnd(11)} ${text}`,
+    ),
+    sessionLines(guidance),
   ];
   return paragraphs.map((lines) => lines.filter(Boolean).join('\n')).join('\n\n');
 }

@@ -1,7 +1,9 @@
 /** What the command prints for an export. */
 import { isoDate, type DayNumber } from '@/engine/support/calendar';
-import { hasVerdict, type History } from '@/engine/day';
-import { latestMorning, replayHistory } from '@/engine/replay';
+import { hasVerdict } from '@/engine/day';
+import { guidanceFor } from '@/engine/guidance';
+import type { Records } from '@/engine/history';
+import { judgeSamples, latestMorning, withEveryOffer, type ReplayOptions } from '@/engine/replay';
 import { lastDayOf, type HealthExport } from '../export/read-export';
 import { morningText } from './morning-text';
 import { reportDay } from './report';
@@ -19,23 +21,30 @@ function coverage(days: readonly DayNumber[]): string {
 }
 
 /** One day to a line, so that the array can be searched as text too. */
-function json(history: History, days: readonly DayNumber[]): string {
-  const entries = days.map((day) => JSON.stringify(reportDay(history, day)));
+function json(records: Records, days: readonly DayNumber[]): string {
+  const entries = days.map((day) => JSON.stringify(reportDay(guidanceFor(records, day))));
   return entries.length === 0 ? '[]' : `[\n${entries.join(',\n')}\n]`;
 }
 
-export function outputFor(found: HealthExport, { zone, day, json: asJson }: Request): string {
-  const history = replayHistory(found.samples, { zone, through: lastDayOf(found, zone) });
+export function outputFor(
+  found: HealthExport,
+  { zone, day, json: asJson }: Request,
+  told: Pick<ReplayOptions, 'runner' | 'log'>,
+): string {
+  const records = withEveryOffer(
+    judgeSamples(found.samples, { zone, through: lastDayOf(found, zone), ...told }),
+  );
+  const { history } = records;
   const days = Array.from(history.keys()).sort((a, b) => a - b);
   if (day !== null && !history.has(day))
     throw new CommandError(`${coverage(days)}, so there is nothing for ${isoDate(day)}.`);
-  if (asJson) return json(history, day === null ? days : [day]);
+  if (asJson) return json(records, day === null ? days : [day]);
 
   const morning = day === null ? latestMorning(history) : history.get(day);
   if (!morning) return `${coverage(days)}, so there is no verdict.`;
   const noVerdict = day === null && !hasVerdict(morning.verdict.tier);
   const footer = `${coverage(days)}, in the time zone ${zone}.`;
-  return `${morningText(history, morning.date)}\n\n${footer}${noVerdict ? ' No morning in it has a verdict.' : ''}`;
+  return `${morningText(guidanceFor(records, morning.date))}\n\n${footer}${noVerdict ? ' No morning in it has a verdict.' : ''}`;
 }
 
 export function unreadableNote(rows: number): string {

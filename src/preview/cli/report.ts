@@ -1,23 +1,24 @@
 /** One day as plain data, under the names of the specification's data model. */
-import { isoDate, type DayNumber } from '@/engine/support/calendar';
-import type { History } from '@/engine/day';
-import { guidanceFor } from '@/engine/guidance';
-import { DEFAULT_PREFERENCES } from '@/engine/session/session';
-import { FACTORS, hrvDeltaPct, hrvZ } from '@/engine/verdict/verdict';
+import type { Guidance } from '@/engine/guidance';
 import { dayLoad } from '@/engine/readings/workouts';
-import { keepText, moveText } from '@/wording/recommendation-text';
+import { isRecovery } from '@/engine/session/cautions';
+import { isoDate } from '@/engine/support/calendar';
+import { FACTORS, hrvDeltaPct, hrvZ } from '@/engine/verdict/verdict';
+import { learnedWeek } from '@/engine/week/learned-week';
+import { keepText, moveText } from '@/wording/days-ahead-text';
 import { factorOf } from '@/wording/factor-text';
+import { whyText } from '@/wording/recommendation-text';
 import { sessionTitle } from '@/wording/session-text';
-import { doubtText, reasonOf } from '@/wording/verdict-text';
+import { doubtText, headlineOf } from '@/wording/verdict-text';
 
 export type DayReport = Record<string, unknown> & { date: string };
 
-export function reportDay(history: History, date: DayNumber): DayReport {
-  const guidance = guidanceFor(history, date, DEFAULT_PREFERENCES);
-  const { day, recommendation, doubt } = guidance;
+export function reportDay(guidance: Guidance): DayReport {
+  const { day, doubt, cautions } = guidance;
+  const { specified, session, movedFrom, sentToWatchAt } = guidance.recommendation;
   const { sleep, hrv } = day;
   return {
-    date: isoDate(date),
+    date: isoDate(day.date),
     night: {
       hrvSdnnMs: hrv?.ms ?? null,
       hrvSamples: hrv?.samples ?? 0,
@@ -37,23 +38,31 @@ export function reportDay(history: History, date: DayNumber): DayReport {
       ...day.verdict,
       hrvDeltaPct: hrvDeltaPct(day),
       z: hrvZ(day),
-      reason: reasonOf(day),
+      reason: headlineOf(guidance).reason,
       doubt: doubt && doubtText(doubt),
       factors: FACTORS.map((kind) => {
         const { value, status, text } = factorOf(kind, day);
         return { kind, value, status, text };
       }),
     },
-    session: recommendation && {
-      kind: recommendation.session.plan.kind,
-      title: sessionTitle(recommendation.session),
-      durationMin: recommendation.session.durationMin,
-      blocks: recommendation.session.blocks,
-      moveText: moveText(guidance, recommendation),
-      keepText: keepText(guidance, recommendation),
-      cautions: day.cautions,
-      movedFrom: recommendation.movedFrom === null ? null : isoDate(recommendation.movedFrom),
-      sentToWatchAt: recommendation.sentToWatchAt,
+    session: specified && {
+      kind: specified.outline.kind,
+      title: sessionTitle(specified),
+      durationMin: specified.durationMin,
+      blocks: specified.blocks,
+      moveText: moveText(guidance),
+      keepText: keepText(guidance),
+      cautions: cautions
+        .filter((caution) => day.verdict.tier === 'ready' || isRecovery(caution))
+        .map(({ kind }) => kind),
+      movedFrom: movedFrom === null ? null : isoDate(movedFrom),
+      sentToWatchAt,
     },
+    recommended: {
+      kind: session.outline.kind,
+      durationMin: session.durationMin,
+      why: whyText(guidance),
+    },
+    learnedWeek: learnedWeek(guidance),
   };
 }

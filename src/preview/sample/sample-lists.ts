@@ -13,6 +13,7 @@ import { SAMPLE_AGE, type SampleRunner } from './runner';
 
 const SOURCE = 'Sample watch';
 const CYCLES = 5;
+const WAKING_MIN = 3;
 
 /** Deep sleep comes early in the night and REM late, with a short waking after each cycle. */
 function stagesFrom(bedtime: Instant, sleepMin: number): SleepSample[] {
@@ -31,7 +32,7 @@ function stagesFrom(bedtime: Instant, sleepMin: number): SleepSample[] {
       samples.push({ start, end, stage, source: SOURCE, zone: null });
       start = end;
     }
-    start += 3 * MINUTE;
+    start += WAKING_MIN * MINUTE;
   }
   return samples;
 }
@@ -40,18 +41,24 @@ function quantity(start: Instant, end: Instant, value: number): HeartSample {
   return { start, end, value, source: SOURCE, typedIn: false, fromWatch: true };
 }
 
+/** A day that would still be going on at `now` is lived that much earlier. */
 export function sampleLists(
   runner: SampleRunner,
   anchor: DayNumber,
   days: DayNumber[],
   zone: TimeZone,
+  now: Instant = Infinity,
 ): Samples {
   const samples = { ...noSamples(), birthYear: yearOf(anchor) - SAMPLE_AGE };
   for (const number of days) {
     const day = runner(number - anchor);
     if (!day) continue;
-    const at = (hour: number): Instant =>
+    const onClock = (hour: number): Instant =>
       Math.round(instantAt(number, hour, zone) / MINUTE) * MINUTE;
+    const woke = onClock(day.bedHour) + ((day.sleepMin ?? 0) + CYCLES * WAKING_MIN) * MINUTE;
+    const workoutMs = (day.workout?.minutes ?? 0) * MINUTE;
+    const early = Math.max(0, Math.ceil((woke + workoutMs - now) / MINUTE) * MINUTE);
+    const at = (hour: number): Instant => onClock(hour) - early;
     if (day.sleepMin !== null) samples.sleep.push(...stagesFrom(at(day.bedHour), day.sleepMin));
     if (day.hrvMs !== null) {
       // Three while asleep, around the night's mean, and lower ones by day, which must not count.
@@ -65,13 +72,15 @@ export function sampleLists(
       ] as const;
       for (const [hoursOn, shift] of spots) {
         const start = at(day.bedHour + hoursOn);
-        samples.hrv.push(quantity(start, start + MINUTE, day.hrvMs + shift));
+        if (start < now) samples.hrv.push(quantity(start, start + MINUTE, day.hrvMs + shift));
       }
     }
-    if (day.restingBpm !== null) samples.restingHr.push(quantity(at(0.1), at(20), day.restingBpm));
+    if (day.restingBpm !== null && onClock(20) < now)
+      samples.restingHr.push(quantity(onClock(0.1), onClock(20), day.restingBpm));
     if (day.workout) {
       const { activity, minutes, averageHr } = day.workout;
-      const [start, end] = [at(8), at(8) + minutes * MINUTE];
+      const start = Math.max(onClock(0), Math.min(onClock(8), now - workoutMs));
+      const end = start + workoutMs;
       samples.workouts.push({
         start,
         end,

@@ -1,8 +1,9 @@
 /** Variations on the sample runner's raw days. The engine still works out every verdict. */
-import { daysFrom } from '@/engine/support/calendar';
+import { daysFrom, WEEK_DAYS, weekdayOf, type DayNumber } from '@/engine/support/calendar';
 import { present } from '@/engine/support/collections';
 import { RULES } from '@/engine/rules';
 import { mean, sampleSd } from '@/engine/support/stats';
+import type { RunnerRecord } from '@/storage/runner-schema';
 import { HealthError } from '@/health/source';
 import { EASY_RUN, LONG_RUN, usualRunner, type SampleRunner, type SampleDay } from './runner';
 
@@ -47,6 +48,7 @@ export const SCENARIOS = {
   'low-hrv': runnerWith(-1.2),
   calibrating: startingAt(-3, runnerWith(0)),
   'no-reading': runnerWith(0, on(0, { hrvMs: null, sleepMin: null })),
+  'hrv-stopped': runnerWith(0, (offset) => offset > -5 && { hrvMs: null }),
   'no-hrv': runnerWith(0, () => ({ hrvMs: null })),
   /** The preview never gets an answer for this one. */
   slow: runnerWith(0),
@@ -61,6 +63,13 @@ export const SCENARIOS = {
     on(-3, { workout: null }),
   ),
   'many-cautions': runnerWith(2.2, on(-1, { workout: LONG_RUN }), on(0, { sleepMin: 285 })),
+  'my-week': runnerWith(0.2),
+  'after-race': runnerWith(
+    1.3,
+    on(-4, { workout: { ...LONG_RUN, minutes: 218, averageHr: 158 } }),
+    (offset) => offset > -4 && offset < 0 && { workout: null },
+  ),
+  unwell: runnerWith(-0.9, (offset) => offset > -3 && offset < 3 && { workout: null }),
   'ran-today': runnerWith(0.2, on(0, { workout: EASY_RUN })),
   'learning-load': startingAt(-12, runnerWith(0.2)),
   'short-history': startingAt(-26, runnerWith(0.2)),
@@ -71,3 +80,23 @@ export const SCENARIOS = {
 export type Scenario = keyof typeof SCENARIOS;
 
 export const SCENARIO_NAMES = Object.keys(SCENARIOS) as Scenario[];
+
+/** The sample runner's usual days, from the anchor day on. */
+const OWN_WEEK = [
+  { kind: 'quality', minutes: 50 },
+  { kind: 'easy', minutes: 40 },
+  { kind: 'off' },
+  { kind: 'easy', minutes: 50 },
+  { kind: 'long', minutes: 100 },
+  { kind: 'off' },
+  { kind: 'easy', minutes: 40 },
+] as const;
+
+/** What the runner has told the app, in the scenarios that are about that. */
+export const TOLD: Partial<Record<Scenario, (anchor: DayNumber) => Partial<RunnerRecord>>> = {
+  'my-week'(anchor) {
+    const monday = WEEK_DAYS - weekdayOf(anchor);
+    return { week: [...OWN_WEEK.slice(monday), ...OWN_WEEK.slice(0, monday)], weekProposed: true };
+  },
+  unwell: (anchor) => ({ illnesses: [{ from: anchor - 2, until: null }] }),
+};

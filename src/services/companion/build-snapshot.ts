@@ -5,12 +5,12 @@ import { instantAt, type TimeZone } from '@/engine/support/time-zones';
 import type { WatchWorkout } from '../watch/watch';
 import { shortNote } from '@/wording/recommendation-text';
 import { sessionTags, sessionTitle } from '@/wording/session-text';
-import { reasonOf, ringFace, TIER_LABEL, TIER_MARK } from '@/wording/verdict-text';
+import { headlineOf, TIER_MARK } from '@/wording/verdict-text';
 import { SNAPSHOT_VERSION, type Snapshot } from './snapshot';
 
 /** Null for the sessions that cannot be sent: quality and a day off. */
 export function watchWorkoutOf(session: Session): WatchWorkout | null {
-  const { kind } = session.plan;
+  const { kind } = session.outline;
   const [warmup, main, cooldown] = session.blocks;
   if (kind === 'quality' || !warmup || !main || !cooldown) return null;
   return {
@@ -26,7 +26,7 @@ export function watchWorkoutOf(session: Session): WatchWorkout | null {
 export function buildSnapshot(guidance: Guidance, zone: TimeZone): Snapshot {
   const { day, recommendation } = guidance;
   const { tier, score } = day.verdict;
-  const ring = ringFace(day);
+  const { label, reason, ring } = headlineOf(guidance);
   return {
     version: SNAPSHOT_VERSION,
     date: isoDate(day.date),
@@ -35,14 +35,14 @@ export function buildSnapshot(guidance: Guidance, zone: TimeZone): Snapshot {
     score,
     ringFill: ring.fill,
     ringText: ring.text,
-    label: TIER_LABEL[tier],
-    mark: TIER_MARK[tier],
-    reason: reasonOf(day),
-    session: recommendation && {
+    label,
+    mark: TIER_MARK[ring.fill === 0 && score === null ? 'no_data' : tier],
+    reason,
+    session: {
       title: sessionTitle(recommendation.session),
       detail: sessionTags(recommendation.session).join(' · '),
-      note: shortNote(guidance, recommendation),
+      note: shortNote(guidance),
     },
-    sentWorkout: recommendation?.sentToWatchAt ? watchWorkoutOf(recommendation.session) : null,
+    sentWorkout: recommendation.sentToWatchAt ? watchWorkoutOf(recommendation.session) : null,
   };
 }

@@ -7,7 +7,7 @@ export interface SnapshotSession {
   title: string;
   /** "45 min · Zone 2" */
   detail: string;
-  /** The short form of the first caution, or of what the runner changed. */
+  /** Why it is this session, in a few words. */
   note: string | null;
 }
 

@@ -2,23 +2,22 @@ import {
   cancelAllScheduledNotificationsAsync,
   cancelScheduledNotificationAsync,
   dismissAllNotificationsAsync,
+  dismissNotificationAsync,
   getPermissionsAsync,
+  getPresentedNotificationsAsync,
   requestPermissionsAsync,
   SchedulableTriggerInputTypes,
   scheduleNotificationAsync,
   setNotificationHandler,
 } from 'expo-notifications';
 
-import { DAY } from '@/engine/support/calendar';
+import { promptly } from '../timeout';
 import type { Notifier } from './notifier';
-
-const MORNING = 'morning-verdict';
-const WEEKLY = 'weekly-summary';
 
 // With the app open, the verdict is on screen already, so only the weekly summary gets a banner.
 setNotificationHandler({
   handleNotification: async ({ request }) => ({
-    shouldShowBanner: request.identifier === WEEKLY,
+    shouldShowBanner: request.identifier === 'weekly-summary',
     shouldShowList: true,
     shouldPlaySound: false,
     shouldSetBadge: false,
@@ -26,30 +25,28 @@ setNotificationHandler({
 });
 
 export const deviceNotifier: Notifier = {
-  permission: async () => (await getPermissionsAsync()).status,
+  permission: async () => (await promptly(getPermissionsAsync())).status,
   requestPermission: async () => (await requestPermissionsAsync()).status,
-  async sendMorning(content) {
-    await scheduleNotificationAsync({ identifier: MORNING, content, trigger: null });
+  async schedule(identifier, content, at) {
+    // An instant and not a local time, so that the app knows whether it has arrived, after travel too.
+    const trigger =
+      at === null ? null : ({ type: SchedulableTriggerInputTypes.DATE, date: at } as const);
+    await promptly(cancelScheduledNotificationAsync(identifier));
+    await promptly(scheduleNotificationAsync({ identifier, content, trigger }));
   },
-  async scheduleWeekly(content, day, hour) {
-    const date = new Date(day * DAY);
-    await scheduleNotificationAsync({
-      identifier: WEEKLY,
-      content,
-      // A calendar trigger follows the local clock through travel; a date trigger is a countdown.
-      trigger: {
-        type: SchedulableTriggerInputTypes.CALENDAR,
-        repeats: false,
-        year: date.getUTCFullYear(),
-        month: date.getUTCMonth() + 1,
-        day: date.getUTCDate(),
-        hour,
-        minute: 0,
-      },
-    });
+  cancel: (identifier) => promptly(cancelScheduledNotificationAsync(identifier)),
+  async correct(identifier, message) {
+    const presented = await promptly(getPresentedNotificationsAsync());
+    const shown = presented.find(({ request }) => request.identifier === identifier)?.request
+      .content;
+    if (!shown || (shown.title === message?.title && shown.body === message.body)) return;
+    if (!message) return promptly(dismissNotificationAsync(identifier));
+    const content = { ...message, interruptionLevel: 'passive' } as const;
+    await promptly(scheduleNotificationAsync({ identifier, content, trigger: null }));
   },
-  cancelWeekly: () => cancelScheduledNotificationAsync(WEEKLY),
   async clear() {
-    await Promise.all([cancelAllScheduledNotificationsAsync(), dismissAllNotificationsAsync()]);
+    await promptly(
+      Promise.all([cancelAllScheduledNotificationsAsync(), dismissAllNotificationsAsync()]),
+    );
   },
 };

@@ -7,8 +7,8 @@ const nothingToDo = async (): Promise<void> => {};
 export const deviceNotifier: Notifier = {
   permission: unavailable,
   requestPermission: unavailable,
-  sendMorning: nothingToDo,
-  scheduleWeekly: nothingToDo,
-  cancelWeekly: nothingToDo,
+  schedule: nothingToDo,
+  cancel: nothingToDo,
+  correct: nothingToDo,
   clear: nothingToDo,
 };

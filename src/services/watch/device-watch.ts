@@ -1,4 +1,4 @@
-import { ZONES } from '@/engine/session/session';
+import { ZONES } from '@/engine/runner';
 
 import { companionModule } from '../../../modules/companion';
 import { createQueue } from '../queue';

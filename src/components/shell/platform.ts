@@ -1,0 +1,1 @@
+export { PHONE_PARTS as platform } from './platform-parts';

@@ -1,0 +1,1 @@
+export { PREVIEW_PARTS as platform } from '@/preview/preview-parts';

@@ -1,0 +1,89 @@
+/** What the runner said and did on each day, and what they were told. None of it can be rebuilt. */
+import type { Verdict } from './day';
+import type { Instant } from './readings/samples';
+import type { QualityStyle } from './runner';
+import type { DayNumber } from './support/calendar';
+
+/** A session before it is laid out in blocks. Quality without minutes takes its own length. */
+export type SessionOutline =
+  | { kind: 'quality'; style: QualityStyle; minutes: number | null }
+  | { kind: 'easy' | 'long' | 'walk'; minutes: number }
+  | { kind: 'off' };
+
+export type SessionKind = SessionOutline['kind'];
+
+export const FEELINGS = ['good', 'tired', 'unwell'] as const;
+export type Feeling = (typeof FEELINGS)[number];
+
+export const EFFORT_MARKS = ['easy', 'hard', 'race'] as const;
+export type EffortMark = (typeof EFFORT_MARKS)[number];
+
+/** What the card last showed on a day. */
+export interface Offer {
+  verdict: Verdict;
+  session: SessionOutline;
+  /** The quality session or long run that was due, and now waits. */
+  gaveWay: SessionOutline | null;
+}
+
+export interface SentWorkout {
+  at: Instant;
+  kind: 'easy' | 'long' | 'walk';
+  minutes: number;
+  hrZone: number;
+}
+
+export interface LogEntry {
+  date: DayNumber;
+  /** Unwell outlasts the day, so it is the runner's and not the entry's. */
+  feeling: Exclude<Feeling, 'unwell'> | null;
+  adjusted: SessionOutline | null;
+  /** Kept apart, so that taking Tired back returns to the earlier adjustment. */
+  adjustedWhenTired: SessionOutline | null;
+  sent: SentWorkout | null;
+  offered: Offer | null;
+  /** The verdict that a later one replaced. */
+  revised: { at: Instant; from: Verdict } | null;
+  /** Each names an instant inside its effort, which holds when another copy of the workout wins. */
+  marks: { at: Instant; mark: EffortMark }[];
+  hrvLeftOut: boolean;
+}
+
+export type Log = ReadonlyMap<DayNumber, LogEntry>;
+
+export function emptyEntry(date: DayNumber): LogEntry {
+  return {
+    date,
+    feeling: null,
+    adjusted: null,
+    adjustedWhenTired: null,
+    sent: null,
+    offered: null,
+    revised: null,
+    marks: [],
+    hrvLeftOut: false,
+  };
+}
+
+export function entryOf(log: Log, date: DayNumber): LogEntry {
+  return log.get(date) ?? emptyEntry(date);
+}
+
+export function withFeeling(entry: LogEntry, feeling: Feeling | null): LogEntry {
+  return { ...entry, feeling: feeling === 'unwell' ? null : feeling, adjustedWhenTired: null };
+}
+
+/** Null returns to the recommended session. */
+export function withAdjustment(entry: LogEntry, outline: SessionOutline | null): LogEntry {
+  return outline && entry.feeling === 'tired'
+    ? { ...entry, adjustedWhenTired: outline }
+    : { ...entry, adjusted: outline, adjustedWhenTired: null };
+}
+
+export function withOffer(entry: LogEntry, offered: Offer, at: Instant): LogEntry {
+  const from = entry.offered?.verdict;
+  const { score, tier } = offered.verdict;
+  const replaced = from && from.score !== null && (from.score !== score || from.tier !== tier);
+  const revised = score === null ? null : replaced ? { at, from } : entry.revised;
+  return { ...entry, offered, revised };
+}

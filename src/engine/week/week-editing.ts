@@ -1,0 +1,28 @@
+/** Changes that the runner makes to their week by hand. */
+import { RULES } from '../rules';
+import type { PlannedDay, TrainingWeek } from '../runner';
+import { clamp } from '../support/stats';
+
+const { usualMin, validMin } = RULES.trainingWeek;
+
+const OFF: PlannedDay = { kind: 'off' };
+const EASY: PlannedDay = { kind: 'easy', minutes: usualMin.easy };
+
+/** For a runner whose history shows no week: three easy runs. */
+export const STARTER_WEEK: TrainingWeek = [OFF, EASY, OFF, EASY, OFF, OFF, EASY];
+
+/** A run keeps its minutes, unless they are too few for its new kind. */
+export function withKind(day: PlannedDay, kind: PlannedDay['kind']): PlannedDay {
+  if (kind === 'off') return OFF;
+  if (day.kind === 'off') return { kind, minutes: usualMin[kind] };
+  return {
+    kind,
+    minutes:
+      kind === 'easy' || kind === day.kind ? day.minutes : Math.max(day.minutes, usualMin[kind]),
+  };
+}
+
+export function withMinutesStepped(day: PlannedDay, direction: -1 | 1): PlannedDay {
+  if (day.kind === 'off') return day;
+  return { ...day, minutes: clamp(day.minutes + direction * RULES.session.stepMin, ...validMin) };
+}

@@ -1,0 +1,41 @@
+import {
+  array,
+  boolean,
+  literal,
+  nullable,
+  number,
+  object,
+  picklist,
+  variant,
+  type GenericSchema,
+} from 'valibot';
+
+import { EFFORT_MARKS, type LogEntry } from '@/engine/log';
+import { QUALITY_STYLES } from '@/engine/runner';
+import { VerdictSchema } from './day-schema';
+
+const timedKind = picklist(['easy', 'long', 'walk']);
+
+const outline = variant('kind', [
+  object({
+    kind: literal('quality'),
+    style: picklist(QUALITY_STYLES),
+    minutes: nullable(number()),
+  }),
+  object({ kind: timedKind, minutes: number() }),
+  object({ kind: literal('off') }),
+]);
+
+export const LogEntrySchema: GenericSchema<LogEntry> = object({
+  date: number(),
+  feeling: nullable(picklist(['good', 'tired'])),
+  adjusted: nullable(outline),
+  adjustedWhenTired: nullable(outline),
+  sent: nullable(object({ at: number(), kind: timedKind, minutes: number(), hrZone: number() })),
+  offered: nullable(
+    object({ verdict: VerdictSchema, session: outline, gaveWay: nullable(outline) }),
+  ),
+  revised: nullable(object({ at: number(), from: VerdictSchema })),
+  marks: array(object({ at: number(), mark: picklist(EFFORT_MARKS) })),
+  hrvLeftOut: boolean(),
+});
