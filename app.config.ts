@@ -49,6 +49,7 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     entitlements: {
       'com.apple.developer.healthkit': true,
+      'com.apple.developer.healthkit.background-delivery': true,
       'com.apple.security.application-groups': [appGroup],
     },
     infoPlist: {
@@ -89,6 +90,7 @@ const config: ExpoConfig = {
       // Current iOS needs scenes at launch, and Firebase's Swift packages need dynamic frameworks.
       { ios: { enableSceneSupport: true, ...(firebaseFile && { useFrameworks: 'dynamic' }) } },
     ],
+    './plugins/with-background-launch.ts',
     './plugins/without-push.ts',
     './plugins/with-source-map.ts',
     ...(firebaseFile ? firebasePlugins : []),

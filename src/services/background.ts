@@ -6,15 +6,38 @@ import {
 } from 'expo-background-fetch';
 import { defineTask } from 'expo-task-manager';
 
+import { companionModule } from '../../modules/companion';
+
 const TASK = 'morning-refresh';
 
 /** A floor, not a schedule: iOS decides when the task really runs. */
 const MINIMUM_INTERVAL_SECONDS = 15 * 60;
 
-/** Call while the bundle loads: iOS may start the app for the task alone, with no screen. */
+/** iOS allows 30 s, launch included. The native side answers for a silent JavaScript at 25. */
+const LIMIT_MS = 20_000;
+
+/** False if the refresh fails or is late. A late one carries on for as long as iOS lets it. */
+function succeedsInTime(refresh: () => Promise<boolean>): Promise<boolean> {
+  return new Promise((resolve) => {
+    const timer = setTimeout(() => resolve(false), LIMIT_MS);
+    Promise.resolve()
+      .then(refresh)
+      .then(resolve, () => resolve(false))
+      .finally(() => clearTimeout(timer));
+  });
+}
+
+/**
+ * Refreshes on each background fetch, and whenever sleep or HRV changes in Health, which also
+ * reports once at each launch. Call while the bundle loads: iOS may start the app with no screen.
+ */
 export function refreshInBackground(refresh: () => Promise<boolean>): Promise<void> {
+  companionModule.addListener('onHealthWake', async ({ id }) => {
+    await succeedsInTime(refresh);
+    await companionModule.finishHealthWakes(id);
+  });
   defineTask(TASK, async () =>
-    (await refresh()) ? BackgroundFetchResult.NewData : BackgroundFetchResult.Failed,
+    (await succeedsInTime(refresh)) ? BackgroundFetchResult.NewData : BackgroundFetchResult.Failed,
   );
   return registerTaskAsync(TASK, { minimumInterval: MINIMUM_INTERVAL_SECONDS });
 }

@@ -8,7 +8,7 @@ import { SNAPSHOT_VERSION } from '@/services/companion/snapshot';
 import { all, child, declaredTypes, ownSwiftFiles, readSwift, ROOT } from './swift';
 
 // Both languages are reduced to one notation: a primitive's name, a sorted list of string cases,
-// an object of fields, or { optional: shape }.
+// an object of fields, { optional: shape } or { list: shape }.
 type Shape = string | string[] | { [field: string]: Shape };
 
 const TS_FILES = [
@@ -34,6 +34,8 @@ function tsType(name: string) {
 function tsShape(type: ts.Type): Shape {
   const present = checker.getNonNullableType(type);
   if (type.isUnion() && present !== type) return { optional: tsShape(present) };
+  if (type.flags & ts.TypeFlags.Boolean) return 'boolean';
+  if (checker.isArrayType(type)) return { list: tsShape(type.getNumberIndexType()!) };
   if (type.isUnion() && type.types.every((member) => member.isStringLiteral())) {
     return type.types.map((member) => member.value).sort();
   }
@@ -53,6 +55,7 @@ const PRIMITIVES: Record<string, string> = {
 
 function swiftShape(name: string): Shape {
   if (name.endsWith('?')) return { optional: swiftShape(name.slice(0, -1)) };
+  if (name.startsWith('[')) return { list: swiftShape(name.slice(1, -1)) };
   const type = swiftTypes.get(name);
   if (!type) return PRIMITIVES[name] ?? `unknown ${name}`;
   const cases = all(type, 'enum_entry').map((entry) =>
@@ -74,10 +77,13 @@ const definitions = (keyword: string) =>
     .filter((call) => call.child(0)?.text() === keyword)
     .map((call) => ({ name: all(call, 'line_str_text')[0]!.text(), call }));
 
-it.each(['Snapshot', 'WatchWorkout', 'ScheduleOutcome'])('%s is the same in Swift', (name) => {
-  expect(typeof tsShape(tsType(name))).toBe('object');
-  expect(swiftShape(name)).toEqual(tsShape(tsType(name)));
-});
+it.each(['Snapshot', 'WatchWorkout', 'ScheduleOutcome', 'HeartRateQuery', 'HeartRateAnswer'])(
+  '%s is the same in Swift',
+  (name) => {
+    expect(typeof tsShape(tsType(name))).toBe('object');
+    expect(swiftShape(name)).toEqual(tsShape(tsType(name)));
+  },
+);
 
 it('Swift reads the snapshot version that TypeScript writes', () => {
   expect(swiftTypes.get('Snapshot')!.text()).toContain(`supportedVersion = ${SNAPSHOT_VERSION}\n`);
@@ -107,6 +113,7 @@ it("the module's functions take and return the same types", () => {
 
   const inTs = tsType('CompanionModule')
     .getProperties()
+    .filter((method) => method.name !== 'addListener')
     .map((method) => {
       const signature = checker.getTypeOfSymbol(method).getCallSignatures()[0]!;
       const takes = signature.parameters.map((p) => tsShape(checker.getTypeOfSymbol(p)));
@@ -116,4 +123,29 @@ it("the module's functions take and return the same types", () => {
 
   expect(inTs).not.toEqual([]);
   expect(Object.fromEntries(inSwift)).toEqual(Object.fromEntries(inTs));
+});
+
+it('Swift sends the event that TypeScript listens for, with its fields', () => {
+  const addListener = checker.getTypeOfSymbol(
+    tsType('CompanionModule').getProperty('addListener')!,
+  );
+  const [event] = addListener.getCallSignatures()[0]!.parameters;
+  const name = JSON.parse(checker.typeToString(checker.getTypeOfSymbol(event!)));
+  const fields = Object.keys(tsShape(tsType('HealthWake'))).map((field) => `"${field}": ${field}`);
+
+  expect(definitions('Events').map((definition) => definition.name)).toEqual([name]);
+  expect(definitions('OnStartObserving').map((definition) => definition.name)).toEqual([name]);
+  expect(swiftModule.text()).toContain(`sendEvent("${name}", [${fields.join(', ')}])`);
+});
+
+it('the observers start with the app, from a subscriber that the module names', () => {
+  const { apple } = JSON.parse(read('modules/companion/expo-module.config.json'));
+  const subscribers = apple.appDelegateSubscribers.map((name: string) =>
+    swiftTypes.get(name)?.text(),
+  );
+  expect(subscribers).toEqual([
+    expect.stringMatching(
+      /^public class \w+: ExpoAppDelegateSubscriber[^]*HealthWakes\.shared\.observe\(\)/,
+    ),
+  ]);
 });

@@ -7,9 +7,11 @@ import {
   child,
   declaredTypes,
   ownSwiftFiles,
+  parseSwift,
   readSwift,
   ROOT,
   swiftFiles,
+  syntaxErrors,
 } from '../contract/swift';
 import { BUNDLE_ID, prebuild, TEAM_ID } from './prebuild';
 
@@ -86,9 +88,13 @@ describe.each([
     expect(ios.targets[name].configurations).toEqual([settings, settings]);
   });
 
-  it('entitles the app to Health and the app group, and not to push or iCloud', () => {
+  it('entitles the app to Health, its wakes and the app group, and not to push or iCloud', () => {
     const { entitlements, info } = ios.targets.HRAdvisor;
-    expect(entitlements).toEqual({ ...IN_GROUP, 'com.apple.developer.healthkit': true });
+    expect(entitlements).toEqual({
+      ...IN_GROUP,
+      'com.apple.developer.healthkit': true,
+      'com.apple.developer.healthkit.background-delivery': true,
+    });
     expect(info.AppGroup).toBe(APP_GROUP);
   });
 
@@ -135,6 +141,36 @@ describe.each([
     });
   });
 
+  describe('the app delegate', () => {
+    const appDelegate = () =>
+      new Map(declaredTypes(parseSwift(ios.text('HRAdvisor/AppDelegate.swift')))).get(
+        'AppDelegate',
+      )!;
+    const method = (part: string) =>
+      all(appDelegate(), 'function_declaration')
+        .map((node) => node.text())
+        .find((text) => text.includes(part));
+
+    it('parses, and starts the React host without a window', () => {
+      expect(syntaxErrors(appDelegate())).toEqual([]);
+      expect(method('func startReactHost')).toMatch(/^@objc [^]*\.initializeReactHost\(/);
+      expect(appDelegate().text()).not.toContain('UIWindow(');
+    });
+
+    it('does so before a background fetch is handed on, and answers a silent one itself', () => {
+      expect(method('performFetchWithCompletionHandler')).toMatch(
+        /startReactHost\(\)[^]*asyncAfter[^]*answer\(\.failed\)[^]*super\.application\(.*: answer\)/,
+      );
+    });
+
+    it('does so on the notification that a wake from Health posts', () => {
+      const [, posted] = /post\(name: (Notification\.Name\("\w+"\))/.exec(textOf(ownSwiftFiles))!;
+      const [beforeSubscribers] = method('didFinishLaunchingWithOptions')!.split('super.');
+      expect(beforeSubscribers).toContain('#selector(startReactHost)');
+      expect(beforeSubscribers).toContain(`name: ${posted}`);
+    });
+  });
+
   it("opens from the widget's link", () => {
     const scheme = /widgetURL\(URL\(string: "(\w+):/.exec(
       textOf(ios.targets.AdvisorWidget.sources),
@@ -159,6 +195,7 @@ describe.each([
     const version = JSON.parse(ios.text('Podfile.properties.json'))['ios.deploymentTarget'];
 
     expect(JSON.stringify(linked.modules)).toContain('CompanionModule');
+    expect(linked.appDelegateSubscribers).toEqual(['HealthWakeSubscriber']);
     expect(textOf([join(podspecDir, `${podName}.podspec`)])).toContain(`ios: '${version}'`);
     expect(undeclared(swiftFiles(podspecDir))).toEqual([]);
     expect(ios.nativePackages).toContain('react-native-health');

@@ -5,7 +5,8 @@
 import type { SendFailure, WatchWorkout } from '@/services/watch/watch';
 import type { Snapshot } from '@/services/companion/snapshot';
 
-import type { CompanionModule } from '../../modules/companion';
+import type { CompanionModule, HealthWake } from '../../modules/companion';
+import { heartRateStatistics } from './fake-healthkit';
 
 const untouched = () => ({
   /** What the widgets and the watch show. */
@@ -18,12 +19,25 @@ const untouched = () => ({
   snapshotFails: false,
   /** Sending waits for this, as it does for the permission sheet. */
   permissionSheet: Promise.resolve(),
+  /** How often the app has started Health's observers afresh. */
+  observerStarts: 0,
+  /** The ids of the wakes that Health is still waiting to hear back about. */
+  unfinishedWakes: [] as number[],
 });
+
+// Not reset between tests: the app listens once, as its bundle loads.
+let onWake: ((wake: HealthWake) => void) | null = null;
+let lastWake = 0;
 
 export const fakeCompanion = {
   ...untouched(),
   reset() {
     Object.assign(fakeCompanion, untouched());
+  },
+  /** Sleep or HRV has arrived in Health. */
+  wake() {
+    fakeCompanion.unfinishedWakes.push(++lastWake);
+    onWake?.({ id: lastWake });
   },
 };
 
@@ -47,5 +61,17 @@ export const companionModule: CompanionModule = {
   },
   async clearWorkouts() {
     fakeCompanion.workout = null;
+  },
+  readHeartRate: async (json) => JSON.stringify(await heartRateStatistics(JSON.parse(json))),
+  async observeHealth() {
+    fakeCompanion.observerStarts++;
+  },
+  async finishHealthWakes(through) {
+    fakeCompanion.unfinishedWakes = fakeCompanion.unfinishedWakes.filter((id) => id > through);
+  },
+  addListener(_event, listener) {
+    onWake = listener;
+    const id = fakeCompanion.unfinishedWakes.at(-1);
+    if (id) void Promise.resolve({ id }).then(listener);
   },
 };

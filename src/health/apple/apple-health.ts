@@ -7,13 +7,13 @@ import type {
   SleepSample,
   SleepStage,
   Span,
-  WorkoutSample,
 } from '@/engine/readings/samples';
-import { minutesOf } from '@/engine/support/spans';
-import { exact, mean } from '@/engine/support/stats';
-import { activityNamed } from '../activities';
-import { HealthError, type HealthSource } from '../source';
-import { call, rangeOf, type QuantityRow, type SleepRow } from './healthkit';
+import { exact } from '@/engine/support/stats';
+import { offsetAt, type TimeZone } from '@/engine/support/time-zones';
+import { companionModule } from '../../../modules/companion';
+import type { HealthSource } from '../source';
+import { call, optional, rangeOf, type QuantityRow, type SleepRow } from './healthkit';
+import { readWorkouts } from './workouts';
 
 const READ_PERMISSIONS = [
   'HeartRateVariability',
@@ -37,9 +37,6 @@ const STAGES: Partial<Record<string, SleepStage>> = {
 /** Apple's devices add their own id to this; the Health app, for typed-in values, does not. */
 const APPLE_DEVICE = 'com.apple.health.';
 
-/** Sparser samples than this are the watch's background readings, not a record of the workout. */
-const WIDEST_SAMPLING_MIN = 3;
-
 function quantityOf(row: QuantityRow): QuantitySample {
   return {
     start: Date.parse(row.startDate),
@@ -54,60 +51,27 @@ function heartSampleOf(row: QuantityRow): HeartSample {
   return Object.assign(quantityOf(row), { fromWatch: row.sourceId.startsWith(APPLE_DEVICE) });
 }
 
+function isZone(name: TimeZone): boolean {
+  try {
+    offsetAt(0, name);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 function sleepOf(rows: SleepRow[]): SleepSample[] {
+  // Any app can write any name, and asking about one is slow, so each is asked about once.
+  const names = [...new Set(rows.map((row) => row.timeZone))];
+  const known = names.filter((name) => name !== null && isZone(name));
   const samples: SleepSample[] = [];
-  for (const { value, startDate, endDate, sourceName: source } of rows) {
+  for (const { value, startDate, endDate, sourceName: source, timeZone } of rows) {
     const stage = STAGES[value];
-    if (stage)
-      samples.push({
-        start: Date.parse(startDate),
-        end: Date.parse(endDate),
-        stage,
-        source,
-        zone: null,
-      });
+    if (!stage) continue;
+    const zone = known.includes(timeZone) ? timeZone : null;
+    samples.push({ start: Date.parse(startDate), end: Date.parse(endDate), stage, source, zone });
   }
   return samples;
-}
-
-/** Heart rate and age are optional, so only a locked phone fails the read. */
-async function optional<T>(result: Promise<T>): Promise<T | null> {
-  try {
-    return await result;
-  } catch (error) {
-    if (error instanceof HealthError && error.reason === 'locked') throw error;
-    return null;
-  }
-}
-
-async function averageHeartRate({ start, end }: Span): Promise<number | null> {
-  // A watch left running for days must not load days of samples.
-  const span = { start, end: Math.min(end, start + DAY) };
-  const rows = (await optional(call('getHeartRateSamples', rangeOf(span)))) ?? [];
-  return rows.length * WIDEST_SAMPLING_MIN < minutesOf(span)
-    ? null
-    : mean(rows.map((row) => row.value));
-}
-
-async function readWorkouts(span: Span): Promise<WorkoutSample[]> {
-  const options = { ...rangeOf(span), type: 'Workout' };
-  const [rows, anchored] = await Promise.all([
-    call('getSamples', options),
-    call('getAnchoredWorkouts', options),
-  ]);
-  const durations = new Map(anchored.data.map(({ id, duration }) => [id, duration / 60]));
-  return Promise.all(
-    rows.map(async (row) => {
-      const times = { start: Date.parse(row.start), end: Date.parse(row.end) };
-      return {
-        ...times,
-        activity: activityNamed(row.activityName),
-        durationMin: durations.get(row.id) ?? null,
-        averageHr: await averageHeartRate(times),
-        source: row.sourceName,
-      };
-    }),
-  );
 }
 
 async function read(span: Span): Promise<Samples> {
@@ -130,6 +94,7 @@ async function read(span: Span): Promise<Samples> {
   };
 }
 
+/** The library sorts by end, so a longer row that overlaps the one found may start a little earlier. */
 async function firstSamples(): Promise<FirstSamples> {
   const options = { ...rangeOf({ start: 0, end: Date.now() + DAY }), limit: 1 };
   const startOf = (rows: { startDate: string }[] | null): number | null =>
@@ -150,6 +115,7 @@ export const appleHealth: HealthSource = {
   async requestAccess() {
     // Nothing is ever written: a saved workout would be a run that never happened.
     await call('initHealthKit', { permissions: { read: READ_PERMISSIONS, write: [] } });
+    await companionModule.observeHealth();
   },
   read,
   firstSamples,

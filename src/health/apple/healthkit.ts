@@ -15,14 +15,23 @@ export interface QuantityRow {
 
 export interface SleepRow extends Omit<QuantityRow, 'value' | 'metadata'> {
   value: string;
+  /** The sample's `HKTimeZone`, which our patch passes on. */
+  timeZone: string | null;
 }
 
 export interface WorkoutRow {
   id: string;
+  activityId: number;
   activityName: string;
   start: string;
   end: string;
   sourceName: string;
+}
+
+export interface WorkoutEventRow {
+  /** Such as "pause", "motion resumed" or "lap". */
+  eventType: string;
+  startDate: string;
 }
 
 interface Results {
@@ -33,10 +42,12 @@ interface Results {
   getRestingHeartRateSamples: QuantityRow[];
   getHeartRateSamples: QuantityRow[];
   getVo2MaxSamples: QuantityRow[];
-  /** Every workout, without its duration. */
+  /** Every workout, without its duration and events. */
   getSamples: WorkoutRow[];
   /** Durations in seconds, but it drops the workouts that have no metadata. */
-  getAnchoredWorkouts: { data: { id: string; duration: number }[] };
+  getAnchoredWorkouts: {
+    data: { id: string; duration: number; workoutEvents: WorkoutEventRow[] }[];
+  };
   getDateOfBirth: { value: string | null };
 }
 
@@ -69,6 +80,16 @@ export function call<Method extends keyof Results>(
       error ? reject(new HealthError(failureOf(error))) : resolve(result),
     );
   });
+}
+
+/** Heart rate and age are optional, so only a locked phone fails the read. */
+export async function optional<T>(result: Promise<T>): Promise<T | null> {
+  try {
+    return await result;
+  } catch (error) {
+    if (error instanceof HealthError && error.reason === 'locked') throw error;
+    return null;
+  }
 }
 
 export function rangeOf({ start, end }: Span): {
