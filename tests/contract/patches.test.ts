@@ -26,6 +26,12 @@ describe('react-native-health', () => {
     expect(source('RCTAppleHealthKit+Queries.m')).toMatch(/@"timeZone" : .*HKMetadataKeyTimeZone/);
   });
 
+  it("leaves out a workout's splits", () => {
+    expect(source('RCTAppleHealthKit+Utils.m')).toMatch(
+      /== HKWorkoutEventTypeSegment.*\{\s+continue;/,
+    );
+  });
+
   it('keeps a workout that names no device', () => {
     expect(source('RCTAppleHealthKit+Queries.m')).not.toContain(
       '[[sample sourceRevision] productType];',

@@ -115,7 +115,7 @@ describe('a workout’s heart rate', () => {
     ['motion paused', 'motion resumed'],
   ])('leaves out the time from "%s" to "%s"', async (pause, resume) => {
     const events = [
-      [minute(5), 'lap'],
+      [minute(5), 'pause or resume request'],
       [minute(10), pause],
       [minute(20), 'segment'],
       [minute(50), resume],

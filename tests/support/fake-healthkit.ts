@@ -111,12 +111,17 @@ const workoutRow = (workout: any) => ({
   sourceName: workout.source,
 });
 
+/** Our patch keeps these on the native side. */
+const SPLITS = ['lap', 'segment', 'marker'];
+
 const eventRows = ({ events = [] }: any) =>
-  events.map(([at, eventType]: [number, string]) => ({
-    eventType,
-    startDate: stamp(at),
-    endDate: stamp(at),
-  }));
+  events
+    .filter(([, eventType]: any) => !SPLITS.includes(eventType))
+    .map(([at, eventType]: [number, string]) => ({
+      eventType,
+      startDate: stamp(at),
+      endDate: stamp(at),
+    }));
 
 function heartRatesOf({ start, end, averageHr, heartRateAt, sampledEveryMin = 1 }: any) {
   const step = Math.round(sampledEveryMin * 60_000);

@@ -29,7 +29,7 @@ export interface WorkoutRow {
 }
 
 export interface WorkoutEventRow {
-  /** Such as "pause", "motion resumed" or "lap". */
+  /** Such as "pause" or "motion resumed". Our patch leaves out laps and splits. */
   eventType: string;
   startDate: string;
 }
