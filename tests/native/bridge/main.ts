@@ -74,9 +74,9 @@ async function main() {
   // The days in a read shift with the week, so the heaviest morning of one stands for all.
   const mornings = [];
   for (let day = 1; day <= 7; day++) {
-    centre.delivered = [];
+    const before = centre.delivered.length;
     mornings.push(await measure(day, (woken) => woken.refresh('wake')));
-    if (!fakeCompanion.snapshot || centre.delivered.length === 0)
+    if (!fakeCompanion.snapshot || centre.delivered.length === before)
       throw new Error('Nothing was sent');
   }
   say({ firstVerdict, morning: mornings.sort((a, b) => b.rows - a.rows)[0] });
