@@ -1,7 +1,7 @@
 /** What Health says about one local calendar day, and its verdict. All of it can be rebuilt. */
-import { daysFrom, type DayNumber } from './support/calendar';
+import { daysFrom, type DayNumber, type Instant, type Span } from './support/calendar';
 import { RULES } from './rules';
-import type { Activity, Instant, Span } from './readings/samples';
+import type { Activity } from './readings/samples';
 import type { TimeZone } from './support/time-zones';
 
 /** The night that ended on this day. `start` and `end` are falling asleep and waking. */

@@ -1,8 +1,7 @@
 /** What the runner said and did on each day, and what they were told. None of it can be rebuilt. */
 import type { Verdict } from './day';
-import type { Instant } from './readings/samples';
 import type { QualityStyle } from './runner';
-import type { DayNumber } from './support/calendar';
+import type { DayNumber, Instant } from './support/calendar';
 
 /** A session before it is laid out in blocks. Quality without minutes takes its own length. */
 export type SessionOutline =

@@ -1,9 +1,5 @@
-import {
-  firstSamplesOf,
-  type FirstSamples,
-  type Samples,
-  type Span,
-} from '@/engine/readings/samples';
+import type { Span } from '@/engine/support/calendar';
+import { firstSamplesOf, type FirstSamples, type Samples } from '@/engine/readings/samples';
 import type { HealthSource } from './source';
 
 function startingIn(samples: Samples, span: Span): Samples {

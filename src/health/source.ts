@@ -1,4 +1,5 @@
-import type { FirstSamples, Samples, Span } from '@/engine/readings/samples';
+import type { Span } from '@/engine/support/calendar';
+import type { FirstSamples, Samples } from '@/engine/readings/samples';
 
 export type ReadFailure = 'locked' | 'timeout' | 'unavailable' | 'failed';
 

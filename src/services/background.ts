@@ -7,6 +7,7 @@ import {
 import { defineTask } from 'expo-task-manager';
 
 import { companionModule } from '../../modules/companion';
+import { withTimeout } from './timeout';
 
 const TASK = 'morning-refresh';
 
@@ -18,13 +19,7 @@ const LIMIT_MS = 20_000;
 
 /** False if the refresh fails or is late. A late one carries on for as long as iOS lets it. */
 function succeedsInTime(refresh: () => Promise<boolean>): Promise<boolean> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(() => resolve(false), LIMIT_MS);
-    Promise.resolve()
-      .then(refresh)
-      .then(resolve, () => resolve(false))
-      .finally(() => clearTimeout(timer));
-  });
+  return withTimeout(Promise.resolve().then(refresh), LIMIT_MS).catch(() => false);
 }
 
 /**

@@ -1,7 +1,6 @@
 import type { History } from '@/engine/day';
 import type { Log } from '@/engine/log';
-import type { Instant } from '@/engine/readings/samples';
-import type { DayNumber } from '@/engine/support/calendar';
+import type { DayNumber, Instant } from '@/engine/support/calendar';
 import type { TimeZone } from '@/engine/support/time-zones';
 import type { HealthSource, ReadFailure } from '@/health/source';
 import type { Billing } from '@/services/billing/billing';

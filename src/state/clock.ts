@@ -1,4 +1,4 @@
-import type { Instant } from '@/engine/readings/samples';
+import type { Instant } from '@/engine/support/calendar';
 import type { TimeZone } from '@/engine/support/time-zones';
 
 export const deviceNow = (): Instant => Date.now();

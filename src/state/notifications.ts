@@ -1,8 +1,13 @@
 /** Each morning once and each week once, wherever the runner is, and true for as long as it shows. */
 import type { Guidance } from '@/engine/guidance';
-import type { Instant } from '@/engine/readings/samples';
 import { RULES } from '@/engine/rules';
-import { MINUTE, mondayOf, WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
+import {
+  MINUTE,
+  mondayOf,
+  WEEK_DAYS,
+  type DayNumber,
+  type Instant,
+} from '@/engine/support/calendar';
 import { nightState } from '@/engine/verdict/waking';
 import { summariseWeek, weekClosesAt } from '@/engine/week/summary';
 import type { Published } from '@/storage/source-records';

@@ -1,7 +1,13 @@
 /** Which days to ask Health for. */
-import { SHARED_TYPES, type FirstSamples, type Span } from '@/engine/readings/samples';
+import { SHARED_TYPES, type FirstSamples } from '@/engine/readings/samples';
 import { LOOK_BACK_DAYS, RULES } from '@/engine/rules';
-import { DAY, WEEK_DAYS, type DateRange, type DayNumber } from '@/engine/support/calendar';
+import {
+  DAY,
+  WEEK_DAYS,
+  type DateRange,
+  type DayNumber,
+  type Span,
+} from '@/engine/support/calendar';
 import type { SyncState } from '@/storage/source-records';
 
 /** Enough for a year of trends with a baseline behind it. */
@@ -12,6 +18,9 @@ const VERDICT_DAYS = LOOK_BACK_DAYS + RULES.sourceDays;
 
 /** Short enough that a step which takes long means that Health has stopped answering. */
 const STEP_DAYS = 30;
+
+/** A watch can be late by a long weekend. Anything older is left to the foreground. */
+const LATE_DAYS = 5;
 
 export function historyRange(today: DayNumber): DateRange {
   return { first: today - HISTORY_DAYS + 1, last: today };
@@ -35,13 +44,13 @@ export function planRefresh(
   return { ...sync, firstSamples, fillFrom: pulled || due ? fillFrom : sync.fillFrom };
 }
 
-/** The quick read: from a week before the last one, and at most the look-back. */
+/** The quick read: from a few days before the last one, and at most the look-back. */
 export function recentRange({ readThrough }: SyncState, today: DayNumber): DateRange {
   const earliest = today - LOOK_BACK_DAYS;
   // Having read beyond tomorrow means that the clock was wrong then, or is now.
   const trusted = readThrough !== null && readThrough <= today + 1;
   return {
-    first: trusted ? Math.max(earliest, Math.min(readThrough, today) - WEEK_DAYS) : earliest,
+    first: trusted ? Math.max(earliest, Math.min(readThrough, today) - LATE_DAYS) : earliest,
     last: today,
   };
 }

@@ -1,8 +1,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
-import { DAY, MINUTE, type DayNumber } from '@/engine/support/calendar';
-import type { Instant } from '@/engine/readings/samples';
+import { DAY, MINUTE, type DayNumber, type Instant } from '@/engine/support/calendar';
 import { roundWhole } from '@/engine/support/stats';
 import { clockMinutes, type TimeZone } from '@/engine/support/time-zones';
 

@@ -1,4 +1,4 @@
-import type { Instant } from '@/engine/readings/samples';
+import type { Instant } from '@/engine/support/calendar';
 import { localDay, type TimeZone } from '@/engine/support/time-zones';
 import { dateWithYear } from './format';
 

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ZONES } from '@/engine/runner';
+import { reports } from '@/services/reports';
 import { useApp } from '@/state/instance';
 import { space, tone } from '@/theme';
 import { DISCLAIMER } from '@/wording/status-text';
@@ -35,6 +36,12 @@ const ZONE_OPTIONS = ZONES.map((value) => ({
   label: String(value),
   spoken: `Zone ${value}`,
 }));
+
+function reportsText(on: boolean): string {
+  const what = 'Crashes and usage, never a health value.';
+  if (!on) return what;
+  return `${what} ${reports.available ? 'Crashes are reported from the launch after you switch this on.' : 'This build has no reporting service, so none are sent.'}`;
+}
 
 function Group({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
@@ -112,7 +119,7 @@ export function SettingsScreen(): ReactElement {
             testID="reports"
             icon="bug"
             title="Anonymous reports"
-            text="Crashes and usage, never a health value."
+            text={reportsText(settings.analyticsOn)}
             on={settings.analyticsOn}
             onChange={(analyticsOn) => saveSettings({ analyticsOn })}
           />

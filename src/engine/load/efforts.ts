@@ -1,10 +1,10 @@
 /** Workouts as the body felt them: joined across short stops, and judged easy, quality or long. */
 import type { Day, Workout } from '../day';
 import type { EffortMark, Log, LogEntry } from '../log';
-import type { Activity, Span } from '../readings/samples';
+import type { Activity } from '../readings/samples';
 import { RULES } from '../rules';
 import type { RunKind } from '../runner';
-import { MINUTE, type DayNumber } from '../support/calendar';
+import { MINUTE, type DayNumber, type Span } from '../support/calendar';
 import { present } from '../support/collections';
 import { exact, percentile, sum } from '../support/stats';
 

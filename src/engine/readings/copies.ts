@@ -2,7 +2,7 @@
 import type { Past, RecordedWorkout } from '../day';
 import { RULES } from '../rules';
 import { coveredMinutes, minutesOf, overlapMinutes } from '../support/spans';
-import type { Span } from './samples';
+import type { Span } from '../support/calendar';
 
 const { copyOverlap, estimatedIntensity } = RULES.load;
 

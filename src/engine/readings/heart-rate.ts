@@ -1,8 +1,7 @@
 /** A workout's heart rate, by one rule for the phone and for exports. */
 import { RULES } from '../rules';
-import { MINUTE } from '../support/calendar';
+import { MINUTE, type Instant, type Span } from '../support/calendar';
 import { sortedBy } from '../support/collections';
-import type { Instant, Span } from './samples';
 
 /** Beats a minute, at one instant or averaged over a span. */
 export interface HeartRateSample extends Span {

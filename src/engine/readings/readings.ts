@@ -5,12 +5,12 @@
  */
 import type { Day, NightReading, Past, RecordedWorkout, WorkoutDay } from '../day';
 import { RULES } from '../rules';
-import { DAY, type DayNumber } from '../support/calendar';
+import { DAY, type DayNumber, type Instant } from '../support/calendar';
 import { present } from '../support/collections';
 import { instantAt, localDay, zoneAt, type TimeZone } from '../support/time-zones';
 import { withoutCopies } from './copies';
 import type { SampleIndex } from './sample-index';
-import { SAMPLE_TYPES, type FirstSamples, type Instant, type SampleType } from './samples';
+import { SAMPLE_TYPES, type FirstSamples, type SampleType } from './samples';
 import { chooseSource, fromChosen } from './sources';
 import { latestStart, overnightHrv, restingHrOf, samplesIn, smallHours, vo2MaxOf } from './vitals';
 

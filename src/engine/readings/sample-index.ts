@@ -1,10 +1,10 @@
 /** One read of samples, cleaned and sorted into the dates that they speak for. */
 import type { RecordedWorkout } from '../day';
 import { RULES } from '../rules';
-import type { DayNumber } from '../support/calendar';
+import type { DayNumber, Instant, Span } from '../support/calendar';
 import { groupBy } from '../support/collections';
 import { localDay, zoneAt, type ZoneLog } from '../support/time-zones';
-import type { HeartSample, Instant, QuantitySample, Samples, Span } from './samples';
+import type { HeartSample, QuantitySample, Samples } from './samples';
 import { nightsByDay, type Night } from './sleep';
 import { morningAfter, usable } from './vitals';
 import { recordedWorkouts } from './workouts';

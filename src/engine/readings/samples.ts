@@ -1,12 +1,6 @@
 /** Raw health samples: the one input that every source is turned into. */
 
-/** Milliseconds since 1970-01-01T00:00Z. */
-export type Instant = number;
-
-export interface Span {
-  start: Instant;
-  end: Instant;
-}
+import type { Instant, Span } from '../support/calendar';
 
 /** `asleep` is sleep of unknown stage. */
 export type SleepStage = 'core' | 'deep' | 'rem' | 'asleep' | 'awake' | 'inBed';

@@ -1,9 +1,9 @@
 /** From sleep samples to one night a date. */
-import { HOUR, type DayNumber } from '../support/calendar';
+import { HOUR, type DayNumber, type Span } from '../support/calendar';
 import { compareText, groupBy, sortedBy } from '../support/collections';
 import type { HrvWindow, Sleep } from '../day';
 import { RULES } from '../rules';
-import type { SleepSample, Span } from './samples';
+import type { SleepSample } from './samples';
 import { countUpTo, coveredMinutes, joinSpans, withoutSpans } from '../support/spans';
 import { roundWhole, sum } from '../support/stats';
 import {

@@ -1,9 +1,9 @@
 /** From heart samples to one overnight HRV, resting rate and VO2 max a date. */
-import type { DayNumber } from '../support/calendar';
+import type { DayNumber, Instant, Span } from '../support/calendar';
 import { compareText, distinctBy } from '../support/collections';
 import type { Hrv, Measurement, RestingHr } from '../day';
 import { RULES } from '../rules';
-import type { HeartSample, Instant, QuantitySample, Span } from './samples';
+import type { HeartSample, QuantitySample } from './samples';
 import { countUpTo } from '../support/spans';
 import { median, sum, within } from '../support/stats';
 import { instantAt, type TimeZone } from '../support/time-zones';

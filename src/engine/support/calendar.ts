@@ -1,3 +1,11 @@
+/** Milliseconds since 1970-01-01T00:00Z. */
+export type Instant = number;
+
+export interface Span {
+  start: Instant;
+  end: Instant;
+}
+
 /** A calendar date as days since 1970-01-01, so that date arithmetic is plain addition. */
 export type DayNumber = number;
 

@@ -1,5 +1,4 @@
-import { MINUTE } from './calendar';
-import type { Instant, Span } from '../readings/samples';
+import { MINUTE, type Instant, type Span } from './calendar';
 
 export function minutesOf(span: Span): number {
   return (span.end - span.start) / MINUTE;

@@ -1,5 +1,4 @@
-import { DAY, HOUR, MINUTE, type DayNumber } from './calendar';
-import type { Instant } from '../readings/samples';
+import { DAY, HOUR, MINUTE, type DayNumber, type Instant } from './calendar';
 
 /** An IANA time zone name. */
 export type TimeZone = string;
@@ -55,6 +54,15 @@ export function offsetAt(at: Instant, zone: TimeZone): number {
   let block = clock.blocks.get(index);
   if (!block) clock.blocks.set(index, (block = surveyBlock(clock.format, index * BLOCK)));
   return at < block.changesAt ? block.before : block.after;
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    offsetAt(0, name);
+    return true;
+  } catch {
+    return false;
+  }
 }
 
 export function localDay(at: Instant, zone: TimeZone): DayNumber {

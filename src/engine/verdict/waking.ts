@@ -2,7 +2,7 @@ import { baselineDays, sleepOf } from './baseline';
 import { present } from '../support/collections';
 import type { Day, Past } from '../day';
 import { RULES } from '../rules';
-import type { Instant } from '../readings/samples';
+import type { Instant } from '../support/calendar';
 import { median } from '../support/stats';
 import { clockMinutes, type TimeZone } from '../support/time-zones';
 

@@ -1,10 +1,9 @@
 /** Weeks run Monday to Sunday and close on Sunday evening. */
 import { hrvOf, sleepOf, type Metric } from '../verdict/baseline';
-import { mondayOf, WEEK_DAYS, type DayNumber } from '../support/calendar';
+import { mondayOf, WEEK_DAYS, type DayNumber, type Instant } from '../support/calendar';
 import { present } from '../support/collections';
 import { daysEnding, type Day, type History, type Tier } from '../day';
 import { RULES } from '../rules';
-import type { Instant } from '../readings/samples';
 import { mean, sampleSd, sum } from '../support/stats';
 import { sleepShortfall } from '../verdict/verdict';
 import { totalLoad } from '../readings/workouts';

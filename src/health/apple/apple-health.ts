@@ -1,4 +1,4 @@
-import { DAY } from '@/engine/support/calendar';
+import { DAY, type Span } from '@/engine/support/calendar';
 import type {
   FirstSamples,
   HeartSample,
@@ -6,10 +6,9 @@ import type {
   Samples,
   SleepSample,
   SleepStage,
-  Span,
 } from '@/engine/readings/samples';
 import { exact } from '@/engine/support/stats';
-import { offsetAt, type TimeZone } from '@/engine/support/time-zones';
+import { isTimeZone, type TimeZone } from '@/engine/support/time-zones';
 import { companionModule } from '../../../modules/companion';
 import type { HealthSource } from '../source';
 import { call, optional, rangeOf, type QuantityRow, type SleepRow } from './healthkit';
@@ -51,19 +50,10 @@ function heartSampleOf(row: QuantityRow): HeartSample {
   return Object.assign(quantityOf(row), { fromWatch: row.sourceId.startsWith(APPLE_DEVICE) });
 }
 
-function isZone(name: TimeZone): boolean {
-  try {
-    offsetAt(0, name);
-    return true;
-  } catch {
-    return false;
-  }
-}
-
 function sleepOf(rows: SleepRow[]): SleepSample[] {
   // Any app can write any name, and asking about one is slow, so each is asked about once.
   const names = [...new Set(rows.map((row) => row.timeZone))];
-  const known = names.filter((name) => name !== null && isZone(name));
+  const known = names.filter((name) => name !== null && isTimeZone(name));
   const samples: SleepSample[] = [];
   for (const { value, startDate, endDate, sourceName: source, timeZone } of rows) {
     const stage = STAGES[value];

@@ -1,7 +1,7 @@
 /** `react-native-health` as it really behaves. Its own types misstate values and errors. */
 import library from 'react-native-health';
 
-import type { Span } from '@/engine/readings/samples';
+import type { Span } from '@/engine/support/calendar';
 import { HealthError, type ReadFailure } from '../source';
 
 export interface QuantityRow {

@@ -1,5 +1,6 @@
 import { averageHeartRate, movingSpans, type PauseEvent } from '@/engine/readings/heart-rate';
-import type { Span, WorkoutSample } from '@/engine/readings/samples';
+import type { Span } from '@/engine/support/calendar';
+import type { WorkoutSample } from '@/engine/readings/samples';
 import { RULES } from '@/engine/rules';
 import { minutesOf } from '@/engine/support/spans';
 import { exact } from '@/engine/support/stats';

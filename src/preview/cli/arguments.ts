@@ -2,8 +2,7 @@ import { resolve } from 'node:path';
 import { parseArgs } from 'node:util';
 
 import { parseDate, type DayNumber } from '@/engine/support/calendar';
-import type { TimeZone } from '@/engine/support/time-zones';
-import { isZone } from '../export/names';
+import { isTimeZone, type TimeZone } from '@/engine/support/time-zones';
 
 import { quoted, UsageError } from './command-error';
 
@@ -65,7 +64,7 @@ function split(args: string[]): { files: string[]; options: Map<string, string |
 
 function zoneOf(asked: string | undefined): TimeZone {
   const zone = asked ?? (Intl.DateTimeFormat().resolvedOptions().timeZone as TimeZone | undefined);
-  if (zone !== undefined && isZone(zone)) return zone;
+  if (zone !== undefined && isTimeZone(zone)) return zone;
   const what = asked === undefined ? "This computer's time zone" : `The time zone ${quoted(asked)}`;
   throw new UsageError(`${what} is not known. Give --tz a name such as Europe/Paris.`);
 }

@@ -1,13 +1,4 @@
-import { offsetAt, type TimeZone } from '@/engine/support/time-zones';
-
-export function isZone(name: string): boolean {
-  try {
-    offsetAt(0, name);
-    return true;
-  } catch {
-    return false;
-  }
-}
+import { isTimeZone, type TimeZone } from '@/engine/support/time-zones';
 
 /** A slice of a string keeps the whole string alive, so what outlives its row is copied. */
 const copyOf = (slice: string): string => Array.from(slice).join('');
@@ -31,7 +22,7 @@ export class Names {
     let zone = this.zones.get(name);
     if (zone === undefined) {
       const copy = copyOf(name);
-      zone = isZone(copy) ? copy : null;
+      zone = isTimeZone(copy) ? copy : null;
       this.zones.set(copy, zone);
     }
     return zone;

@@ -1,7 +1,8 @@
 /** Parses XML into rows and collects their samples. */
 import { Parser, type Attributes } from 'saxen';
 
-import { noSamples, type Instant, type Samples } from '@/engine/readings/samples';
+import type { Instant } from '@/engine/support/calendar';
+import { noSamples, type Samples } from '@/engine/readings/samples';
 
 import { ExportError } from './export-error';
 import { LIMITS } from './limits';

@@ -1,14 +1,13 @@
 /** What each row of an export means as a sample. Judging the samples is the engine's job. */
 import { decode, type Attributes } from 'saxen';
 
-import { parseDate, yearOf } from '@/engine/support/calendar';
+import { parseDate, yearOf, type Span } from '@/engine/support/calendar';
 import type {
   HeartSample,
   QuantitySample,
   SampleType,
   SleepSample,
   SleepStage,
-  Span,
   WorkoutSample,
 } from '@/engine/readings/samples';
 

@@ -1,6 +1,5 @@
 /** Dates and numbers as exports spell them. Each parser returns null for what it cannot read. */
-import { DAY, HOUR, MINUTE } from '@/engine/support/calendar';
-import type { Instant } from '@/engine/readings/samples';
+import { DAY, HOUR, MINUTE, type Instant } from '@/engine/support/calendar';
 
 const DATE = /(\d{4})-(\d\d)-(\d\d)/.source;
 const CLOCK = /(\d\d?)[:.]([0-5]\d)[:.]([0-5]\d(?:[.,]\d+)?)(?:\s*([AP])\.?\s?M\.?)?/.source;

@@ -1,8 +1,7 @@
 /** Writes a made-up runner's days as the raw samples that a watch would record. */
-import { MINUTE, yearOf, type DayNumber } from '@/engine/support/calendar';
+import { MINUTE, yearOf, type DayNumber, type Instant } from '@/engine/support/calendar';
 import {
   noSamples,
-  type Instant,
   type HeartSample,
   type Samples,
   type SleepSample,

@@ -1,11 +1,6 @@
 /** A scenario as a source of health samples. The sample runner trains on after the anchor day. */
-import {
-  firstSamplesOf,
-  type FirstSamples,
-  type Instant,
-  type Samples,
-} from '@/engine/readings/samples';
-import { DAY, daysFrom, type DayNumber } from '@/engine/support/calendar';
+import { firstSamplesOf, type FirstSamples, type Samples } from '@/engine/readings/samples';
+import { DAY, daysFrom, type DayNumber, type Instant } from '@/engine/support/calendar';
 import { present } from '@/engine/support/collections';
 import { localDay, type TimeZone } from '@/engine/support/time-zones';
 import { fixedSource } from '@/health/fixed-source';

@@ -1,4 +1,4 @@
-import type { Instant } from '@/engine/readings/samples';
+import type { Instant } from '@/engine/support/calendar';
 import type { Entitlement } from '@/storage/entitlement';
 
 export type BillingPlan = NonNullable<Entitlement['plan']>;

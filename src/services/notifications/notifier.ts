@@ -1,4 +1,4 @@
-import type { Instant } from '@/engine/readings/samples';
+import type { Instant } from '@/engine/support/calendar';
 import type { Message } from '@/wording/notification-text';
 
 /** `unavailable` is a platform without notifications. */

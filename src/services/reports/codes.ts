@@ -17,6 +17,8 @@ export type ReportCode = (typeof USAGE_CODES)[number] | (typeof FAULT_CODES)[num
 
 /** Neither function throws or rejects: a failed report is never the runner's problem. */
 export interface Reports {
+  /** False in a build that has nowhere to send them. */
+  readonly available: boolean;
   /** Call at each launch and on each change. Until then nothing is sent. */
   setEnabled(on: boolean): Promise<void>;
   send(code: ReportCode): void;

@@ -31,6 +31,7 @@ function kindOf(code: ReportCode): 'usage' | 'fault' | null {
 }
 
 export const reports: Reports = {
+  available: isLinked,
   setEnabled(on) {
     optedIn = on && isLinked;
     return enqueue(async () => {
