@@ -25,7 +25,12 @@ export function judgeSamples(samples: Samples, options: ReplayOptions): Records 
   const index = indexSamples(samples, [{ from: 0, zone }]);
   const records = { history: new Map(), log, runner: { ...runner, birthYear: samples.birthYear } };
   if (index.firstDay === null) return records;
-  const read = { samples: index, firstSamples: firstSamplesOf(samples), today: through };
+  const read = {
+    samples: index,
+    firstSamples: firstSamplesOf(samples),
+    today: through,
+    workoutsSharedOn: null,
+  };
   const days = judgeDays(records, { first: index.firstDay, last: through }, read);
   return { ...records, history: withDated(records.history, days) };
 }

@@ -55,8 +55,10 @@ export function createConnection(store: StoreApi<AppState>, services: Services):
     writer = null;
   }
 
+  // However the state stops being open, no work on its source may go on.
+  store.subscribe(({ phase }, before) => phase !== 'open' && before.phase === 'open' && close());
+
   function halt(error: unknown): void {
-    close();
     services.reports.send('storage-read-failed');
     set({ phase: error instanceof NewerFormatError ? 'too-new' : 'unreadable' });
   }

@@ -45,9 +45,14 @@ async function readStep(
     const { sync, now, zone, today, ...state } = context.get();
     const zones = noteZone(sync.zones, zone, Math.min(sync.lastRead ?? now, now)).slice();
     const runner = { ...state.runner, birthYear: found.birthYear ?? state.runner.birthYear };
-    const read = { samples: indexSamples(found, zones), firstSamples, today };
+    const workoutsSharedOn = firstSamples.workouts === null ? sync.workoutsSharedOn : today;
+    const read = { samples: indexSamples(found, zones), firstSamples, today, workoutsSharedOn };
     const days = judgeDays(recordsOf({ ...context.get(), runner }), step, read);
-    await writer.save({ days, runner, sync: { ...sync, ...progress(sync), zones, lastRead: now } });
+    await writer.save({
+      days,
+      runner,
+      sync: { ...sync, ...progress(sync), zones, workoutsSharedOn, lastRead: now },
+    });
   });
   return true;
 }

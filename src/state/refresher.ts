@@ -2,7 +2,12 @@
 import type { Connection } from './connection';
 import { refreshSource, type RefreshCause } from './refresh';
 
+/** Recent days take a second or two, so a read that is older than this is hanging. */
+const STUCK_MS = 5000;
+
 interface Run {
+  cause: RefreshCause;
+  startedAt: number;
   controller: AbortController;
   result: Promise<boolean>;
 }
@@ -30,6 +35,8 @@ export function createRefresher(connection: Connection): (cause: RefreshCause) =
     latest?.controller.abort();
     const controller = new AbortController();
     const own: Run = {
+      cause,
+      startedAt: connection.context().services.now(),
       controller,
       result: run(cause, controller.signal).then((read) => {
         if (latest !== own) return latest?.result ?? read;
@@ -44,6 +51,8 @@ export function createRefresher(connection: Connection): (cause: RefreshCause) =
 
   return (cause) => {
     if (cause !== 'wake' || !latest) return start(cause);
+    const { get, services } = connection.context();
+    if (get().reading && services.now() - latest.startedAt > STUCK_MS) return start(latest.cause);
     return (nextWake ??= latest.result.then(() => {
       nextWake = null;
       return latest?.result ?? start('wake');

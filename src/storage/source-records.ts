@@ -32,6 +32,7 @@ const SyncStateSchema = object({
   zones: array(object({ from: number(), zone: string() })),
   /** As of the last refresh. An earlier one now means that Health shares more than it did. */
   firstSamples: nullable(object(entriesFromList(SHARED_TYPES, nullable(number())))),
+  workoutsSharedOn: nullable(number()),
   /** How far the recent days have been read. */
   readThrough: nullable(number()),
   /** Where an unfinished read of the whole history goes on. */
@@ -72,6 +73,7 @@ export const EMPTY_RECORDS: SingleRecords = {
     lastRead: null,
     zones: [],
     firstSamples: null,
+    workoutsSharedOn: null,
     readThrough: null,
     fillFrom: null,
     filledOn: null,

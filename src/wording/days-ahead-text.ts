@@ -15,7 +15,7 @@ function movedText({ session, from, to, optional }: Moved, { day, runner }: Guid
   const whose = from === day.date ? 'Today’s' : `${weekday(from)}’s`;
   const what = runner.week ? `${whose} ${nameOf(session)}` : `The ${sessionTitle(session)}`;
   if (to === null)
-    return `Nothing: no day has room for ${what.replace(/^(Today|The)/, (word) => word.toLowerCase())}.`;
+    return `Nothing: no later day has room for ${what.replace(/^(Today|The)/, (word) => word.toLowerCase())}.`;
   const when = dayAhead(to, day.date);
   if (optional) return `${what}, to ${when} only if you want it.`;
   return `${what}, to ${when} ${session.outline.kind === 'long' ? 'unless it is a Rest day' : 'if you are Ready'}.`;
@@ -36,6 +36,8 @@ export function moveText(guidance: Guidance): string {
     case 'paused':
       return 'Nothing. There is no need to make anything up.';
     case 'not-yet': {
+      if (move.limit === 'load')
+        return `The ${sessionTitle(move.session)}, until your week has room.`;
       const { timesLongestRun, stepMin } = RULES.session;
       const needed =
         Math.ceil((move.session.durationMin ?? 0) / timesLongestRun / stepMin) * stepMin;

@@ -283,21 +283,24 @@ describe('catching up with Health', () => {
     expect(today()).toEqual(fresh(16));
   });
 
-  test('opening the app does not wait for a background read that hangs', async () => {
-    await install(diary(-30, {}, -1));
-    let unlock = () => {};
-    Object.assign(health, {
-      failure: 'locked',
-      gate: new Promise<void>((resolve) => (unlock = resolve)),
-    });
-    const wake = advisor.refresh('wake');
-    await settle();
-    Object.assign(health, { failure: null, gate: Promise.resolve(), samples: diary(-30) });
-    await refresh();
-    unlock();
-    await settle();
-    expect([await wake, state().problem, today().verdict.score]).toEqual([true, null, 75]);
-  });
+  test.each(['foreground', 'wake'] as const)(
+    'a %s does not wait for a background read that hangs',
+    async (cause) => {
+      await install(diary(-30, {}, -1));
+      let unlock = () => {};
+      Object.assign(health, {
+        failure: 'locked',
+        gate: new Promise<void>((resolve) => (unlock = resolve)),
+      });
+      const wake = advisor.refresh('wake');
+      await jest.advanceTimersByTimeAsync(6000);
+      Object.assign(health, { failure: null, gate: Promise.resolve(), samples: diary(-30) });
+      await refresh(cause);
+      unlock();
+      await settle();
+      expect([await wake, state().problem, today().verdict.score]).toEqual([true, null, 75]);
+    },
+  );
 
   test('wakes during a refresh run one more', async () => {
     await install(diary(-30, {}, -1));

@@ -32,22 +32,24 @@ export function hasRatio(usual: number | null): usual is number {
   return usual !== null && usual > LOAD.ratioNeedsOver;
 }
 
-const lastSixDays = (past: Past): number => totalLoad(past.slice(0, WEEK_DAYS - 1));
+/** What earlier days bring to the 7 that end today, or `daysOn` later. */
+const carriedLoad = (past: Past, daysOn = 0): number =>
+  totalLoad(past.slice(0, Math.max(0, WEEK_DAYS - 1 - daysOn)));
 
 function usualTomorrow({ day, past }: Morning): number | null {
   return day.baseline.usualWeekLoad === null ? null : usualWeek([day, ...past]);
 }
 
-/** The load that today can add before tomorrow's 7 days go above the range; Infinity if unknown. */
-export function spareLoad(morning: Morning): number {
+/** What can be added before the 7 days ending `daysOn` from today go above the range; Infinity if unknown. */
+export function spareLoad(morning: Morning, daysOn = 0): number {
   const usual = usualTomorrow(morning);
-  return hasRatio(usual) ? balancedRange(usual)[1] - lastSixDays(morning.past) : Infinity;
+  return hasRatio(usual) ? balancedRange(usual)[1] - carriedLoad(morning.past, daysOn) : Infinity;
 }
 
 export function loadOutlook(morning: Morning, pendingLoad: number): LoadOutlook {
   const { day, past } = morning;
   const usual = usualTomorrow(morning);
-  const load = lastSixDays(past) + dayLoad(day) + pendingLoad;
+  const load = carriedLoad(past) + dayLoad(day) + pendingLoad;
   const oldest = past[WEEK_DAYS - 1];
   const dropsOut = oldest && load < day.sevenDayLoad ? oldest : null;
   return {

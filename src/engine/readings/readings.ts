@@ -20,6 +20,8 @@ export interface Read {
   samples: SampleIndex;
   firstSamples: FirstSamples;
   today: DayNumber;
+  /** The last day on which Health shared workouts; null if it never has. */
+  workoutsSharedOn: DayNumber | null;
 }
 
 /** From when Health shares anything; Infinity if it shares nothing. */
@@ -70,10 +72,9 @@ function nightReading(
 }
 
 /** Workouts used to come and now none does, not even an old one. Days read before then stand. */
-function workoutsHidden({ firstSamples, today }: Read, stored: Day, past: Past): boolean {
-  if (firstSamples.workouts !== null) return false;
-  if (stored.known && stored.date < today) return stored.workoutsHidden;
-  return [stored, ...past].some((day) => day.workoutsHidden || day.workouts.length > 0);
+function workoutsHidden({ firstSamples, today, workoutsSharedOn }: Read, date: DayNumber): boolean {
+  if (firstSamples.workouts !== null || workoutsSharedOn === null) return false;
+  return date > workoutsSharedOn || date === today;
 }
 
 function workoutDay(
@@ -98,7 +99,7 @@ function workoutDay(
   const vo2 = samples.vo2Max.get(stored.date);
   return {
     workouts: withoutCopies(recorded, past),
-    workoutsHidden: workoutsHidden(read, stored, past),
+    workoutsHidden: workoutsHidden(read, stored.date),
     vo2Max: keeps('vo2Max', stored.vo2Max) ? stored.vo2Max : vo2 ? vo2MaxOf(vo2) : null,
   };
 }

@@ -1,13 +1,16 @@
 /** The Move and Keep lines: where a session that gave way goes, and what stays as it is. */
 import type { Effort } from '../load/efforts';
 import type { SessionOutline } from '../log';
+import { spareLoad } from '../load/outlook';
+import { dayLoad } from '../readings/workouts';
 import { RULES } from '../rules';
 import { daysFrom, WEEK_DAYS, type DayNumber } from '../support/calendar';
 import { present } from '../support/collections';
+import { isSteady } from '../verdict/verdict';
 import { afterRace, isRunDown, isSound, recentQuality } from './cautions';
 import { brokenLimit, sessionFor, type Situation } from './lead';
 import { plannedOutline } from './outline';
-import type { Session } from './session';
+import { sessionLoad, type Session } from './session';
 import {
   hasRoomForQuality,
   isKey,
@@ -30,8 +33,8 @@ export type Move =
   | { kind: 'moved'; sessions: Moved[] }
   /** Unwell or recovering: nothing is made up afterwards. */
   | { kind: 'paused' }
-  /** Quality is longer than the runner's runs so far. */
-  | { kind: 'not-yet'; session: Session }
+  /** Quality is longer than the runner's runs so far, or more than their week has room for. */
+  | { kind: 'not-yet'; session: Session; limit: 'longest-run' | 'load' }
   | { kind: 'nothing'; nextQuality: DayNumber | null };
 
 export type Keep =
@@ -116,6 +119,15 @@ function landing(situation: Situation, { outline, from }: Waiting, hard: readonl
   return { session, from, to: to ?? null, optional: false };
 }
 
+/** Whether quality on a later date would stay in the range, with no more training until then. */
+function fitsLoad(situation: Situation, pending: SessionOutline | null, date: DayNumber): boolean {
+  const { day, habits } = situation;
+  const loadOf = (outline: SessionOutline): number =>
+    sessionLoad(sessionFor(situation, outline), habits);
+  const added = dayLoad(day) + (pending ? loadOf(pending) : 0) + loadOf(ownQuality(situation));
+  return added <= spareLoad(situation, date - day.date);
+}
+
 /** `pending` is today's session, or null once it is done. */
 export function moveOf(
   situation: Situation,
@@ -125,7 +137,11 @@ export function moveOf(
   const { day, runner, feeling, recovery, efforts, recorded } = situation;
   if (feeling === 'unwell' || recovery || shortRunsUntil(situation)) return { kind: 'paused' };
   if (!runner.week && tooLong(situation) && session.kind !== 'quality')
-    return { kind: 'not-yet', session: sessionFor(situation, ownQuality(situation)) };
+    return {
+      kind: 'not-yet',
+      session: sessionFor(situation, ownQuality(situation)),
+      limit: 'longest-run',
+    };
 
   const ahead = daysFrom(day.date + 1, day.date + WEEK_DAYS);
   const hard = [
@@ -144,11 +160,12 @@ export function moveOf(
     .map((waiting) => landing(situation, waiting, hard))
     // One that has nowhere to go is mentioned on the day that it gives way, and then let go.
     .filter(({ from, to }) => to !== null || from === day.date);
-  if (sessions.length > 0) return { kind: 'moved', sessions };
-  return {
-    kind: 'nothing',
-    nextQuality: runner.week ? null : (ahead.find((date) => !tooSoon(hard, date)) ?? null),
-  };
+  const nextQuality = runner.week ? null : (ahead.find((date) => !tooSoon(hard, date)) ?? null);
+  if (nextQuality !== null && !fitsLoad(situation, pending, nextQuality))
+    return sessions[0]
+      ? { kind: 'not-yet', session: sessions[0].session, limit: 'load' }
+      : { kind: 'nothing', nextQuality: null };
+  return sessions.length > 0 ? { kind: 'moved', sessions } : { kind: 'nothing', nextQuality };
 }
 
 export function keepOf(situation: Situation, session: SessionOutline, move: Move): Keep {
@@ -170,7 +187,7 @@ export function keepOf(situation: Situation, session: SessionOutline, move: Move
       kind: 'planned',
       session: sessionFor(situation, next.outline),
       date: next.date,
-      ifRecovered: runDown,
+      ifRecovered: runDown || !isSteady(day),
     };
   if (runDown) return { kind: 'resting' };
 

@@ -115,7 +115,9 @@ function movedHere(situation: Situation): Waiting | null {
   if (recovery || plannedOutline(runner, day.date)?.kind !== 'easy') return null;
   const fresh = day.verdict.tier === 'ready' && cautions.length === 0;
   return (
-    (day.verdict.tier === 'rest' ? null : waitingOf(situation, 'long')) ??
+    (day.verdict.tier === 'rest' || cautions.some(isRunDown)
+      ? null
+      : waitingOf(situation, 'long')) ??
     (fresh && hasRoomForQuality(runner, day.date) ? waitingOf(situation, 'quality') : null)
   );
 }

@@ -10,9 +10,9 @@ import { cautionsOf, isRecovery, isSound, type Caution } from './cautions';
 import { choiceOf, levelOf } from './choices';
 import { gaveWayOf, keepOf, moveOf, type Keep, type Move } from './days-ahead';
 import { brokenLimit, leadOf, sessionFor, type Reason, type Situation } from './lead';
-import { easyRun, isRunning, sameOutline, specifiedOutline } from './outline';
+import { easyRun, isRunning, plannedOutline, sameOutline, specifiedOutline } from './outline';
 import type { Session } from './session';
-import { waitingOf } from './waiting';
+import { isKey, waitingOf } from './waiting';
 
 export interface Recommendation {
   /** What to do: after the check-in and any adjustment. */
@@ -79,10 +79,10 @@ function roomOf(situation: Situation, session: Session, reason: Reason): number 
     cautions.length === 0 &&
     feeling !== 'tired';
   if (!free || !fresh || session.outline.kind !== 'easy' || recorded.length > 0) return null;
+  if (isKey(plannedOutline(situation.runner, day.date + 1))) return null;
   const { stepMin } = RULES.session;
-  // Short of Ready, room ends at the runner's usual easy run.
-  const most = day.verdict.tier === 'ready' ? habits.longestRunMin : habits.easyRunMin;
-  const longest = floorTo(Math.min(most ?? 0, habits.longestRunMin ?? 0), stepMin);
+  // Spare load is no reason to run long, so room ends at the runner's usual easy run.
+  const longest = floorTo(Math.min(habits.easyRunMin ?? 0, habits.longestRunMin ?? 0), stepMin);
   for (let minutes = longest; minutes > (session.durationMin ?? 0); minutes -= stepMin)
     if (!brokenLimit(situation, easyRun(minutes))) return minutes;
   return null;

@@ -8,7 +8,7 @@ import type {
   SleepStage,
 } from '@/engine/readings/samples';
 import { exact } from '@/engine/support/stats';
-import { isTimeZone, type TimeZone } from '@/engine/support/time-zones';
+import { isTimeZone } from '@/engine/support/time-zones';
 import { companionModule } from '../../../modules/companion';
 import type { HealthSource } from '../source';
 import { call, optional, rangeOf, type QuantityRow, type SleepRow } from './healthkit';

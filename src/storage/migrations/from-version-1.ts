@@ -20,6 +20,7 @@ interface Day extends Fields {
 
 interface Bookmark {
   lastRead: number | null;
+  lastRows: { workouts?: number };
   birthYear: number | null;
   zones: unknown;
   notifiedOn: number | null;
@@ -147,6 +148,7 @@ function migrateSource(
     lastRead,
     zones,
     firstSamples: null,
+    workoutsSharedOn: bookmark.lastRows?.workouts ?? null,
     readThrough: null,
     fillFrom: null,
     filledOn: null,
