@@ -42,6 +42,33 @@ export const metadata = (key, value) => element('MetadataEntry', { key, value })
 export const heartStatistics = (average) =>
   element('WorkoutStatistics', { type: HEART_RATE, average, unit: 'count/min' });
 
+/** A date as exports write it, this many minutes after the usual start. */
+export function dateAt(minute) {
+  const wall = new Date(START + (60 + minute) * 60_000).toISOString();
+  return `${wall.slice(0, 10)} ${wall.slice(11, 19)} +0100`;
+}
+
+export function heartRate(value, from, to = from, attributes = {}, ...children) {
+  const dates = { startDate: dateAt(from), endDate: dateAt(to) };
+  const inApplesOrder = {
+    type: HEART_RATE,
+    sourceName: 'Strap',
+    unit: 'count/min',
+    ...dates,
+    value,
+  };
+  return element('Record', { ...inApplesOrder, ...attributes }, ...children);
+}
+
+export const event = (type, minute) =>
+  element('WorkoutEvent', { type: `HKWorkoutEventType${type}`, date: dateAt(minute) });
+
+export const reverseAttributes = (xml) =>
+  xml.replace(/(<\w+) (.*")(\/?>)/g, (_, name, attributes, end) => {
+    const pairs = attributes.match(/\w+="[^"]*"/g);
+    return `${name} ${pairs.reverse().join(' ')}${end}`;
+  });
+
 export const beats = (count) =>
   element(
     'HeartRateVariabilityMetadataList',
@@ -65,10 +92,12 @@ export const EXPORT =
     element('ExportDate', { value: '2026-06-17 20:00:00 +0100' }),
     element('Me', { HKCharacteristicTypeIdentifierDateOfBirth: '1988-03-04' }),
     record(HEART_RATE, { value: 61 }, metadata('HKWasUserEntered', 1)),
+    heartRate(152, 120, 150),
     record(RESTING, { unit: 'count/min', value: 49 }),
     record(VO2, { unit: 'mL/min·kg', value: 51.2 }),
     sleep('AsleepDeep', metadata('HKTimeZone', 'Asia/Tokyo')),
     workout({}, heartStatistics(141)),
+    workout({ startDate: dateAt(120), endDate: dateAt(200) }, event('Pause', 175)),
     element('ActivitySummary', { dateComponents: '2026-06-16' }),
     hrv({ sourceName: '我的Apple\u00a0Watch' }, beats(3)),
   );

@@ -5,28 +5,19 @@ import { readExport } from '@/preview/export/read-export';
 import {
   EXPORT,
   healthData,
-  HEART_RATE,
+  heartRate,
   hrv,
   metadata,
   PREAMBLE,
   problemOf,
   read,
   readRows,
-  record,
+  reverseAttributes,
+  workout,
   zipOf,
 } from './builders';
 
 afterEach(() => jest.restoreAllMocks());
-
-const reverseAttributes = (xml) =>
-  xml.replace(
-    /(<\w+) (.*")(\/?>)/g,
-    (_, name, attributes, end) =>
-      `${name} ${attributes
-        .match(/\w+="[^"]*"/g)
-        .reverse()
-        .join(' ')}${end}`,
-  );
 
 describe('the same export, saved another way, gives the same samples', () => {
   test.each([
@@ -126,13 +117,20 @@ describe('limits', () => {
     expect((await readRows(hrv().repeat(3))).samples.hrv).toHaveLength(3);
     expect(await problemOf(readRows(hrv().repeat(4)))).toBe('too-many-samples');
   });
+
+  test('too many heart rates in workouts are refused, and those outside do not count', async () => {
+    jest.replaceProperty(LIMITS, 'heartRates', 3);
+    const rows = [workout(), heartRate(150, 0, 60).repeat(3), heartRate(60, 90).repeat(9)];
+    expect((await readRows(...rows)).samples.workouts).toMatchObject([{ averageHr: 150 }]);
+    expect(await problemOf(readRows(...rows, heartRate(150, 5)))).toBe('too-many-heart-rates');
+  });
 });
 
 describe.each([
   ['XML', (xml) => xml],
   ['zip', (xml) => zipOf({ 'export.xml': xml })],
 ])('a long read of %s', (_, save) => {
-  const xml = healthData((record(HEART_RATE, { value: 60 }).repeat(99) + hrv()).repeat(300));
+  const xml = healthData((heartRate(150, 0, 60).repeat(99) + hrv()).repeat(300), workout());
   let file;
 
   beforeAll(async () => {
@@ -149,21 +147,22 @@ describe.each([
     const seen = [];
     const { samples } = await read(file, { onProgress: (fraction) => seen.push(fraction) });
     expect(samples.hrv).toHaveLength(300);
+    expect(samples.workouts).toMatchObject([{ averageHr: 150 }]);
     expect(seen.length).toBeGreaterThan(10);
     expect(seen).toEqual([...new Set(seen)].sort((a, b) => a - b));
     expect([seen[0], seen.at(-1)]).toEqual([0, 1]);
   });
 
-  test('stops early for a cancel that comes from the event loop', async () => {
+  test.each([0.2, 0.7])('stops soon after a cancel from the event loop at %d', async (share) => {
     const cancel = new AbortController();
     let reached = 0;
     const onProgress = (fraction) => {
       reached = fraction;
-      if (fraction > 0.2) setImmediate(() => cancel.abort());
+      if (fraction > share) setImmediate(() => cancel.abort());
     };
     const outcome = await read(file, { onProgress, signal: cancel.signal }).catch((e) => e);
     expect(outcome).toBe(cancel.signal.reason);
-    expect(reached).toBeLessThan(0.5);
+    expect(reached).toBeLessThan(share + 0.15);
   });
 
   test('does not start if it is already cancelled', async () => {

@@ -2,9 +2,12 @@ import * as fc from 'fast-check';
 
 import { SAMPLE_TYPES } from '@/engine/readings/samples';
 import { nextTag } from '@/preview/export/bytes';
+import { HeartRatePass } from '@/preview/export/heart-rate-pass';
+import { plainHeartRateRow } from '@/preview/export/plain-heart-rate';
 import { ExportError } from '@/preview/export/read-export';
-import { RowFilter } from '@/preview/export/row-filter';
 import { RowParser } from '@/preview/export/row-parser';
+import { heartRateSample, wasTypedIn } from '@/preview/export/rows';
+import { SamplePass } from '@/preview/export/sample-pass';
 
 import * as build from './builders';
 
@@ -38,7 +41,12 @@ const anyElement = (name, attributes, child) =>
 
 const common = {
   sourceName: fc.constantFrom('Apple\u00a0Watch', '手表 ⌚️', 'a > b', 'x/>', HRV, 'A &amp; B'),
-  startDate: fc.constantFrom('2026-06-17 03:00:00 +0100', '2026-06-16 11:00:00 PM -0500', 'soon'),
+  startDate: fc.constantFrom(
+    '2026-06-17 03:00:00 +0100',
+    '2026-06-17 01:00:00 +0100',
+    '2026-06-16 11:00:00 PM -0500',
+    'soon',
+  ),
   endDate: fc.constant('2026-06-17 07:00:00 +0100'),
 };
 const anyChild = fc.constantFrom(
@@ -47,13 +55,14 @@ const anyChild = fc.constantFrom(
   build.heartStatistics(150),
   build.element('WorkoutActivity', {}, build.heartStatistics(170)),
   build.beats(3),
+  build.event('Pause', 100),
   '<InstantaneousBeatsPerMinute bpm="50"></InstantaneousBeatsPerMinute>',
   ...LOOKALIKES,
 );
 const value = fc.constantFrom('48.5', '51,25', 'HKCategoryValueSleepAnalysisAsleepREM');
 const anyRecord = anyElement(
   'Record',
-  { type: fc.constantFrom(...TYPES), ...common, value },
+  { type: fc.constantFrom(...TYPES, HEART_RATE), ...common, value },
   anyChild,
 );
 const anyRow = fc.oneof(
@@ -92,15 +101,24 @@ function damaged(original, damage) {
   }, original);
 }
 
-/** The result or the refusal, with the bytes cut into chunks of these sizes in turn. */
+/** Both passes' findings, with `feed` giving each of them the document. */
+function findings(feed) {
+  const first = new SamplePass();
+  feed(first, first);
+  const second = new HeartRatePass(first.unrated);
+  feed(second, second.filter);
+  const averages = first.unrated.map((workout) => second.averageFor(workout));
+  return { ...first.result, averages, unreadableHeartRates: second.unreadableRows };
+}
+
+/** The findings or the refusal, with the bytes cut into chunks of these sizes in turn. */
 function filtered(bytes, sizes = [bytes.length]) {
-  const parser = new RowParser();
-  const filter = new RowFilter((row) => parser.parse(new TextDecoder().decode(row)));
   try {
-    for (let at = 0, turn = 0; at < bytes.length; turn++)
-      filter.write(bytes.subarray(at, (at += sizes[turn % sizes.length])));
-    filter.end();
-    return parser.result;
+    return findings((_, filter) => {
+      for (let at = 0, turn = 0; at < bytes.length; turn++)
+        filter.write(bytes.subarray(at, (at += sizes[turn % sizes.length])));
+      filter.end();
+    });
   } catch (error) {
     if (error instanceof ExportError) return error.problem;
     throw error;
@@ -122,16 +140,40 @@ test('the fast search for < agrees with indexOf', () => {
 });
 
 test('the filter agrees with the parser reading the whole document', () => {
-  let samples = 0;
+  let [samples, averages] = [0, 0];
   check(
     fc.property(anyExport, (bytes) => {
-      const unfiltered = new RowParser();
-      unfiltered.parse(bytes.toString());
-      expect(filtered(bytes)).toEqual(unfiltered.result);
-      samples += unfiltered.sampleCount;
+      const unfiltered = findings((pass) =>
+        new RowParser((row) => pass.take(row)).parse(bytes.toString()),
+      );
+      expect(filtered(bytes)).toEqual(unfiltered);
+      samples += SAMPLE_TYPES.flatMap((type) => unfiltered.samples[type]).length;
+      averages += unfiltered.averages.filter(Boolean).length;
     }),
   );
   expect(samples).toBeGreaterThan(numRuns);
+  expect(averages).toBeGreaterThan(numRuns / 10);
+});
+
+test('the short cut for a heart-rate record agrees with the parser whenever it is taken', () => {
+  const meaning = (row) => [row.kind, row.garbled, heartRateSample(row), wasTypedIn(row)];
+  const anyHeartRate = fc
+    .tuple(value, common.sourceName, fc.array(anyChild, { maxLength: 2 }))
+    .map(([bpm, sourceName, children]) => build.heartRate(bpm, 0, 1, { sourceName }, ...children));
+  let taken = 0;
+  check(
+    fc.property(anyHeartRate, anyDamage, (whole, [damage]) => {
+      for (const xml of [whole, damaged(Buffer.from(whole), [damage]).toString()]) {
+        const plain = plainHeartRateRow(xml);
+        if (!plain) continue;
+        const parsed = [];
+        new RowParser((row) => parsed.push(meaning(row))).parse(xml);
+        expect(parsed).toEqual([meaning(plain)]);
+        taken++;
+      }
+    }),
+  );
+  expect(taken).toBeGreaterThan(numRuns / 4);
 });
 
 test('chunk boundaries change nothing, in a whole export or a damaged one', () => {

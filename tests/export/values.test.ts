@@ -24,6 +24,7 @@ test.each([
   '2026-01-10 11:12:26',
   '10/01/2026 11:12:26 +0000',
   '2026-02-29 11:12:26 +0000',
+  '2026-04-31 11:12:26 +0000',
   '2026-13-01 11:12:26 +0000',
   '2026-01-00 11:12:26 +0000',
   '2026-01-10 24:12:26 +0000',
@@ -42,6 +43,7 @@ test('any moment, written at any offset, is read back', () => {
     const offset = new Date(Math.abs(quarters) * 900_000).toISOString().slice(11, 16);
     const text = `${wall.slice(0, 19)} ${quarters < 0 ? '-' : '+'}${offset.replace(':', '')}`;
     expect(parseInstant(text)).toBe(second * 1000);
+    expect(parseInstant(text.replace(' ', 'T'))).toBe(second * 1000);
   };
   fc.assert(fc.property(seconds, quarterHours, readsBack), { seed, numRuns: 2000 });
 });

@@ -9,10 +9,14 @@ export interface ExportFile {
 
 export type ChunkSink = (chunk: Uint8Array) => Promise<void>;
 
+/** Stops, and rejects with the same error, if the sink rejects. */
+export type ChunkStream = (sink: ChunkSink) => Promise<void>;
+
 /** The export's XML from `<HealthData` on, whether it lies in a file or in a zip. */
 export interface XmlSource {
   size: number;
-  stream(sink: ChunkSink): Promise<void>;
+  /** Starts from the beginning each time. */
+  stream: ChunkStream;
 }
 
 const CHUNK_BYTES = 1 << 20;
@@ -23,6 +27,19 @@ export async function readBytes(file: ExportFile, at: number, length: number): P
   } catch (cause) {
     throw new ExportError('cannot-read', { cause });
   }
+}
+
+/** Runs a stream until it ends or `sink` returns false. */
+export async function streamWhile(
+  stream: ChunkStream,
+  sink: (chunk: Uint8Array) => Promise<boolean>,
+): Promise<void> {
+  const enough = new Error('The rest of the stream is not needed.');
+  await stream(async (chunk) => {
+    if (!(await sink(chunk))) throw enough;
+  }).catch((error: unknown) => {
+    if (error !== enough) throw error;
+  });
 }
 
 export function checkSize(bytes: number): void {

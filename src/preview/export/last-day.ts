@@ -2,7 +2,7 @@ import type { DayNumber } from '@/engine/support/calendar';
 import { SAMPLE_TYPES } from '@/engine/readings/samples';
 import { localDay, type TimeZone } from '@/engine/support/time-zones';
 
-import type { HealthExport } from './row-parser';
+import type { HealthExport } from './sample-pass';
 
 /** The day of the export; if it names none, the day of its newest sample. */
 export function lastDayOf({ exportedAt, samples }: HealthExport, zone: TimeZone): DayNumber {

@@ -1,37 +1,34 @@
 /** Reads Apple Health's `export.zip` or `export.xml` into samples, in Node or in a browser. */
 import { ExportError } from './export-error';
-import { checkSize, plainXml, readBytes, type ExportFile, type XmlSource } from './export-file';
+import {
+  checkSize,
+  plainXml,
+  readBytes,
+  streamWhile,
+  type ExportFile,
+  type XmlSource,
+} from './export-file';
+import { HeartRatePass } from './heart-rate-pass';
 import { LIMITS } from './limits';
 import { findRoot, isZip } from './opening';
-import { RowFilter } from './row-filter';
-import { RowParser, type HealthExport } from './row-parser';
+import { SamplePass, type HealthExport } from './sample-pass';
+import { takeTurns, type BeforeStep, type ReadOptions } from './turns';
 import { zippedXml } from './zip';
 
 export { lastDayOf } from './last-day';
 export { ExportError };
-export type { ExportFile, HealthExport };
+export type { ExportFile, HealthExport, ReadOptions };
 
-export interface ReadOptions {
-  /** Gets a share from 0 to 1, at most once a frame. */
-  onProgress?(fraction: number): void;
-  signal?: AbortSignal;
-}
-
-/** The reader gives up the thread after this long, and checks the time after each step. */
-const TURN_MS = 16;
 const STEP_BYTES = 1 << 18;
 
-/** A message and not a timer, because browsers slow a hidden tab's timers to one a second. */
-function nextTask(): Promise<void> {
-  return new Promise((resolve) => {
-    const { port1, port2 } = new MessageChannel();
-    port1.onmessage = () => {
-      port1.close();
-      resolve();
-    };
-    port2.postMessage(null);
-  });
-}
+/**
+ * Progress at the end of each stage. Workouts come late in an export, so whether the later stages
+ * are needed is not known until the first is nearly done.
+ */
+const PROGRESS = { samples: 0.6, heartRates: 0.95, averages: 1 };
+
+const between = (from: number, to: number, share: number): number =>
+  from + (to - from) * Math.min(share, 1);
 
 async function openXml(file: ExportFile, signal?: AbortSignal): Promise<XmlSource> {
   checkSize(file.size);
@@ -42,39 +39,70 @@ async function openXml(file: ExportFile, signal?: AbortSignal): Promise<XmlSourc
   return plainXml(file, root);
 }
 
+/** Hands the XML to `step` in short pieces, each with its offset, until that returns false. */
+function inSteps(
+  xml: XmlSource,
+  step: (bytes: Uint8Array, offset: number) => Promise<boolean>,
+): Promise<void> {
+  let offset = 0;
+  return streamWhile(xml.stream, async (chunk) => {
+    for (let at = 0; at < chunk.length; at += STEP_BYTES)
+      if (!(await step(chunk.subarray(at, at + STEP_BYTES), offset + at))) return false;
+    offset += chunk.length;
+    return true;
+  });
+}
+
+async function readSamples(xml: XmlSource, beforeStep: BeforeStep): Promise<SamplePass> {
+  const pass = new SamplePass();
+  await inSteps(xml, async (bytes, offset) => {
+    await beforeStep(between(0, PROGRESS.samples, offset / xml.size));
+    pass.write(bytes);
+    return true;
+  });
+  pass.end();
+  if (pass.sampleCount === 0 && pass.result.unreadableRows > 0)
+    throw new ExportError('nothing-readable');
+  return pass;
+}
+
+/** Reads again as far as the last heart-rate record, and fills in the workouts' averages. */
+async function addHeartRates(
+  xml: XmlSource,
+  { result, unrated, heartRatesEnd }: SamplePass,
+  beforeStep: BeforeStep,
+): Promise<void> {
+  const pass = new HeartRatePass(unrated);
+  let more = true;
+  await inSteps(xml, async (bytes, offset) => {
+    await beforeStep(between(PROGRESS.samples, PROGRESS.heartRates, offset / heartRatesEnd));
+    pass.filter.write(bytes);
+    more = offset + bytes.length < heartRatesEnd || pass.filter.inRow;
+    return more;
+  });
+  if (more) pass.filter.end();
+  result.unreadableRows += pass.unreadableRows;
+  for (const [index, each] of unrated.entries()) {
+    await beforeStep(between(PROGRESS.heartRates, PROGRESS.averages, index / unrated.length));
+    each.workout.averageHr = pass.averageFor(each) ?? each.workout.averageHr;
+  }
+}
+
 /**
  * `file` is usually a `Blob`. Rejects with an `ExportError` if it cannot be used, and with the
  * signal's reason if the read is cancelled.
  */
 export async function readExport(
   file: ExportFile,
-  { onProgress, signal }: ReadOptions = {},
+  options: ReadOptions = {},
 ): Promise<HealthExport> {
-  signal?.throwIfAborted();
-  const xml = await openXml(file, signal);
-  const decoder = new TextDecoder();
-  const parser = new RowParser();
-  const filter = new RowFilter((row) => parser.parse(decoder.decode(row)));
-
-  let done = 0;
-  let turnEnds = 0;
-  await xml.stream(async (chunk) => {
-    for (let at = 0; at < chunk.length; at += STEP_BYTES) {
-      if (performance.now() >= turnEnds) {
-        onProgress?.((done + at) / xml.size);
-        await nextTask();
-        turnEnds = performance.now() + TURN_MS;
-      }
-      signal?.throwIfAborted();
-      filter.write(chunk.subarray(at, at + STEP_BYTES));
-    }
-    done += chunk.length;
-  });
-  signal?.throwIfAborted();
-  filter.end();
-
-  if (parser.sampleCount === 0 && parser.result.unreadableRows > 0)
-    throw new ExportError('nothing-readable');
-  onProgress?.(1);
-  return parser.result;
+  options.signal?.throwIfAborted();
+  const xml = await openXml(file, options.signal);
+  const beforeStep = takeTurns(options);
+  const found = await readSamples(xml, beforeStep);
+  if (found.unrated.length > 0 && found.heartRatesEnd > 0)
+    await addHeartRates(xml, found, beforeStep);
+  options.signal?.throwIfAborted();
+  options.onProgress?.(1);
+  return found.result;
 }

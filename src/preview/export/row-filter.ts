@@ -8,8 +8,15 @@
 import { ascii, GREATER_THAN, includes, isSpace, isTag, nextTag, SLASH, startsWith } from './bytes';
 import { ExportError } from './export-error';
 import { LIMITS } from './limits';
-import { ROW_NAMES } from './row-parser';
-import { UnusedRecords } from './unused-records';
+import { RecordKinds } from './record-kinds';
+import { ROW_NAMES, type RecordKind } from './rows';
+
+export interface RowSink {
+  /** Asked of each record whose kind is plain. Its opening tag lies from `at` to `end`. */
+  skips(kind: RecordKind, view: DataView, at: number, end: number): boolean;
+  /** Gets each other row with its children. */
+  onRow(xml: string): void;
+}
 
 interface Element {
   name: string;
@@ -58,12 +65,17 @@ export class RowFilter {
   private beats = { from: 0, to: 0 };
   private asideCloses: Uint8Array | null = null;
   private rootClosed = false;
-  private readonly unused = new UnusedRecords();
-  private readonly onRow: (row: Uint8Array) => void;
+  private readonly decoder = new TextDecoder();
+  private readonly kinds = new RecordKinds();
+  private readonly sink: RowSink;
 
-  /** `onRow` gets each row with its children, in memory that is reused once it returns. */
-  constructor(onRow: (row: Uint8Array) => void) {
-    this.onRow = onRow;
+  constructor(sink: RowSink) {
+    this.sink = sink;
+  }
+
+  /** A row has begun and is waiting for its end. */
+  get inRow(): boolean {
+    return this.row !== null;
   }
 
   /** The first chunk starts at `<HealthData`. */
@@ -142,7 +154,8 @@ export class RowFilter {
     // A row that is still open here has lost its end, which the parser will count.
     this.emitRow(at);
     this.rootClosed = false;
-    if (this.unused.has(this.view, at, end)) return;
+    const kind = this.kinds.of(this.view, at, end);
+    if (kind && this.sink.skips(kind, this.view, at, end)) return;
     this.row = row;
     this.rowStart = at;
     if (closesItself(this.bytes, end)) this.emitRow(end);
@@ -159,6 +172,7 @@ export class RowFilter {
     const { from, to } = this.beats;
     this.beats = { from: 0, to: 0 };
     const row = this.bytes.subarray(this.rowStart, end);
-    this.onRow(to === 0 ? row : row.copyWithin(from, to).subarray(0, from - to));
+    const kept = to === 0 ? row : row.copyWithin(from, to).subarray(0, from - to);
+    this.sink.onRow(this.decoder.decode(kept));
   }
 }

@@ -17,6 +17,7 @@ import { ExportError, type ExportProblem } from './export-error';
 import {
   checkSize,
   readBytes,
+  streamWhile,
   type ChunkSink,
   type ExportFile,
   type XmlSource,
@@ -96,16 +97,16 @@ async function unpack(entry: FileEntry, sink: ChunkSink): Promise<void> {
 }
 
 async function openingOf(entry: FileEntry): Promise<Uint8Array> {
-  const enough = new Error('The opening has been read.');
   const chunks: Uint8Array[] = [];
   let length = 0;
-  await unpack(entry, async (chunk) => {
-    chunks.push(chunk);
-    length += chunk.length;
-    if (length >= LIMITS.openingBytes) throw enough;
-  }).catch((error: unknown) => {
-    if (error !== enough) throw error;
-  });
+  await streamWhile(
+    (sink) => unpack(entry, sink),
+    async (chunk) => {
+      chunks.push(chunk);
+      length += chunk.length;
+      return length < LIMITS.openingBytes;
+    },
+  );
   return joined(chunks).subarray(0, LIMITS.openingBytes);
 }
 
