@@ -44,7 +44,7 @@ export const heartStatistics = (average) =>
 
 /** A date as exports write it, this many minutes after the usual start. */
 export function dateAt(minute) {
-  const wall = new Date(START + (60 + minute) * 60_000).toISOString();
+  const wall = new Date(START + Math.round((60 + minute) * 60_000)).toISOString();
   return `${wall.slice(0, 10)} ${wall.slice(11, 19)} +0100`;
 }
 

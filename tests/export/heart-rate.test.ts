@@ -58,6 +58,14 @@ describe("a workout's heart rate comes from the records", () => {
     expect(averagesOf(await readRows(...rows))).toEqual([140, 160, 100, null]);
   });
 
+  test('a second apart and across the hour, with decimals', async () => {
+    const records = Array.from({ length: 3600 }, (_, second) =>
+      heartRate(second < 900 ? 99.1234 : 150, 30 + second / 60),
+    );
+    const found = await readRows(...records, run(30, 90));
+    expect(averagesOf(found)).toEqual([expect.closeTo((99.1234 + 3 * 150) / 4, 9)]);
+  });
+
   test('wherever in a long file the last of them ends', async () => {
     const long = heartRate(150, 0, 60, {}, metadata('Note', 'x'.repeat(3_000_000)));
     const found = await readRows(STEPS.repeat(9000), long, STEPS.repeat(9000), workout());

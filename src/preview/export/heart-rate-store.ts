@@ -1,11 +1,22 @@
 import type { HeartRateSample } from '@/engine/readings/heart-rate';
 import type { Instant, Span } from '@/engine/readings/samples';
 import { HOUR } from '@/engine/support/calendar';
+import { clamp } from '@/engine/support/stats';
+
+/**
+ * Ten years of runs are two million samples, so each is held as three whole numbers: how far into
+ * its hour it starts, its length, and its value to the four decimals that Health writes at most.
+ */
+const FIELDS = 3;
+const VALUE_SCALE = 10_000;
+const PAGE_LENGTH = 128 * FIELDS;
+const LARGEST = 2 ** 32 - 1;
 
 interface Hour {
   windows: Span[];
-  /** Start, end and value of each sample. Objects would take four times the memory. */
-  numbers: number[];
+  pages: Uint32Array[];
+  /** How much of the last page is in use. */
+  filled: number;
 }
 
 const hourOf = (at: Instant): number => Math.floor(at / HOUR);
@@ -21,7 +32,7 @@ export class HeartRateStore {
       for (let hour = hourOf(window.start); hour <= hourOf(window.end); hour++) {
         const known = this.hours.get(hour);
         if (known) known.windows.push(window);
-        else this.hours.set(hour, { windows: [window], numbers: [] });
+        else this.hours.set(hour, { windows: [window], pages: [], filled: 0 });
       }
     }
   }
@@ -32,18 +43,31 @@ export class HeartRateStore {
 
   /** Takes a sample that it wants. */
   add({ start, end, value }: HeartRateSample): void {
-    this.hours.get(hourOf(start))?.numbers.push(start, end, value);
+    const hour = this.hours.get(hourOf(start));
+    if (!hour) return;
+    let page = hour.pages[hour.pages.length - 1];
+    if (!page || hour.filled === PAGE_LENGTH) {
+      hour.pages.push((page = new Uint32Array(PAGE_LENGTH)));
+      hour.filled = 0;
+    }
+    page[hour.filled++] = start - hourOf(start) * HOUR;
+    page[hour.filled++] = Math.min(end - start, LARGEST);
+    page[hour.filled++] = clamp(Math.round(value * VALUE_SCALE), 0, LARGEST);
     this.size++;
   }
 
   startingIn(window: Span): HeartRateSample[] {
     const samples: HeartRateSample[] = [];
     for (let hour = hourOf(window.start); hour <= hourOf(window.end); hour++) {
-      const numbers = this.hours.get(hour)?.numbers ?? [];
-      for (let at = 0; at < numbers.length; at += 3) {
-        const [start = NaN, end = NaN, value = NaN] = numbers.slice(at, at + 3);
-        if (holds(window, start)) samples.push({ start, end, value });
-      }
+      const { pages = [], filled = 0 } = this.hours.get(hour) ?? {};
+      pages.forEach((page, index) => {
+        const length = index === pages.length - 1 ? filled : PAGE_LENGTH;
+        for (let at = 0; at < length; at += FIELDS) {
+          const start = hour * HOUR + (page[at] ?? 0);
+          const [end, value] = [start + (page[at + 1] ?? 0), (page[at + 2] ?? 0) / VALUE_SCALE];
+          if (holds(window, start)) samples.push({ start, end, value });
+        }
+      });
     }
     return samples;
   }
