@@ -1,6 +1,7 @@
 import type { ExpoConfig } from 'expo/config';
 
 import { firebaseFile } from './plugins/firebase-file';
+import { legalLinks } from './plugins/legal-links';
 import { palette } from './plugins/theme';
 
 const bundleIdentifier = process.env.IOS_BUNDLE_ID || 'com.example.hradvisor';
@@ -48,6 +49,7 @@ const config: ExpoConfig = {
     config: { usesNonExemptEncryption: false },
     entitlements: {
       'com.apple.developer.healthkit': true,
+      'com.apple.developer.healthkit.background-delivery': true,
       'com.apple.security.application-groups': [appGroup],
     },
     infoPlist: {
@@ -76,7 +78,7 @@ const config: ExpoConfig = {
     themeColor: palette.page,
     backgroundColor: palette.page,
   },
-  extra: { eas: { projectId: process.env.EAS_PROJECT_ID || undefined } },
+  extra: { legalLinks, eas: { projectId: process.env.EAS_PROJECT_ID || undefined } },
   plugins: [
     ['expo-router', { sitemap: false }],
     [
@@ -88,6 +90,7 @@ const config: ExpoConfig = {
       // Current iOS needs scenes at launch, and Firebase's Swift packages need dynamic frameworks.
       { ios: { enableSceneSupport: true, ...(firebaseFile && { useFrameworks: 'dynamic' }) } },
     ],
+    './plugins/with-background-launch.ts',
     './plugins/without-push.ts',
     './plugins/with-source-map.ts',
     ...(firebaseFile ? firebasePlugins : []),

@@ -1,9 +1,8 @@
 /** A workout's heart rate, by one rule for the phone and for exports. */
 import { RULES } from '../rules';
-import { DAY, MINUTE } from '../support/calendar';
+import { DAY, MINUTE, type Instant, type Span } from '../support/calendar';
 import { distinctBy, sortedBy } from '../support/collections';
 import { within } from '../support/stats';
-import type { Instant, Span } from './samples';
 
 const { validBpm, sampleCoversMin, leastCoverage } = RULES.workoutHeartRate;
 const SAMPLE_COVERS = sampleCoversMin * MINUTE;

@@ -1,6 +1,7 @@
 /** The second pass over an export: the heart-rate records of workouts that have no average. */
 import { averageHeartRate, heartRateWindow } from '@/engine/readings/heart-rate';
-import type { Span, WorkoutSample } from '@/engine/readings/samples';
+import type { WorkoutSample } from '@/engine/readings/samples';
+import type { Span } from '@/engine/support/calendar';
 
 import { ExportError } from './export-error';
 import { HeartRateStore } from './heart-rate-store';

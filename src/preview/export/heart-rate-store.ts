@@ -1,6 +1,5 @@
 import type { HeartRateSample } from '@/engine/readings/heart-rate';
-import type { Instant, Span } from '@/engine/readings/samples';
-import { HOUR } from '@/engine/support/calendar';
+import { HOUR, type Instant, type Span } from '@/engine/support/calendar';
 import { clamp } from '@/engine/support/stats';
 
 /**

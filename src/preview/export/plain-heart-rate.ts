@@ -2,7 +2,7 @@
  * Short cuts for a heart-rate record that is written exactly as Apple writes it, since an export
  * has millions. Each gives null for any other form, which is left to the parser.
  */
-import type { Instant } from '@/engine/readings/samples';
+import type { Instant } from '@/engine/support/calendar';
 
 import { ascii, viewStartsWith } from './bytes';
 import { HEART_RATE, TYPED_IN, type Row } from './rows';

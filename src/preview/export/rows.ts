@@ -2,15 +2,13 @@
 import { decode, type Attributes } from 'saxen';
 
 import type { HeartRateSample, PauseEvent } from '@/engine/readings/heart-rate';
-import { DAY, MINUTE, parseDate, yearOf } from '@/engine/support/calendar';
+import { DAY, MINUTE, parseDate, yearOf, type Instant, type Span } from '@/engine/support/calendar';
 import type {
   HeartSample,
-  Instant,
   QuantitySample,
   SampleType,
   SleepSample,
   SleepStage,
-  Span,
   WorkoutSample,
 } from '@/engine/readings/samples';
 

@@ -1,6 +1,7 @@
 /** The first pass over an export: every row that we use, other than heart-rate records. */
 import { movingSpans } from '@/engine/readings/heart-rate';
-import { noSamples, type Instant, type Samples } from '@/engine/readings/samples';
+import { noSamples, type Samples } from '@/engine/readings/samples';
+import type { Instant } from '@/engine/support/calendar';
 import { RULES } from '@/engine/rules';
 import { within } from '@/engine/support/stats';
 
