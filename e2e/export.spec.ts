@@ -44,6 +44,19 @@ test('an export shows the morning that replay prints, and survives a reload and 
   await expect(page.getByTestId('verdict-label')).toHaveText('Rest day');
 });
 
+test('the header says which morning it shows, and why later ones have no verdict', async ({
+  page,
+}) => {
+  await open(page, 'ready');
+  await choose(
+    page,
+    readFileSync(CASE, 'utf8').replace(/(?<=<ExportDate value=")[\d-]+/, '2026-06-25'),
+  );
+  await expect(page.getByTestId('today-date')).toHaveText(
+    'Your export’s latest morning with a verdict. The 8 days after it have no overnight HRV.',
+  );
+});
+
 test('unreadable rows are counted', async ({ page }) => {
   await open(page, 'ready');
   await choose(page, readFileSync(CASE, 'utf8').replace('value="50"', 'value="fifty"'));

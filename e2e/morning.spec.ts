@@ -71,14 +71,88 @@ test('adjust, send, adjust again, relaunch, undo', async ({ page }) => {
   await expect(title(page)).toHaveText('Easy run');
 });
 
-test('a caution leads with the easy run, which can then be sent', async ({ page }) => {
+test('a caution leads with the easy run, which can be sent, and quality is one tap away', async ({
+  page,
+}) => {
   await open(page, 'many-cautions');
-  await expect(page.getByTestId(/^caution-/)).toHaveCount(1);
-  await tap(page, 'more-cautions');
-  await expect(page.getByTestId(/^caution-/)).toHaveCount(3);
-  await tap(page, 'run-easy');
   await expect(title(page)).toHaveText('Easy run');
   await expect(page.getByTestId('send-to-watch')).toBeVisible();
+  await expect(page.getByTestId(/^caution-/)).toHaveCount(1);
+  await tap(page, 'more-cautions');
+  await expect(page.getByTestId(/^caution-/)).toHaveCount(2);
+  await tap(page, 'keep-quality');
+  await expect(title(page)).toHaveText('5 × 3 min intervals');
+  await tap(page, 'run-easy');
+  await expect(title(page)).toHaveText('Easy run');
+});
+
+for (const gap of [60, 250]) {
+  test(`a second tap after ${gap} ms does nothing, wherever it lands`, async ({ page }) => {
+    let timestamp = Date.now() / 1000;
+    // With the events' own times, so that a busy machine cannot stretch the gap.
+    async function doubleTap(testId: string) {
+      await page.getByTestId(testId).scrollIntoViewIfNeeded();
+      const box = (await page.getByTestId(testId).boundingBox())!;
+      const place = {
+        x: box.x + box.width / 2,
+        y: box.y + box.height / 2,
+        button: 'left',
+        clickCount: 1,
+      } as const;
+      const session = await page.context().newCDPSession(page);
+      for (const step of [5, gap / 1000]) {
+        timestamp += step;
+        for (const type of ['mousePressed', 'mouseReleased'] as const)
+          await session.send('Input.dispatchMouseEvent', { type, timestamp, ...place });
+        await page.waitForTimeout(300);
+      }
+    }
+    // On the real clock, since the test clock rewrites those times.
+    await page.goto('/?scenario=ready');
+    await settled(page);
+    await doubleTap('feel-tired');
+    await expect(page.getByTestId('feel-tired')).toBeChecked();
+    await doubleTap('adjust');
+    await expect(page.getByTestId('adjust-sheet')).toBeInViewport();
+    await page.keyboard.press('Escape');
+    await expect(page.getByTestId('adjust-sheet')).toHaveCount(0);
+    await page.getByTestId('tab-trends').press('Enter');
+    await doubleTap('locked-week');
+    await expect(page.getByTestId('buy')).toBeVisible();
+  });
+}
+
+test('a sheet closes from its backdrop, and opens again', async ({ page }) => {
+  await open(page, 'easy');
+  await tap(page, 'why-score');
+  await expect(page.getByTestId('score-sheet')).toBeInViewport();
+  await page.mouse.click(30, 30);
+  await expect(page.getByTestId('score-sheet')).toHaveCount(0);
+  await tap(page, 'adjust');
+  await expect(page.getByTestId('adjust-sheet')).toBeInViewport();
+});
+
+test('a reload the next day continues the scenario', async ({ page }) => {
+  await open(page, 'calibrating');
+  await page.clock.fastForward('24:00:00');
+  await page.reload();
+  await expect(page.getByTestId('verdict-reason')).toContainText('Calibrating, 5 of 7');
+});
+
+test('at 3 in the morning the sample runner’s night has ended', async ({ page }) => {
+  await page.clock.install({ time: new Date('2026-06-17T03:00:00+01:00') });
+  await page.goto('/?scenario=easy');
+  await expect(page.getByTestId('verdict-label')).toHaveText('Easy run');
+  await tap(page, 'factor-sleep');
+  await expect(page.getByTestId('factor-detail')).toContainText(/to 0[0-3]:\d\d/);
+});
+
+test('the preview never speaks of your watch', async ({ page }) => {
+  await open(page, 'easy');
+  for (const step of ['send-to-watch', 'feel-unwell', 'tab-settings']) {
+    await tap(page, step);
+    await expect(page.locator('#root')).not.toContainText(/your watch/i);
+  }
 });
 
 test('the next day starts without yesterday’s choices', async ({ page }) => {

@@ -4,7 +4,11 @@ import { SCENARIO_NAMES } from '../src/preview/sample/scenarios';
 
 export const MORNING = new Date('2026-06-17T07:12:00+01:00');
 
-export const tap = (page: Page, testId: string) => page.getByTestId(testId).click();
+/** Waits afterwards, as a person would: a quicker second tap in the same place is ignored. */
+export async function tap(page: Page, testId: string) {
+  await page.getByTestId(testId).first().click();
+  await page.waitForTimeout(370);
+}
 
 /** Opens a scenario at a fixed morning, and waits for its history to be filled in. */
 export async function open(page: Page, scenario: string) {
@@ -33,6 +37,7 @@ const onboarding = (steps: number) => async (page: Page) => {
 };
 
 const SUBSCRIBE = ['tab-trends', 'locked-year', 'buy', 'period-week'];
+const MANAGE = ['tab-settings', 'manage-subscription', 'buy', 'manage-subscription'];
 
 /** Every screen and state, and how to reach it. */
 export const VIEWS: Record<string, (page: Page) => Promise<void>> = {
@@ -47,6 +52,19 @@ export const VIEWS: Record<string, (page: Page) => Promise<void>> = {
   'today-unwell': after('easy', 'send-to-watch', 'feel-unwell'),
   'today-adjusted': after('easy', 'send-to-watch', 'adjust', 'option-easy-60'),
   'today-all-cautions': after('many-cautions', 'more-cautions'),
+  'today-kept-quality': after('hard-yesterday', 'keep-quality'),
+  'today-confirmed': after('my-week', 'feel-good'),
+  'today-better': after('unwell', 'feel-better'),
+  'today-left-out': after('ready', 'factor-hrv', 'leave-out-night', 'back'),
+  'sheet-mark': after('hard-yesterday', 'correct-effort'),
+  'week-on': after('my-week', 'tab-settings', 'your-week'),
+  'week-off': after('ready', 'tab-settings', 'your-week'),
+  'settings-max-hr': async (page) => {
+    await after('ready', 'tab-settings', 'zone-4')(page);
+    await page.getByTestId('max-hr').fill('300');
+    await tap(page, 'save-max-hr');
+    await expect(page.getByTestId('max-hr-error')).toBeVisible();
+  },
   'sheet-adjust': after('easy', 'adjust'),
   'sheet-score': after('low-hrv', 'why-score'),
   'sheet-delete': after('ready', 'tab-settings', 'delete-all'),
@@ -62,6 +80,12 @@ export const VIEWS: Record<string, (page: Page) => Promise<void>> = {
   'trends-paid': after('ready', ...SUBSCRIBE),
   'trends-year': after('ready', ...SUBSCRIBE, 'period-year'),
   'trends-paid-new': after('calibrating', ...SUBSCRIBE),
+  'trends-week-sheet': after('ready', ...SUBSCRIBE, 'half-year'),
+  'trends-hrv-stopped': after('hrv-stopped', ...SUBSCRIBE),
+  'trends-no-workouts': after('no-workouts', ...SUBSCRIBE, 'period-year'),
+  'today-touched': after('ready', 'hrv-chart-plot'),
+  'subscription-change': after('ready', ...MANAGE, 'plan-monthly'),
+  'subscription-cancelled': after('ready', ...MANAGE, 'cancel-subscription'),
   paywall: after('ready', 'tab-trends', 'period-year'),
   'paywall-error': after('ready', 'tab-trends', 'period-year', 'restore'),
   settings: after('ready', 'tab-settings', 'morning-notify'),

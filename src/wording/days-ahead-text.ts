@@ -34,7 +34,7 @@ export function moveText(guidance: Guidance): string {
         .join(' ');
     }
     case 'paused':
-      return 'Nothing. There is no need to make anything up.';
+      return 'Nothing needs making up.';
     case 'not-yet': {
       if (move.limit === 'load')
         return `The ${sessionTitle(move.session)}, until your week has room.`;
@@ -53,9 +53,7 @@ export function moveText(guidance: Guidance): string {
 export function keepText({ day, feeling, recommendation: { keep } }: Guidance): string {
   switch (keep.kind) {
     case 'resting':
-      return feeling === 'unwell'
-        ? 'Fluids, food and sleep. Your fitness will keep.'
-        : 'Your usual bedtime.';
+      return feeling === 'unwell' ? 'Fluids, food and sleep.' : 'Your usual bedtime.';
     case 'short-runs': {
       const until =
         keep.lastDay === null

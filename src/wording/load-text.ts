@@ -131,7 +131,7 @@ export function dropsOutText(guidance: Guidance): string | null {
   const day = forecastOf(guidance)?.dropsOut;
   if (!day) return null;
   const minutes = sum(day.workouts.map((workout) => workout.minutes));
-  return `${weekday(day.date)}’s ${duration(minutes)} drops out`;
+  return `Last ${weekday(day.date)}’s ${duration(minutes)} drops out`;
 }
 
 export function roomText({ recommendation: { roomMin } }: Guidance): string | null {

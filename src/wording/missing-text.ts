@@ -12,7 +12,7 @@ export function missingText(missing: Missing): Explanation {
     case 'calibrating':
       return {
         title: 'Learning your normal',
-        text: `A verdict compares last night with ${NIGHTS} earlier nights. ${WEAR}`,
+        text: WEAR,
       };
     case 'new-source':
       return {

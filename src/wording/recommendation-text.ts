@@ -121,6 +121,7 @@ export function shortNote(guidance: Guidance): string {
 /** What the body's signals say about an option that is harder than they call for. */
 export function harderText(guidance: Guidance, { outline }: Session): string | null {
   const { day, feeling, cautions, recommendation } = guidance;
+  if (recommendation.reason.kind === 'needs-good') return null;
   const caution = outline.kind === 'quality' ? cautions[0] : undefined;
   const against = caution ? `${cautionText(caution, guidance).short}. ` : '';
   const led = LEVEL[recommendation.recommended.outline.kind];

@@ -13,7 +13,7 @@ export const DISCLAIMER =
 export const HEALTH_PROBLEM: Record<ReadFailure | 'empty', Explanation> = {
   empty: {
     title: 'Health access needed',
-    text: 'Health returned nothing. Either this app is not allowed to read it, or nothing has been recorded in it.',
+    text: 'Health returned nothing. Either this app is not allowed to read it, or it holds no readings yet.',
   },
   locked: {
     title: 'Health is locked',

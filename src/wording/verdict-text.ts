@@ -155,7 +155,7 @@ export function changeText(points: number): string {
 export function heldText(day: Day): string | null {
   if (!scoringOf(day)?.heldAtEasy) return null;
   const why = statusOf('hrv', day) === 'ok' ? 'HRV is in its normal range' : 'HRV is not very low';
-  return `It holds at Easy: ${why}, and nothing else costs points.`;
+  return `Under ${RULES.score.easyFrom}, it holds at Easy: ${why}, and nothing else costs points.`;
 }
 
 export interface VerdictNote {

@@ -145,7 +145,7 @@ describe('the forecast', () => {
       hrv: 50,
       run: offset === 0 ? 0 : offset === -7 ? 150 : 40,
     }));
-    expect(dropsOutText(guide(samples))).toBe('Wednesday’s 2 h 30 drops out');
+    expect(dropsOutText(guide(samples))).toBe('Last Wednesday’s 2 h 30 drops out');
   });
 
   test('a choice that would go above the range says so', () => {

@@ -74,7 +74,7 @@ test('after a race no run is over 45 min, the first two days are walks, and noth
     morning(wednesday('long-120'), { [-days]: { run: 210, reserve: 0.8 } });
   expect([2, 3].map((days) => nameOf(after(days)))).toEqual(['walk 20', 'easy 45']);
   expect([moveText(after(3)), keepText(after(3))]).toEqual([
-    'Nothing. There is no need to make anything up.',
+    'Nothing needs making up.',
     'Runs easy and at most 45 min, through Thu 25 Jun.',
   ]);
 });

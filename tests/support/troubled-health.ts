@@ -85,6 +85,12 @@ export function troubledPhone(seed: number, troubles: readonly string[]) {
     added() {
       const offset = anyDay();
       const type = random.pick(['workouts', 'hrv', 'restingHr']);
+      // One heart cannot have two rates, so no two workouts share an evening.
+      if (
+        type === 'workouts' &&
+        rowsOn(type, offset).some(({ start }: any) => start === at(offset, 18))
+      )
+        return;
       if (type === 'workouts')
         world.workouts.push(
           trained(at(offset, 18), random.between(20, 300), {

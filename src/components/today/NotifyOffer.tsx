@@ -29,4 +29,4 @@ export function NotifyOffer(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ offer: { paddingHorizontal: space.lg, rowGap: space.xl } });
+const styles = StyleSheet.create({ offer: { paddingHorizontal: space.xs, rowGap: space.xl } });

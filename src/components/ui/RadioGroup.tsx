@@ -23,6 +23,8 @@ interface Props<Value> {
   onSelect(value: Value): void;
 }
 
+const MOST_IN_A_ROW = 5;
+
 /** One of a few, side by side. It saves at once. */
 export function RadioGroup<Value extends string | number>(props: Props<Value>): ReactElement {
   const { name, testID, options, selected, onSelect } = props;
@@ -40,6 +42,7 @@ export function RadioGroup<Value extends string | number>(props: Props<Value>): 
           style={[
             styles.option,
             !stacked && (detail ? layout.fill : styles.grow),
+            !stacked && options.length > MOST_IN_A_ROW && styles.third,
             value === selected && styles.selected,
           ]}
         >
@@ -65,6 +68,7 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   stacked: { flexDirection: 'column', flexWrap: 'nowrap' },
   grow: { flexGrow: 1, flexShrink: 1 },
+  third: { flexBasis: '30%' },
   option: {
     justifyContent: 'center',
     padding: space.sm,

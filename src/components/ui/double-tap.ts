@@ -2,7 +2,7 @@ import type { GestureResponderEvent } from 'react-native';
 
 import { size } from '@/theme';
 
-const DOUBLE_TAP_MS = 300;
+const DOUBLE_TAP_MS = 350;
 
 let last = { at: -Infinity, x: NaN, y: NaN };
 

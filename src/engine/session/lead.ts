@@ -85,10 +85,10 @@ function withinLimits(situation: Situation, lead: Lead): Lead {
     if (!broken) return replaced(lead, easyRun(minutes), keptReason(lead) ?? { kind: limit });
     limit = broken;
   }
-  return replaced(lead, SHORT_WALK, { kind: limit });
+  return replaced(lead, SHORT_WALK, keptReason(lead) ?? { kind: limit });
 }
 
-/** A caution explains a shorter easy run too, and matters more than the limit that sized it. */
+/** A caution explains a shorter session too, and matters more than the limit that sized it. */
 function keptReason({ reason }: Lead): Reason | null {
   return reason.kind === 'caution' ? reason : null;
 }
