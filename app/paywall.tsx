@@ -1,1 +1,1 @@
-export { PaywallScreen as default } from '@/components/trends/PaywallScreen';
+export { PaywallScreen as default } from '@/components/paywall/PaywallScreen';

@@ -75,7 +75,7 @@ export async function notifyWeekly(
   { day }: Guidance,
 ): Promise<void> {
   const { notifier } = context.services;
-  const { settings, permission, published, history, now, zone } = context.get();
+  const { settings, permission, published, history, log, now, zone } = context.get();
   const last = published.weekly;
   const waiting = last !== null && last.at > now;
   const monday = mondayOf(day.date);
@@ -83,7 +83,7 @@ export async function notifyWeekly(
 
   function schedule(weekStart: DayNumber, at: Instant): Promise<void> {
     const message = weeklyMessage(
-      summariseWeek(history, weekStart),
+      summariseWeek({ history, log }, weekStart),
       Math.min(countedThrough, weekStart + WEEK_DAYS - 1),
     );
     return recordAndSend(context, writer, { weekly: { weekStart, at } }, () =>
@@ -102,6 +102,6 @@ export async function notifyWeekly(
   const sent =
     last && (waiting ? last.weekStart === monday + WEEK_DAYS : last.weekStart === monday);
   const closesAt = weekClosesAt(monday, zone);
-  if (!sent && now < closesAt && judgedDays(summariseWeek(history, monday)) > 0)
+  if (!sent && now < closesAt && judgedDays(summariseWeek({ history, log }, monday)) > 0)
     await schedule(monday, closesAt);
 }

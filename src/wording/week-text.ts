@@ -1,21 +1,40 @@
-import { WEEK_DAYS } from '@/engine/support/calendar';
+import { WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
 import { RULES } from '@/engine/rules';
 import { roundWhole } from '@/engine/support/stats';
-import type { PeriodFigures, WeekSummary } from '@/engine/week/summary';
+import type { PeriodFigures, WeekRuns, WeekSummary } from '@/engine/week/summary';
 import type { FigureRow } from './factor-tables';
-import { count, duration, ms, orNone, whole } from './format';
+import { count, dateRange, duration, listOf, ms, orNone, whole } from './format';
+
+export function weekDates(monday: DayNumber): string {
+  return dateRange(monday, monday + WEEK_DAYS - 1);
+}
 
 export function judgedDays({ hardDays, easyDays, restDays }: WeekSummary): number {
   return hardDays + easyDays + restDays;
 }
 
 export function weekCountsText({ hardDays, easyDays, restDays }: WeekSummary): string {
-  return `${hardDays} hard, ${easyDays} easy and ${count(restDays, 'rest day')}`;
+  return `Advised: ${hardDays} hard, ${easyDays} easy and ${count(restDays, 'rest day')}`;
 }
 
-export function missingDaysText(week: WeekSummary): string | null {
-  const missing = WEEK_DAYS - judgedDays(week);
-  return missing === 0 ? null : `${count(missing, 'day')} had no verdict.`;
+export function runsText(runs: WeekRuns | null): string {
+  if (runs === null) return 'Health is not sharing workouts, so your runs are unknown.';
+  const { hardDays, easyDays } = runs;
+  const parts = [
+    ...(hardDays > 0 ? [`hard on ${count(hardDays, 'day')}`] : []),
+    ...(easyDays > 0 ? [`easy on ${count(easyDays, 'day')}`] : []),
+  ];
+  return parts.length === 0 ? 'No runs were recorded.' : `You ran ${listOf(parts)}.`;
+}
+
+export function missingDaysText(week: WeekSummary, unreadDays = 0): string | null {
+  const missing = WEEK_DAYS - judgedDays(week) - unreadDays;
+  const lines = [
+    missing > 0 && `${count(missing, 'day')} had no verdict.`,
+    unreadDays > 0 &&
+      `${count(unreadDays, 'day')} ${unreadDays === 1 ? 'is' : 'are'} not read yet.`,
+  ];
+  return lines.filter(Boolean).join(' ') || null;
 }
 
 export function recoveryText({ avgScore, prior }: WeekSummary): string | null {

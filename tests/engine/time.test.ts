@@ -47,7 +47,7 @@ test.each([
 
 test('a week counts its verdicts, and compares with the three weeks before', () => {
   const history = replay(diary(-60, { [-4]: { hrv: null }, [-3]: { hrv: 30 } }));
-  const week = summariseWeek(history, mondayOf(TODAY) - 7);
+  const week = summariseWeek({ history, log: new Map() }, mondayOf(TODAY) - 7);
   expect(week).toMatchObject({
     hardDays: 2,
     easyDays: 3,
@@ -59,9 +59,10 @@ test('a week counts its verdicts, and compares with the three weeks before', () 
 
 test('bedtimes of 23:50 and 00:10 are 20 minutes apart', () => {
   const sleep = [slept(at(-1, -1 / 6), at(-1, 7)), slept(at(0, 1 / 6), at(0, 7))];
-  expect(summariseWeek(replay({ sleep }), mondayOf(TODAY)).sleepRegularityMin).toBeCloseTo(
-    Math.sqrt(200),
-  );
+  expect(
+    summariseWeek({ history: replay({ sleep }), log: new Map() }, mondayOf(TODAY))
+      .sleepRegularityMin,
+  ).toBeCloseTo(Math.sqrt(200));
 });
 
 test('sleep owed adds up shortfalls, and a long night pays none back', () => {

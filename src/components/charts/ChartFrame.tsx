@@ -1,13 +1,30 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
+import { Text, type TextProps } from 'react-native-svg';
 
-import { space, size } from '@/theme';
+import { clamp } from '@/engine/support/stats';
+import { palette, space, size, typography } from '@/theme';
 import { layout } from '../ui/layout';
 import { AppText } from '../ui/AppText';
 
 /** The width inside a card. Working it out saves the second render that measuring would take. */
 export function useCardWidth(): number {
   return Math.min(useWindowDimensions().width, size.column) - 4 * space.lg - 2;
+}
+
+/** Which of `count` columns, each `step` wide, a touch on a `touchArea` is nearest to. */
+export function columnAt(
+  { nativeEvent }: GestureResponderEvent,
+  step: number,
+  count: number,
+): number {
+  return clamp(Math.floor(nativeEvent.locationX / step), 0, count - 1);
+}
+
+/** Text inside a drawing. */
+export function AxisLabel(props: TextProps): ReactElement {
+  const { fontFamily, fontSize } = typography.small;
+  return <Text fill={palette.textMuted} fontFamily={fontFamily} fontSize={fontSize} {...props} />;
 }
 
 interface Props {
@@ -34,3 +51,6 @@ export function ChartFrame({ spoken, ends, children }: Props): ReactElement {
     </View>
   );
 }
+
+// A touch is placed within the view that it lands on, so none may land on the marks inside.
+export const { touchArea } = StyleSheet.create({ touchArea: { pointerEvents: 'box-only' } });

@@ -1,52 +1,36 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
-import { normalBand } from '@/engine/verdict/baseline';
 import type { Day } from '@/engine/day';
-import { seriesSummary } from '@/wording/chart-text';
-import { ms, orNone } from '@/wording/format';
-import { EmptyState } from '../ui/EmptyState';
-import { Card } from '../ui/Card';
-import { AppText } from '../ui/AppText';
-import { layout } from '../ui/layout';
-import { endsOf, LineChart } from './LineChart';
+import { nightlyHrv } from '@/engine/week/series';
+import { READING_LABEL } from '@/wording/chart-text';
+import { ms } from '@/wording/format';
+import { ChartCard } from './ChartCard';
 
-/** Overnight HRV, each night against the normal range that it was judged by. */
-export function HrvChart({
-  nights,
-  testID,
-}: {
+interface Props {
   nights: readonly Day[];
   testID: string;
-}): ReactElement {
-  const title = `HRV · ${nights.length} nights`;
-  const readings = nights.map((night) => {
-    const [value, band] = [night.hrv?.ms ?? null, normalBand(night.baseline)];
-    return { value, band, flagged: value !== null && band !== null && value < band[0] };
-  });
-  if (readings.every(({ value }) => value === null)) {
-    return (
-      <Card testID={testID} title={title}>
-        <EmptyState
-          icon="pulse"
-          title={`No HRV in these ${nights.length} nights`}
-          text="Each night that an Apple Watch records appears here."
-        />
-      </Card>
-    );
-  }
-  const { value, band } = readings[readings.length - 1] ?? {};
-  const amber = readings.some(({ flagged }) => flagged) ? ' Amber: below.' : '';
-  const caption = band
-    ? `Band: normal range.${amber}`
-    : `Your normal range appears once there is a baseline.${amber}`;
-  return (
-    <Card testID={testID} title={title} value={orNone(value, ms)} style={layout.stackSm}>
-      <LineChart
-        readings={readings}
-        ends={endsOf(nights)}
-        spoken={`${seriesSummary(title, readings, ms)} ${caption}`}
-      />
-      <AppText variant="small">{caption}</AppText>
-    </Card>
-  );
+  /** Heads with the latest reading and its date, in place of last night's value alone. */
+  dated?: boolean;
 }
+
+/** Overnight HRV, each night against the normal range that it was judged by. */
+export const HrvChart = memo(function HrvChart({ nights, testID, dated }: Props): ReactElement {
+  const readings = nightlyHrv(nights);
+  const range = readings.some(({ band }) => band)
+    ? 'Band: normal range.'
+    : 'Your normal range appears once there is a baseline.';
+  return (
+    <ChartCard
+      testID={testID}
+      title={`HRV · ${nights.length} nights`}
+      subject="hrv"
+      days={nights}
+      period={`these ${nights.length} nights`}
+      readings={readings}
+      format={ms}
+      label={READING_LABEL.night}
+      caption={`${range}${readings.some(({ flagged }) => flagged) ? ' Amber: below.' : ''}`}
+      brief={!dated}
+    />
+  );
+});

@@ -1,39 +1,30 @@
 import type { ReactElement } from 'react';
-import Svg, { Path, Text } from 'react-native-svg';
+import { View, type GestureResponderEvent } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { present } from '@/engine/support/collections';
-import { palette, tone, typography } from '@/theme';
-import { dayAndMonth, monthAndYear, whole } from '@/wording/format';
-import { ChartFrame, useCardWidth } from './ChartFrame';
-import { dotPath, linePath, stretches, type Point } from './paths';
+import type { Reading } from '@/engine/week/series';
+import { palette, tone } from '@/theme';
+import { endLabels } from '@/wording/chart-text';
+import { whole } from '@/wording/format';
+import { AxisLabel, ChartFrame, columnAt, touchArea, useCardWidth } from './ChartFrame';
+import { boxPath, dotPath, linePath, stretches, type Point } from './paths';
 
 const HEIGHT = 104;
 const AXIS_WIDTH = 30;
 const INSET = 8;
 
-export interface Reading {
-  value: number | null;
-  /** The normal range at this point. */
-  band?: readonly [number, number] | null;
-  /** Draws the dot in a warning colour. It lies outside the band too, so colour is not alone. */
-  flagged?: boolean;
-}
-
 interface Props {
+  testID: string;
   readings: readonly Reading[];
-  ends: [string, string];
   spoken: string;
-}
-
-/** Labels for the first and last of a run of days. */
-export function endsOf(days: readonly { date: number }[]): [string, string] {
-  const [first, last] = [days[0]?.date ?? 0, days[days.length - 1]?.date ?? 0];
-  const label = last - first > 300 ? monthAndYear : dayAndMonth;
-  return [label(first), label(last)];
+  marked: Reading | undefined;
+  /** Undefined when the touch turns out to be a scroll. */
+  onTouch(reading: Reading | undefined): void;
 }
 
 /** Needs at least one value. The scale fits the data and does not start at zero. */
-export function LineChart({ readings, ends, spoken }: Props): ReactElement {
+export function LineChart({ testID, readings, spoken, marked, onTouch }: Props): ReactElement {
   const width = useCardWidth();
   const levels = readings.flatMap(({ value, band }) => [value, ...(band ?? [])]).filter(present);
   const low = Math.floor(Math.min(...levels));
@@ -65,33 +56,45 @@ export function LineChart({ readings, ends, spoken }: Props): ReactElement {
       )
       .join('');
 
+  const touch = (event: GestureResponderEvent): void =>
+    onTouch(readings[columnAt(event, step, readings.length)]);
+  const markedAt = marked ? readings.indexOf(marked) : null;
+  const markedPoint = markedAt === null ? null : points[markedAt];
+
   return (
-    <ChartFrame spoken={spoken} ends={ends}>
-      <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`}>
-        <Path d={bands.join('')} fill={tone.green.background} />
-        <Path
-          d={stretches(points).map(linePath).join('')}
-          fill="none"
-          stroke={palette.textMuted}
-          strokeWidth={1.5}
-          strokeLinejoin="round"
-        />
-        <Path d={dots(false)} fill={palette.text} />
-        <Path d={dots(true)} fill={palette.easy} />
-        {[low, high].map((level) => (
-          <Text
-            key={level}
-            x={width}
-            y={y(level) + 4}
-            textAnchor="end"
-            fill={palette.textMuted}
-            fontFamily={typography.small.fontFamily}
-            fontSize={typography.small.fontSize}
-          >
-            {whole(level)}
-          </Text>
-        ))}
-      </Svg>
+    <ChartFrame spoken={spoken} ends={endLabels(readings)}>
+      <View
+        testID={testID}
+        style={touchArea}
+        onStartShouldSetResponder={() => true}
+        onResponderGrant={touch}
+        onResponderMove={touch}
+        onResponderTerminate={() => onTouch(undefined)}
+      >
+        <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`}>
+          <Path d={bands.join('')} fill={tone.green.background} />
+          {markedAt !== null && (
+            <Path d={boxPath([x(markedAt), HEIGHT / 2], 1, HEIGHT)} fill={palette.textMuted} />
+          )}
+          <Path
+            d={stretches(points).map(linePath).join('')}
+            fill="none"
+            stroke={palette.textMuted}
+            strokeWidth={1.5}
+            strokeLinejoin="round"
+          />
+          <Path d={dots(false)} fill={palette.text} />
+          <Path d={dots(true)} fill={palette.easy} />
+          {markedPoint && (
+            <Path d={dotPath(markedPoint, radius + 3)} fill="none" stroke={palette.text} />
+          )}
+          {[low, high].map((level) => (
+            <AxisLabel key={level} x={width} y={y(level) + 4} textAnchor="end">
+              {whole(level)}
+            </AxisLabel>
+          ))}
+        </Svg>
+      </View>
     </ChartFrame>
   );
 }

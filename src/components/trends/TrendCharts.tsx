@@ -1,131 +1,91 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
-import { hrvOf, type Metric } from '@/engine/verdict/baseline';
 import type { Day } from '@/engine/day';
-import { balancedRange, loadPosition, sleepShortfall } from '@/engine/verdict/verdict';
-import { sleepOwed, weeklyMeans } from '@/engine/week/summary';
+import { hasRatio } from '@/engine/load/outlook';
+import { hrvOf } from '@/engine/verdict/baseline';
+import { sleepShortfall } from '@/engine/verdict/verdict';
+import { dailyLoad, weeklyMeans, weeklyPeaks } from '@/engine/week/series';
+import { sleepOwed } from '@/engine/week/summary';
 import { palette } from '@/theme';
-import { seriesSummary } from '@/wording/chart-text';
-import { decimal, duration, ms, whole } from '@/wording/format';
+import { PAST_YEAR, READING_LABEL } from '@/wording/chart-text';
+import { decimal, duration, ms, NO_VALUE, whole } from '@/wording/format';
 import { BALANCED_TEXT } from '@/wording/load-text';
+import { ChartCard } from '../charts/ChartCard';
 import { DayBars } from '../charts/DayBars';
-import { endsOf, LineChart, type Reading } from '../charts/LineChart';
-import { EmptyState } from '../ui/EmptyState';
-import type { IconName } from '../ui/Icon';
-import { Card } from '../ui/Card';
+import { NothingToShow } from '../charts/NothingToShow';
 import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+
+export type Period = 'week' | 'year';
 
 interface Days {
   days: readonly Day[];
 }
 
-interface TrendProps extends Days {
-  testID: string;
-  title: string;
-  readings: Reading[];
-  format(value: number): string;
-  caption: string;
-  empty: { icon: IconName; title: string; text: string };
-}
-
-function Trend({
-  testID,
-  title,
-  days,
-  readings,
-  format,
-  caption,
-  empty,
-}: TrendProps): ReactElement {
-  const latest = readings.filter(({ value }) => value !== null).pop()?.value ?? null;
-  return (
-    <Card testID={testID} title={title} value={latest === null ? undefined : format(latest)}>
-      {latest === null ? (
-        <EmptyState {...empty} />
-      ) : (
-        <>
-          <LineChart
-            readings={readings}
-            ends={endsOf(days)}
-            spoken={seriesSummary(title, readings, format)}
-          />
-          <AppText variant="small">{caption}</AppText>
-        </>
-      )}
-    </Card>
-  );
-}
-
-const byWeek = (days: readonly Day[], metric: Metric): Reading[] =>
-  weeklyMeans(days, metric).map((value) => ({ value }));
-
 export function HrvYear({ days }: Days): ReactElement {
-  const empty = {
-    icon: 'pulse',
-    title: 'No HRV yet',
-    text: 'Wear your Apple Watch to bed and each week appears here.',
-  } as const;
   return (
-    <Trend
+    <ChartCard
       testID="hrv-year"
       title="HRV · year"
+      subject="hrv"
       days={days}
-      readings={byWeek(days, hrvOf)}
+      period={PAST_YEAR}
+      readings={weeklyMeans(days, hrvOf)}
       format={ms}
+      label={READING_LABEL.weekMean}
       caption="Each dot is one week’s average."
-      empty={empty}
     />
   );
 }
 
-export function Vo2Trend({ days }: Days): ReactElement {
-  const empty = {
-    icon: 'speedometer',
-    title: 'No VO2 max yet',
-    text: 'Your watch estimates it on outdoor runs and brisk walks.',
-  } as const;
-  const readings = byWeek(days, (day) => day.vo2Max?.value);
+export const Vo2Trend = memo(function Vo2Trend({ days }: Days): ReactElement {
   return (
-    <Trend
+    <ChartCard
       testID="vo2-trend"
       title="VO2 max · year"
+      subject="vo2"
       days={days}
-      readings={readings}
+      period={PAST_YEAR}
+      readings={weeklyMeans(days, (day) => day.vo2Max?.value)}
       format={decimal}
+      label={READING_LABEL.weekMean}
       caption="Weekly averages, in ml/(kg·min)."
-      empty={empty}
     />
   );
-}
+});
 
-export function LoadTrend({ days, period }: Days & { period: string }): ReactElement {
-  const empty = {
-    icon: 'barbell',
-    title: 'No usual week yet',
-    text: 'The chart starts after a few weeks of recorded workouts.',
-  } as const;
-  const trained = days.some((day) => day.sevenDayLoad > 0);
-  const readings = days.map(({ sevenDayLoad, baseline: { usualWeekLoad: usual } }) => ({
-    value: usual !== null && trained ? sevenDayLoad : null,
-    band: usual === null ? null : balancedRange(usual),
-    flagged: usual !== null && loadPosition(sevenDayLoad, usual) === 'above',
-  }));
-  const caption = `Each dot is the load of the 7 days before it. The band is balanced: ${BALANCED_TEXT} your usual week.`;
+export function LoadTrend({ days, period }: Days & { period: Period }): ReactElement {
+  const year = period === 'year';
+  const readings = year ? weeklyPeaks(dailyLoad(days)) : dailyLoad(days);
+  const inRatios = days.some(({ baseline }) => hasRatio(baseline.usualWeekLoad));
+  const caption = [
+    year
+      ? 'Each dot is a week’s peak 7-day load.'
+      : 'Each dot is the load of the 7 days before it.',
+    `The band is balanced${inRatios ? `: ${BALANCED_TEXT}` : ' for'} your usual week.`,
+    readings.some(({ flagged }) => flagged) && 'Amber: above it.',
+  ];
   return (
-    <Trend
+    <ChartCard
       testID="load-trend"
       title={`Training load · ${period}`}
+      subject="load"
       days={days}
+      period={year ? PAST_YEAR : `these ${days.length} days`}
       readings={readings}
       format={whole}
-      caption={caption}
-      empty={empty}
+      label={year ? READING_LABEL.peakLoad : READING_LABEL.load}
+      caption={caption.filter(Boolean).join(' ')}
     />
   );
 }
 
-export function SleepOwed({ days }: Days): ReactElement {
+export const SleepOwed = memo(function SleepOwed({ days }: Days): ReactElement {
   const owed = sleepOwed(days);
+  const bars = days.map((day) => ({ day: day.date, value: sleepShortfall(day) }));
+  const unknown = bars.some(({ value }) => value === null)
+    ? ` One marked ${NO_VALUE} is unknown, and is not counted.`
+    : '';
   return (
     <Card
       testID="sleep-owed-week"
@@ -133,23 +93,15 @@ export function SleepOwed({ days }: Days): ReactElement {
       value={owed === null ? undefined : duration(owed)}
     >
       {owed === null ? (
-        <EmptyState
-          icon="bed"
-          title="No usual night yet"
-          text="After a week of recorded sleep, short nights add up here."
-        />
+        <NothingToShow subject="sleep" days={days} period={`these ${days.length} nights`} />
       ) : (
         <>
-          <DayBars
-            name="Minutes owed"
-            fill={palette.rest}
-            bars={days.map((day) => ({ day: day.date, value: sleepShortfall(day) }))}
-          />
+          <DayBars name="Minutes owed" fill={palette.rest} bars={bars} />
           <AppText variant="small">
-            Minutes short of your usual range. A night inside it owes nothing.
+            {`Minutes short of your usual range. A night inside it owes nothing.${unknown}`}
           </AppText>
         </>
       )}
     </Card>
   );
-}
+});

@@ -1,39 +1,32 @@
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { View, type LayoutRectangle, type ScrollView } from 'react-native';
+import { StyleSheet, View, type LayoutRectangle, type ScrollView } from 'react-native';
 
-import { WEEK_DAYS, weekdayOf } from '@/engine/support/calendar';
-import { daysEnding, type Day } from '@/engine/day';
-import { RULES } from '@/engine/rules';
-import { lastClosedWeek, summariseWeek } from '@/engine/week/summary';
-import { FREE_DAYS } from '@/services/billing/billing';
 import { advisor, useApp, usePro } from '@/state/instance';
-import { palette, space } from '@/theme';
+import { palette, space, tone } from '@/theme';
 import { HrvChart } from '../charts/HrvChart';
+import { useUnread } from '../charts/use-unread';
+import { PAID_CARD_NAMES, PAID_CARDS, type PaidCard } from '../paywall/paid-cards';
 import { FillProgress } from '../shell/FillProgress';
+import { ListCard, SectionTitle } from '../ui/Card';
 import { EmptyState } from '../ui/EmptyState';
-import { RadioGroup } from '../ui/RadioGroup';
 import { Icon } from '../ui/Icon';
 import { IconRow } from '../ui/IconRow';
+import { Note } from '../ui/Note';
+import { RadioGroup } from '../ui/RadioGroup';
 import { Screen } from '../ui/Screen';
-import { ListCard } from '../ui/Card';
 import { Touchable } from '../ui/Touchable';
-import { PAID_CARD_NAMES, PAID_CARDS, type PaidCard } from './paid-cards';
-import { HrvYear, LoadTrend, SleepOwed, Vo2Trend } from './TrendCharts';
+import { HrvYear, LoadTrend, SleepOwed, Vo2Trend, type Period } from './TrendCharts';
+import { useClosedWeek, useTrendDays } from './use-trends';
 import { VerdictStrip } from './VerdictStrip';
 import { WeekBreakdown } from './WeekBreakdown';
 import { WeekSummaryCard } from './WeekSummaryCard';
 import { YearOfVerdicts } from './YearOfVerdicts';
 
-type Period = 'week' | 'year';
-
 const PERIODS = [
   { value: 'week', label: 'Week' },
   { value: 'year', label: 'Year' },
 ] as const;
-
-const YEAR_WEEKS = 52;
-const PAID_HRV_NIGHTS = 60;
 
 function LockedCard({ name, onPress }: { name: PaidCard; onPress(): void }): ReactElement {
   return (
@@ -53,44 +46,38 @@ function LockedCard({ name, onPress }: { name: PaidCard; onPress(): void }): Rea
 
 export function TrendsScreen(): ReactElement {
   const pro = usePro();
-  const history = useApp((state) => state.history);
-  const today = useApp((state) => state.today);
+  const empty = useApp((state) => state.history.size === 0);
+  const problem = useApp((state) => state.problem);
   const source = useApp((state) => state.source);
-  const closedWeek = useApp(({ now, zone }) => lastClosedWeek(source?.asOf(now) ?? now, zone));
+  const { why } = useUnread();
+  const days = useTrendDays();
+  const week = useClosedWeek();
   const [wanted, setWanted] = useState<Period>('week');
   const scrollRef = useRef<ScrollView>(null);
   const tapped = useRef<PaidCard | null>(null);
   useEffect(() => void (pro && advisor.loadYear()), [pro, source]);
 
-  const last = (count: number): Day[] => daysEnding(history, today, count);
-  const year = last((YEAR_WEEKS - 1) * WEEK_DAYS + weekdayOf(today) + 1);
-  const week = summariseWeek(history, closedWeek);
-
-  if (history.size === 0) {
+  if (empty) {
     return (
       <Screen testID="trends" title="Trends">
-        <EmptyState
-          testID="trends-empty"
-          icon="trending-up"
-          title="Nothing here yet"
-          text="Trends fill in once Health has been read on the Today tab."
-        />
+        <EmptyState testID="trends-empty" icon="trending-up" {...why} />
       </Screen>
     );
   }
 
   const period = pro ? wanted : 'week';
-  const loadDays =
-    period === 'week'
-      ? last(WEEK_DAYS)
-      : year.filter(({ date: day }) => (today - day) % WEEK_DAYS === 0);
-  const open: Record<PaidCard, ReactElement | false> = {
-    hrv: <HrvChart testID="hrv-60" nights={last(PAID_HRV_NIGHTS)} />,
-    vo2: <Vo2Trend days={year} />,
-    sleep: <SleepOwed days={last(RULES.sleep.owedNights)} />,
-    week: <WeekBreakdown week={week} />,
-    year: period === 'week' && <YearOfVerdicts days={year} />,
-    load: <LoadTrend period={period} days={loadDays} />,
+  const open: Record<PaidCard, ReactElement> = {
+    year: (
+      <>
+        <YearOfVerdicts days={days.year} />
+        {period === 'year' && <HrvYear days={days.year} />}
+      </>
+    ),
+    hrv: <HrvChart testID="hrv-60" nights={days.paidHrv} dated />,
+    load: <LoadTrend key={period} period={period} days={days[period]} />,
+    vo2: <Vo2Trend days={days.year} />,
+    sleep: <SleepOwed days={days.sleep} />,
+    week: <WeekBreakdown {...week} />,
   };
 
   function choose(next: Period): void {
@@ -115,7 +102,12 @@ export function TrendsScreen(): ReactElement {
   return (
     <Screen testID="trends" title="Trends" scrollRef={scrollRef}>
       <FillProgress />
-      <WeekSummaryCard week={week} />
+      {problem && (
+        <Note testID="trends-problem" icon="alert-circle" tone={tone.amber} title={why.title}>
+          {why.text}
+        </Note>
+      )}
+      <WeekSummaryCard {...week} />
       <RadioGroup
         name="Period"
         testID="period"
@@ -123,28 +115,30 @@ export function TrendsScreen(): ReactElement {
         selected={period}
         onSelect={choose}
       />
-      {period === 'week' ? (
+      {period === 'week' && (
         <>
-          <VerdictStrip days={last(FREE_DAYS.verdicts)} />
-          <HrvChart testID="trends-hrv" nights={last(FREE_DAYS.hrv)} />
-        </>
-      ) : (
-        <>
-          <YearOfVerdicts days={year} />
-          <HrvYear days={year} />
+          <VerdictStrip
+            days={days.week}
+            heading={<SectionTitle>{`Verdicts · ${days.week.length} days`}</SectionTitle>}
+          />
+          <HrvChart testID="trends-hrv" nights={days.hrv} dated />
         </>
       )}
-      {PAID_CARD_NAMES.map((name) => {
-        if (!pro) return <LockedCard key={name} name={name} onPress={() => unlock(name)} />;
-        const card = open[name];
-        return (
-          card && (
-            <View key={name} onLayout={({ nativeEvent }) => keepInView(name, nativeEvent.layout)}>
-              {card}
-            </View>
-          )
-        );
-      })}
+      {PAID_CARD_NAMES.map((name) =>
+        pro ? (
+          <View
+            key={name}
+            style={styles.cards}
+            onLayout={({ nativeEvent }) => keepInView(name, nativeEvent.layout)}
+          >
+            {open[name]}
+          </View>
+        ) : (
+          <LockedCard key={name} name={name} onPress={() => unlock(name)} />
+        ),
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ cards: { gap: space.lg } });

@@ -1,25 +1,27 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DayNumber } from '@/engine/support/calendar';
-import { hasVerdict, type Day } from '@/engine/day';
-import { space, tierTone } from '@/theme';
-import { longDate } from '@/wording/format';
-import { reasonOf, verdictLine } from '@/wording/verdict-text';
+import type { Day } from '@/engine/day';
+import { WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
+import { space } from '@/theme';
 import { DayCircle, spokenDay } from '../charts/DayCircle';
 import { layout } from '../ui/layout';
-import { Card, SectionTitle } from '../ui/Card';
 import { Touchable } from '../ui/Touchable';
-import { AppText } from '../ui/AppText';
+import { DayReason } from './DayReason';
+
+interface Props {
+  /** A week, or as much of one as has passed. */
+  days: readonly Day[];
+  heading: ReactNode;
+}
 
 /** A day opens its reason. */
-export function VerdictStrip({ days }: { days: readonly Day[] }): ReactElement {
+export function VerdictStrip({ days, heading }: Props): ReactElement {
   const [chosen, setChosen] = useState<DayNumber | null>(null);
-  const open = days.find(({ date: day }) => day === chosen) ?? days[days.length - 1];
-  const judged = open !== undefined && hasVerdict(open.verdict.tier);
+  const open = days.find(({ date }) => date === chosen) ?? days[days.length - 1];
   return (
     <View testID="verdict-strip" style={layout.stackSm}>
-      <SectionTitle>{`Verdicts · ${days.length} days`}</SectionTitle>
+      {heading}
       <View role="radiogroup" aria-label="Day" style={styles.strip}>
         {days.map((day) => (
           <Touchable
@@ -29,30 +31,19 @@ export function VerdictStrip({ days }: { days: readonly Day[] }): ReactElement {
             aria-checked={day === open}
             aria-label={spokenDay(day)}
             onPress={() => setChosen(day.date)}
-            style={layout.fill}
+            style={styles.day}
           >
             <DayCircle day={day} marked={day === open} />
           </Touchable>
         ))}
       </View>
-      {open && (
-        <Card testID="day-reason" style={layout.stackXs}>
-          <AppText variant="small">{longDate(open.date)}</AppText>
-          <AppText variant="heading" color={tierTone[open.verdict.tier].color}>
-            {judged ? verdictLine(open.verdict) : 'No verdict'}
-          </AppText>
-          <AppText>
-            {judged
-              ? reasonOf(open)
-              : open.hrv
-                ? 'Your baseline was still being learned.'
-                : 'Health has no overnight HRV for this night.'}
-          </AppText>
-        </Card>
-      )}
+      {open && <DayReason day={open} />}
     </View>
   );
 }
 
-// It reaches into the gutter, so that seven cells are each 44 wide on the smallest phone.
-const styles = StyleSheet.create({ strip: { flexDirection: 'row', marginHorizontal: -space.md } });
+const styles = StyleSheet.create({
+  // It reaches into the gutter, so that seven cells are each 44 wide on the smallest phone.
+  strip: { flexDirection: 'row', marginHorizontal: -space.md },
+  day: { width: `${100 / WEEK_DAYS}%` },
+});

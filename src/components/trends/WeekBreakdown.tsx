@@ -1,23 +1,24 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
-import type { WeekSummary } from '@/engine/week/summary';
-import { breakdownRows } from '@/wording/week-text';
-import { EmptyState } from '../ui/EmptyState';
-import { FigureTable } from '../ui/FigureTable';
+import { NO_VALUE } from '@/wording/format';
+import { breakdownRows, weekDates } from '@/wording/week-text';
+import { NothingToShow } from '../charts/NothingToShow';
 import { Card } from '../ui/Card';
+import { FigureTable } from '../ui/FigureTable';
+import type { ClosedWeek } from './use-trends';
 
-export function WeekBreakdown({ week }: { week: WeekSummary }): ReactElement {
+export const WeekBreakdown = memo(function WeekBreakdown({
+  summary,
+  days,
+}: ClosedWeek): ReactElement {
+  const rows = breakdownRows(summary);
   return (
-    <Card testID="week-breakdown" title="Weekly breakdown">
-      {week.load === null ? (
-        <EmptyState
-          icon="list"
-          title="No full week yet"
-          text="It appears on Sunday evening, with your first summary."
-        />
+    <Card testID="week-breakdown" title={`Breakdown · ${weekDates(summary.weekStart)}`}>
+      {rows.every(({ value }) => value === NO_VALUE) ? (
+        <NothingToShow subject="week" days={days} period="that week" />
       ) : (
-        <FigureTable rows={breakdownRows(week)} />
+        <FigureTable rows={rows} />
       )}
     </Card>
   );
-}
+});

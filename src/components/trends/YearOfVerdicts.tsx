@@ -1,20 +1,31 @@
-import type { ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
-import { mondayOf, WEEK_DAYS, weekdayOf } from '@/engine/support/calendar';
 import { VERDICT_TIERS, type Day, type Tier } from '@/engine/day';
+import { daysFrom, WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
 import { palette, tierTone } from '@/theme';
+import { endLabels, monthName, PAST_YEAR } from '@/wording/chart-text';
 import { dateWithYear } from '@/wording/format';
 import { TIER_WORD } from '@/wording/verdict-text';
-import { ChartFrame, useCardWidth } from '../charts/ChartFrame';
+import { AxisLabel, columnAt, touchArea, useCardWidth } from '../charts/ChartFrame';
+import { NothingToShow } from '../charts/NothingToShow';
 import { boxPath, dotPath, type Point } from '../charts/paths';
-import { EmptyState } from '../ui/EmptyState';
-import { layout } from '../ui/layout';
-import { Card } from '../ui/Card';
 import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { layout } from '../ui/layout';
+import { Touchable } from '../ui/Touchable';
+import { openWeek } from './WeekSheet';
 
 const WEEKS_A_ROW = 26;
+const LABEL_HEIGHT = 18;
+/** The columns that a month's name needs on the smallest phone. */
+const LABEL_WEEKS = 3;
+
+interface Props {
+  /** They start on a Monday. */
+  days: readonly Day[];
+}
 
 function shapeOf(tier: Tier, centre: Point, cell: number): string {
   if (tier === 'ready') return boxPath(centre, cell * 0.8, cell * 0.8);
@@ -25,45 +36,71 @@ function shapeOf(tier: Tier, centre: Point, cell: number): string {
 const tally = (days: readonly Day[], tier: Tier): string =>
   `${days.filter((day) => day.verdict.tier === tier).length} ${TIER_WORD[tier]}`;
 
-function HalfYear({ days }: { days: readonly Day[] }): ReactElement {
+/** Each month over the column of its first Monday, where there is room for its name. */
+function monthsFrom(first: DayNumber): { name: string; column: number }[] {
+  const names = daysFrom(0, WEEKS_A_ROW - 1).map((week) => monthName(first + week * WEEK_DAYS));
+  return names
+    .map((name, column) => ({ name, column }))
+    .filter(
+      ({ name, column }) => name !== names[column - 1] && name === names[column + LABEL_WEEKS - 1],
+    );
+}
+
+function HalfYear({ days }: Props): ReactElement {
   const width = useCardWidth();
   const cell = width / WEEKS_A_ROW;
-  const [first, last] = [days[0]?.date ?? 0, days[days.length - 1]?.date ?? 0];
+  const height = LABEL_HEIGHT + cell * WEEK_DAYS;
+  const first = days[0]?.date ?? 0;
+  // A press from a keyboard has no place, and opens the latest week.
+  const touched = useRef(WEEKS_A_ROW - 1);
+  const centre = (index: number): Point => [
+    (Math.floor(index / WEEK_DAYS) + 0.5) * cell,
+    LABEL_HEIGHT + ((index % WEEK_DAYS) + 0.5) * cell,
+  ];
   const pathOf = (tiers: readonly Tier[]): string =>
     days
-      .filter(({ verdict }) => tiers.includes(verdict.tier))
-      .map(({ date: day, verdict }) => {
-        const column = (mondayOf(day) - mondayOf(first)) / WEEK_DAYS;
-        return shapeOf(verdict.tier, [(column + 0.5) * cell, (weekdayOf(day) + 0.5) * cell], cell);
-      })
+      .map(({ verdict: { tier } }, index) =>
+        tiers.includes(tier) ? shapeOf(tier, centre(index), cell) : '',
+      )
       .join('');
-  const ends: [string, string] = [dateWithYear(first), dateWithYear(last)];
+  const counts = VERDICT_TIERS.map((tier) => tally(days, tier)).join(', ');
   return (
-    <ChartFrame
-      ends={ends}
-      spoken={`${ends.join(' to ')}: ${VERDICT_TIERS.map((tier) => tally(days, tier)).join(', ')}.`}
+    <Touchable
+      testID="half-year"
+      aria-label={`${dateWithYear(first)} to ${dateWithYear(first + days.length - 1)}: ${counts}. Open a week`}
+      onPress={() => openWeek(first + touched.current * WEEK_DAYS)}
     >
-      <Svg width="100%" height={cell * WEEK_DAYS} viewBox={`0 0 ${width} ${cell * WEEK_DAYS}`}>
-        <Path d={pathOf(['calibrating', 'no_data'])} fill={palette.edgeStrong} />
-        {VERDICT_TIERS.map((tier) => (
-          <Path key={tier} d={pathOf([tier])} fill={tierTone[tier].fill} />
-        ))}
-      </Svg>
-    </ChartFrame>
+      <View
+        testID="half-year-plot"
+        aria-hidden
+        style={touchArea}
+        onStartShouldSetResponder={(event) => {
+          touched.current = columnAt(event, cell, WEEKS_A_ROW);
+          return false;
+        }}
+      >
+        <Svg width="100%" height={height} viewBox={`0 0 ${width} ${height}`}>
+          {monthsFrom(first).map(({ name, column }) => (
+            <AxisLabel key={name} x={column * cell + 1} y={LABEL_HEIGHT - 6}>
+              {name}
+            </AxisLabel>
+          ))}
+          <Path d={pathOf(['calibrating', 'no_data'])} fill={palette.edgeStrong} />
+          {VERDICT_TIERS.map((tier) => (
+            <Path key={tier} d={pathOf([tier])} fill={tierTone[tier].fill} />
+          ))}
+        </Svg>
+      </View>
+    </Touchable>
   );
 }
 
-/** `days` starts on a Monday. */
-export function YearOfVerdicts({ days }: { days: readonly Day[] }): ReactElement {
+export const YearOfVerdicts = memo(function YearOfVerdicts({ days }: Props): ReactElement {
   const split = WEEKS_A_ROW * WEEK_DAYS;
   return (
-    <Card testID="year-of-verdicts" title="A year of verdicts">
+    <Card testID="year-of-verdicts" title={`Verdicts · ${endLabels(days).join(' – ')}`}>
       {days.every((day) => day.verdict.score === null) ? (
-        <EmptyState
-          icon="calendar"
-          title="No verdicts yet"
-          text="Each morning’s verdict is added here."
-        />
+        <NothingToShow subject="verdicts" days={days} period={PAST_YEAR} />
       ) : (
         <>
           <HalfYear days={days.slice(0, split)} />
@@ -78,9 +115,11 @@ export function YearOfVerdicts({ days }: { days: readonly Day[] }): ReactElement
               </View>
             ))}
           </View>
-          <AppText variant="small">Each column is a week, with Monday at the top.</AppText>
+          <AppText variant="small">
+            Each column is a week, with Monday at the top. Tap one to open it.
+          </AppText>
         </>
       )}
     </Card>
   );
-}
+});

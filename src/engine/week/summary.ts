@@ -1,8 +1,12 @@
 /** Weeks run Monday to Sunday and close on Sunday evening. */
 import { hrvOf, sleepOf, type Metric } from '../verdict/baseline';
 import { mondayOf, WEEK_DAYS, type DayNumber, type Instant } from '../support/calendar';
-import { present } from '../support/collections';
-import { daysEnding, type Day, type History, type Tier } from '../day';
+import { groupBy, present } from '../support/collections';
+import { daysEnding, hasVerdict, type Day, type History, type Tier, type Verdict } from '../day';
+import type { Records } from '../history';
+import { effortsOf, isRun } from '../load/efforts';
+import { atMaximum } from '../load/intensity';
+import type { Log } from '../log';
 import { RULES } from '../rules';
 import { mean, sampleSd, sum } from '../support/stats';
 import { sleepShortfall } from '../verdict/verdict';
@@ -13,20 +17,28 @@ export interface PeriodFigures {
   avgScore: number | null;
   avgHrv: number | null;
   avgSleepMin: number | null;
-  /** For 7 days; null when fewer than 7 are known. */
+  /** For 7 days; null unless every day's load is known. */
   load: number | null;
   /** The SD of bedtime. */
   sleepRegularityMin: number | null;
 }
 
+/** Its counts are of verdicts: what was advised, and not what was run. */
 export interface WeekSummary extends PeriodFigures {
   weekStart: DayNumber;
   hardDays: number;
   easyDays: number;
   restDays: number;
-  /** The three weeks before. */
+  /** The three weeks before. A figure that too few of their days have is null. */
   prior: PeriodFigures;
 }
+
+export interface WeekRuns {
+  hardDays: number;
+  easyDays: number;
+}
+
+type WeekRecords = Pick<Records, 'history' | 'log'>;
 
 export function weekClosesAt(monday: DayNumber, zone: TimeZone): Instant {
   return instantAt(monday + WEEK_DAYS - 1, RULES.week.closesHour, zone);
@@ -42,33 +54,73 @@ export function weekOf(history: History, monday: DayNumber): Day[] {
   return daysEnding(history, monday + WEEK_DAYS - 1, WEEK_DAYS);
 }
 
-function figuresOf(days: Day[]): PeriodFigures {
-  const average = (metric: Metric): number | null => mean(days.map(metric).filter(present));
-  const known = days.filter((day) => day.known).length;
-  // Counted from the wake day's midnight, so that 23:50 and 00:10 are 20 minutes apart.
-  const bedtimes = days.map(
-    ({ sleep, date: day }) => sleep && clockMinutes(sleep.start, sleep.zone, day),
+/** A comparison needs a figure on most days of the weeks before, and in each one of them. */
+function coversWeeks(values: readonly (number | undefined)[]): boolean {
+  return (
+    values.filter(present).length > values.length / 2 &&
+    weeksOf(values).every((week) => week.some(present))
   );
+}
+
+const scoreOf: Metric = (day) => day.verdict.score ?? undefined;
+
+// Counted from the wake day's midnight, so that 23:50 and 00:10 are 20 minutes apart.
+const bedtimeOf: Metric = ({ sleep, date }) =>
+  sleep ? clockMinutes(sleep.start, sleep.zone, date) : undefined;
+
+function figuresOf(days: readonly Day[], enough: typeof coversWeeks = () => true): PeriodFigures {
+  const valuesOf = (metric: Metric): number[] => {
+    const values = days.map(metric);
+    return enough(values) ? values.filter(present) : [];
+  };
+  const loadKnown = days.every((day) => day.known && !day.workoutsHidden);
   return {
-    avgScore: average((day) => day.verdict.score ?? undefined),
-    avgHrv: average(hrvOf),
-    avgSleepMin: average(sleepOf),
-    load: known < WEEK_DAYS ? null : (totalLoad(days) * WEEK_DAYS) / known,
-    sleepRegularityMin: sampleSd(bedtimes.filter(present)),
+    avgScore: mean(valuesOf(scoreOf)),
+    avgHrv: mean(valuesOf(hrvOf)),
+    avgSleepMin: mean(valuesOf(sleepOf)),
+    load: loadKnown ? (totalLoad(days) * WEEK_DAYS) / days.length : null,
+    sleepRegularityMin: sampleSd(valuesOf(bedtimeOf)),
   };
 }
 
-export function summariseWeek(history: History, weekStart: DayNumber): WeekSummary {
-  const days = weekOf(history, weekStart);
-  const count = (tier: Tier): number => days.filter((day) => day.verdict.tier === tier).length;
+/** What the runner was told that day, where a later correction has changed the verdict since. */
+export function advisedVerdict({ date, verdict }: Day, log: Log): Verdict {
+  const told = log.get(date)?.offered?.verdict;
+  return told && hasVerdict(told.tier) ? told : verdict;
+}
+
+/** The `count` days that end with the week, oldest first, at the week's last maximum heart rate. */
+function pricedDays(history: History, weekStart: DayNumber, count: number): readonly Day[] {
+  const days = daysEnding(history, weekStart + WEEK_DAYS - 1, count);
+  const latest = days.filter((day) => day.known).pop();
+  return latest ? atMaximum(days, latest.heartRange.max) : days;
+}
+
+export function summariseWeek({ history, log }: WeekRecords, weekStart: DayNumber): WeekSummary {
+  const all = pricedDays(history, weekStart, (RULES.week.comparedWeeks + 1) * WEEK_DAYS);
+  const days = all.slice(-WEEK_DAYS);
+  const count = (tier: Tier): number =>
+    days.filter((day) => advisedVerdict(day, log).tier === tier).length;
   return {
     weekStart,
     hardDays: count('ready'),
     easyDays: count('easy'),
     restDays: count('rest'),
     ...figuresOf(days),
-    prior: figuresOf(daysEnding(history, weekStart - 1, RULES.week.comparedWeeks * WEEK_DAYS)),
+    prior: figuresOf(all.slice(0, -WEEK_DAYS), coversWeeks),
   };
+}
+
+/** Null when Health had stopped sharing workouts. A day with any hard run is a hard day. */
+export function runsOfWeek({ history, log }: WeekRecords, weekStart: DayNumber): WeekRuns | null {
+  const days = pricedDays(history, weekStart, RULES.habits.days + 1);
+  if (days.slice(-WEEK_DAYS).some((day) => day.workoutsHidden)) return null;
+  const runs = effortsOf(days.slice().reverse(), log).filter(
+    (effort) => effort.date >= weekStart && isRun(effort),
+  );
+  const byDay = Array.from(groupBy(runs, (run) => run.date).values());
+  const easyDays = byDay.filter((day) => day.every((run) => run.kind === 'easy')).length;
+  return { hardDays: byDay.length - easyDays, easyDays };
 }
 
 /** Null when none of the nights can be compared with a usual range. */
@@ -77,14 +129,9 @@ export function sleepOwed(nights: readonly Day[]): number | null {
   return shortfalls.length === 0 ? null : sum(shortfalls);
 }
 
-/** One mean for each run of seven days; null for a week without the metric. */
-export function weeklyMeans(days: readonly Day[], metric: Metric): (number | null)[] {
+/** Runs of seven from the start. The last may be shorter. */
+export function weeksOf<T>(days: readonly T[]): T[][] {
   return Array.from({ length: Math.ceil(days.length / WEEK_DAYS) }, (_, week) =>
-    mean(
-      days
-        .slice(week * WEEK_DAYS, (week + 1) * WEEK_DAYS)
-        .map(metric)
-        .filter(present),
-    ),
+    days.slice(week * WEEK_DAYS, (week + 1) * WEEK_DAYS),
   );
 }

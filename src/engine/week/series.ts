@@ -1,0 +1,57 @@
+/** What the line charts draw: one reading for each night, day or week. */
+import type { Day } from '../day';
+import type { DayNumber } from '../support/calendar';
+import { present } from '../support/collections';
+import { mean } from '../support/stats';
+import { normalBand, type Metric } from '../verdict/baseline';
+import { balancedRange, loadPosition } from '../verdict/verdict';
+import { weeksOf } from './summary';
+
+export interface Reading {
+  /** The day that the value belongs to; for a week's mean, the week's first. */
+  date: DayNumber;
+  value: number | null;
+  /** The normal range at this point. */
+  band?: readonly [number, number] | null;
+  /** Outside the band, on the side that calls for care. */
+  flagged?: boolean;
+}
+
+export function nightlyHrv(nights: readonly Day[]): Reading[] {
+  return nights.map(({ date, hrv, baseline }) => {
+    const [value, band] = [hrv?.ms ?? null, normalBand(baseline)];
+    return { date, value, band, flagged: value !== null && band !== null && value < band[0] };
+  });
+}
+
+export function weeklyMeans(days: readonly Day[], metric: Metric): Reading[] {
+  return weeksOf(days).map((week) => ({
+    date: week[0]?.date ?? 0,
+    value: mean(week.map(metric).filter(present)),
+  }));
+}
+
+/** Each morning's 7-day load. With no load and no usual week on any of them, there is no line. */
+export function dailyLoad(days: readonly Day[]): Reading[] {
+  const trained = days.some((day) => day.sevenDayLoad > 0 || day.baseline.usualWeekLoad);
+  return days.map(({ date, sevenDayLoad: value, baseline: { usualWeekLoad: usual } }) =>
+    usual === null || !trained
+      ? { date, value: null }
+      : {
+          date,
+          value,
+          band: balancedRange(usual),
+          flagged: loadPosition(value, usual) === 'above',
+        },
+  );
+}
+
+/** One reading of each week: its highest, among the flagged ones if it has any, so no spike is lost. */
+export function weeklyPeaks(readings: readonly Reading[]): Reading[] {
+  return weeksOf(readings).map((week) => {
+    const flagged = week.filter((reading) => reading.flagged);
+    return (flagged.length > 0 ? flagged : week).reduce((peak, each) =>
+      (each.value ?? -1) >= (peak.value ?? -1) ? each : peak,
+    );
+  });
+}
