@@ -9,8 +9,8 @@ export const PAST_YEAR = 'the past year';
 export const READING_LABEL = {
   night: (date) => `Night to ${shortDate(date)}`,
   weekMean: (date) => `Average, week of ${dateWithYear(mondayOf(date))}`,
-  load: (date) => `7 days to ${shortDate(date - 1)}`,
-  peakLoad: (date) => `Week’s peak: 7 days to ${dateWithYear(date - 1)}`,
+  load: (date) => `7 days to ${shortDate(date)}`,
+  peakLoad: (date) => `Week’s peak: 7 days to ${dateWithYear(date)}`,
 } satisfies Record<string, (date: DayNumber) => string>;
 
 export const monthName = (date: DayNumber): string => monthAndYear(date).slice(0, 3);

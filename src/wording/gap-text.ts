@@ -8,7 +8,7 @@ const NIGHTS = RULES.hrv.baselineNights;
 
 export const NOT_READ: Explanation = {
   title: 'Not read yet',
-  text: 'It appears once Health has been read.',
+  text: 'This fills in once Health has been read.',
 };
 
 const WORKOUTS_HIDDEN: Explanation = {

@@ -53,4 +53,6 @@ export function ChartFrame({ spoken, ends, children }: Props): ReactElement {
 }
 
 // A touch is placed within the view that it lands on, so none may land on the marks inside.
-export const { touchArea } = StyleSheet.create({ touchArea: { pointerEvents: 'box-only' } });
+export const { touchArea } = StyleSheet.create({
+  touchArea: { pointerEvents: 'box-only', userSelect: 'none' },
+});

@@ -119,7 +119,7 @@ export function PaywallScreen(): ReactElement {
           options={products.map((each) => ({
             value: each.plan,
             label: PLAN_NAME[each.plan],
-            detail: `${priceLine(each)}${each.plan === held ? '\nYour plan' : ''}`,
+            detail: `${priceLine(each)}${each.plan === held ? '\nCurrent plan' : ''}`,
           }))}
           selected={plan}
           onSelect={setChosen}

@@ -54,14 +54,15 @@ export const Vo2Trend = memo(function Vo2Trend({ days }: Days): ReactElement {
   );
 });
 
-export function LoadTrend({ days, period }: Days & { period: Period }): ReactElement {
+export const LoadTrend = memo(function LoadTrend({
+  days,
+  period,
+}: Days & { period: Period }): ReactElement {
   const year = period === 'year';
   const readings = year ? weeklyPeaks(dailyLoad(days)) : dailyLoad(days);
   const inRatios = days.some(({ baseline }) => hasRatio(baseline.usualWeekLoad));
   const caption = [
-    year
-      ? 'Each dot is a week’s peak 7-day load.'
-      : 'Each dot is the load of the 7 days before it.',
+    year ? 'Each dot is a week’s peak 7-day load.' : 'Each dot is the load of the 7 days up to it.',
     `The band is balanced${inRatios ? `: ${BALANCED_TEXT}` : ' for'} your usual week.`,
     readings.some(({ flagged }) => flagged) && 'Amber: above it.',
   ];
@@ -78,7 +79,7 @@ export function LoadTrend({ days, period }: Days & { period: Period }): ReactEle
       caption={caption.filter(Boolean).join(' ')}
     />
   );
-}
+});
 
 export const SleepOwed = memo(function SleepOwed({ days }: Days): ReactElement {
   const owed = sleepOwed(days);

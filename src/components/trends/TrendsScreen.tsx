@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type LayoutRectangle, type ScrollView } from 'react-native';
 
 import { advisor, useApp, usePro } from '@/state/instance';
@@ -28,6 +28,9 @@ const PERIODS = [
   { value: 'year', label: 'Year' },
 ] as const;
 
+/** Above a card that has just opened, so that the confirmation does not cover it. */
+const TOAST_ROOM = 128;
+
 function LockedCard({ name, onPress }: { name: PaidCard; onPress(): void }): ReactElement {
   return (
     <Touchable
@@ -53,6 +56,9 @@ export function TrendsScreen(): ReactElement {
   const days = useTrendDays();
   const week = useClosedWeek();
   const [wanted, setWanted] = useState<Period>('week');
+  const period = pro ? wanted : 'week';
+  // The load chart is two screens down, so it follows the switch and never delays it.
+  const loadPeriod = useDeferredValue(period);
   const scrollRef = useRef<ScrollView>(null);
   const tapped = useRef<PaidCard | null>(null);
   useEffect(() => void (pro && advisor.loadYear()), [pro, source]);
@@ -60,12 +66,16 @@ export function TrendsScreen(): ReactElement {
   if (empty) {
     return (
       <Screen testID="trends" title="Trends">
-        <EmptyState testID="trends-empty" icon="trending-up" {...why} />
+        <EmptyState
+          testID="trends-empty"
+          icon="trending-up"
+          title={why.title}
+          text={problem ? `${why.text} Try again on the Today tab.` : why.text}
+        />
       </Screen>
     );
   }
 
-  const period = pro ? wanted : 'week';
   const open: Record<PaidCard, ReactElement> = {
     year: (
       <>
@@ -74,7 +84,7 @@ export function TrendsScreen(): ReactElement {
       </>
     ),
     hrv: <HrvChart testID="hrv-60" nights={days.paidHrv} dated />,
-    load: <LoadTrend key={period} period={period} days={days[period]} />,
+    load: <LoadTrend key={loadPeriod} period={loadPeriod} days={days[loadPeriod]} />,
     vo2: <Vo2Trend days={days.year} />,
     sleep: <SleepOwed days={days.sleep} />,
     week: <WeekBreakdown {...week} />,
@@ -90,7 +100,7 @@ export function TrendsScreen(): ReactElement {
   function keepInView(name: PaidCard, { y, height }: LayoutRectangle): void {
     if (tapped.current !== name || height === 0) return;
     tapped.current = null;
-    scrollRef.current?.scrollTo({ y: y - space.lg, animated: false });
+    scrollRef.current?.scrollTo({ y: y - TOAST_ROOM, animated: false });
   }
 
   function unlock(name: PaidCard): void {

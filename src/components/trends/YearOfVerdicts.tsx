@@ -49,13 +49,13 @@ function monthsFrom(first: DayNumber): { name: string; column: number }[] {
 function HalfYear({ days }: Props): ReactElement {
   const width = useCardWidth();
   const cell = width / WEEKS_A_ROW;
-  const height = LABEL_HEIGHT + cell * WEEK_DAYS;
+  const height = cell * WEEK_DAYS;
   const first = days[0]?.date ?? 0;
-  // A press from a keyboard has no place, and opens the latest week.
+  // A press from a keyboard has no place, so it opens the week last touched, or the latest.
   const touched = useRef(WEEKS_A_ROW - 1);
   const centre = (index: number): Point => [
     (Math.floor(index / WEEK_DAYS) + 0.5) * cell,
-    LABEL_HEIGHT + ((index % WEEK_DAYS) + 0.5) * cell,
+    ((index % WEEK_DAYS) + 0.5) * cell,
   ];
   const pathOf = (tiers: readonly Tier[]): string =>
     days
@@ -65,33 +65,37 @@ function HalfYear({ days }: Props): ReactElement {
       .join('');
   const counts = VERDICT_TIERS.map((tier) => tally(days, tier)).join(', ');
   return (
-    <Touchable
-      testID="half-year"
-      aria-label={`${dateWithYear(first)} to ${dateWithYear(first + days.length - 1)}: ${counts}. Open a week`}
-      onPress={() => openWeek(first + touched.current * WEEK_DAYS)}
-    >
-      <View
-        testID="half-year-plot"
-        aria-hidden
-        style={touchArea}
-        onStartShouldSetResponder={(event) => {
-          touched.current = columnAt(event, cell, WEEKS_A_ROW);
-          return false;
-        }}
+    <View>
+      <Svg aria-hidden width="100%" height={LABEL_HEIGHT} viewBox={`0 0 ${width} ${LABEL_HEIGHT}`}>
+        {monthsFrom(first).map(({ name, column }) => (
+          <AxisLabel key={name} x={column * cell + 1} y={LABEL_HEIGHT - 6}>
+            {name}
+          </AxisLabel>
+        ))}
+      </Svg>
+      <Touchable
+        testID="half-year"
+        aria-label={`${dateWithYear(first)} to ${dateWithYear(first + days.length - 1)}: ${counts}. Open a week`}
+        onPress={() => openWeek(first + touched.current * WEEK_DAYS)}
       >
-        <Svg width="100%" height={height} viewBox={`0 0 ${width} ${height}`}>
-          {monthsFrom(first).map(({ name, column }) => (
-            <AxisLabel key={name} x={column * cell + 1} y={LABEL_HEIGHT - 6}>
-              {name}
-            </AxisLabel>
-          ))}
-          <Path d={pathOf(['calibrating', 'no_data'])} fill={palette.edgeStrong} />
-          {VERDICT_TIERS.map((tier) => (
-            <Path key={tier} d={pathOf([tier])} fill={tierTone[tier].fill} />
-          ))}
-        </Svg>
-      </View>
-    </Touchable>
+        <View
+          testID="half-year-plot"
+          aria-hidden
+          style={touchArea}
+          onStartShouldSetResponder={(event) => {
+            touched.current = columnAt(event, cell, WEEKS_A_ROW);
+            return false;
+          }}
+        >
+          <Svg width="100%" height={height} viewBox={`0 0 ${width} ${height}`}>
+            <Path d={pathOf(['calibrating', 'no_data'])} fill={palette.edgeStrong} />
+            {VERDICT_TIERS.map((tier) => (
+              <Path key={tier} d={pathOf([tier])} fill={tierTone[tier].fill} />
+            ))}
+          </Svg>
+        </View>
+      </Touchable>
+    </View>
   );
 }
 

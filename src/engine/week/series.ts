@@ -31,14 +31,14 @@ export function weeklyMeans(days: readonly Day[], metric: Metric): Reading[] {
   }));
 }
 
-/** Each morning's 7-day load. With no load and no usual week on any of them, there is no line. */
+/** Each morning's 7-day load, dated by the last of its days. With no load and no usual week on any of them, there is no line. */
 export function dailyLoad(days: readonly Day[]): Reading[] {
   const trained = days.some((day) => day.sevenDayLoad > 0 || day.baseline.usualWeekLoad);
   return days.map(({ date, sevenDayLoad: value, baseline: { usualWeekLoad: usual } }) =>
     usual === null || !trained
-      ? { date, value: null }
+      ? { date: date - 1, value: null }
       : {
-          date,
+          date: date - 1,
           value,
           band: balancedRange(usual),
           flagged: loadPosition(value, usual) === 'above',
