@@ -11,5 +11,11 @@ const onPath = (process.env.PATH ?? '')
 /** `CHROMIUM_PATH`, else the browser on the PATH, else the one that Playwright installs. */
 export const launchOptions = {
   executablePath: process.env.CHROMIUM_PATH ?? onPath,
-  args: ['--disable-quic', '--disable-background-networking', '--disable-component-update'],
+  args: [
+    '--disable-quic',
+    '--disable-background-networking',
+    '--disable-component-update',
+    // Tests and benchmarks reach this machine and nothing else.
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+  ],
 };
