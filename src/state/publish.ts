@@ -1,7 +1,7 @@
 /** The log, the widgets, the watch and the notifications follow the state, from one subscription. */
 import type { StoreApi } from 'zustand/vanilla';
 
-import { withOffer } from '@/engine/log';
+import { entryOf, withOffer } from '@/engine/log';
 import { offerOf } from '@/engine/session/recommendation';
 import { buildSnapshot } from '@/services/companion/build-snapshot';
 import type { ReportCode } from '@/services/reports';
@@ -36,7 +36,9 @@ async function publish(context: Context, writer: Writer): Promise<void> {
   const guidance = selectGuidance(get());
   if (guidance.day.known) {
     const offer = offerOf(guidance, guidance.recommendation.session.outline);
-    await writer.save({ entries: [withOffer(guidance.entry, offer, get().now)] });
+    await writer.save({
+      entries: [withOffer(entryOf(get().log, guidance.day.date), offer, get().now)],
+    });
     await attempt(
       services.companion.publish(buildSnapshot(guidance, get().zone)),
       'companion-failed',

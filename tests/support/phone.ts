@@ -1,6 +1,7 @@
 /** An iPhone up to its native boundary. Import it first: everything above that boundary is real. */
 import { NativeModules } from 'react-native';
 
+import { entryOf } from '@/engine/log';
 import type { RefreshCause } from '@/state/refresh';
 import { selectGuidance } from '@/state/selectors';
 import { at, ZONE } from './diary';
@@ -33,7 +34,7 @@ export { advisor, background, billing, centre, disk, fakeCompanion, health, mock
 export const state = () => advisor.store.getState();
 export const today = () => state().history.get(state().today)!;
 export const guidance = () => selectGuidance(state());
-export const entry = () => guidance().entry;
+export const entry = () => entryOf(state().log, state().today);
 export const setClock = (offset: number, hour: number, zone?: string) =>
   jest.setSystemTime(at(offset, hour, zone));
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { RULES } from '@/engine/rules';
@@ -18,22 +18,12 @@ import { AppText } from '../ui/AppText';
 import { LeaveOutNight } from './LeaveOutNight';
 import { Workouts } from './Workouts';
 
-export function FactorScreen({ kind }: { kind: FactorKind }): ReactElement {
+function Details({ kind }: { kind: FactorKind }): ReactElement {
   const guidance = useGuidance();
   const zone = useApp((state) => state.zone);
   const { day, past } = guidance;
-  const { figure, chip, status, detail } = factorOf(kind, day);
   return (
-    <Screen testID="factor-detail" title={FACTOR_NAME[kind]} pushed>
-      <View>
-        <View style={layout.spaceBetween}>
-          <AppText variant="score" maxScale={1.2}>
-            {figure}
-          </AppText>
-          <Pill text={chip} tone={statusTone[status]} />
-        </View>
-        <AppText variant="lead">{capitalised(detail)}</AppText>
-      </View>
+    <>
       {kind === 'hrv' && (
         <>
           <LeaveOutNight day={day} />
@@ -57,6 +47,27 @@ export function FactorScreen({ kind }: { kind: FactorKind }): ReactElement {
           <AppText key={paragraph}>{paragraph}</AppText>
         ))}
       </Card>
+    </>
+  );
+}
+
+export function FactorScreen({ kind }: { kind: FactorKind }): ReactElement {
+  const { day } = useGuidance();
+  // The screen starts to open with its figure, and the tables follow.
+  const drawn = useDeferredValue(true, false);
+  const { figure, chip, status, detail } = factorOf(kind, day);
+  return (
+    <Screen testID="factor-detail" title={FACTOR_NAME[kind]} pushed>
+      <View>
+        <View style={layout.spaceBetween}>
+          <AppText variant="score" maxScale={1.2}>
+            {figure}
+          </AppText>
+          <Pill text={chip} tone={statusTone[status]} />
+        </View>
+        <AppText variant="lead">{capitalised(detail)}</AppText>
+      </View>
+      {drawn && <Details kind={kind} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { memo, useDeferredValue, useState, type ReactElement } from 'react';
 import { RefreshControl } from 'react-native';
 
+import { dayOf } from '@/engine/day';
 import type { Guidance } from '@/engine/guidance';
 import { advisor, useApp, useGuidance } from '@/state/instance';
 import { FREE_DAYS } from '@/services/billing/billing';
@@ -37,7 +38,8 @@ const Evidence = memo(function Evidence({ guidance }: { guidance: Guidance }): R
   );
 });
 
-function Morning({ guidance }: { guidance: Guidance }): ReactElement {
+function Morning(): ReactElement {
+  const guidance = useGuidance();
   const problem = useApp((state) => state.problem);
   const { day } = guidance;
   const deferred = useDeferredValue<Guidance | null>(guidance, null);
@@ -54,9 +56,9 @@ function Morning({ guidance }: { guidance: Guidance }): ReactElement {
 }
 
 export function TodayScreen(): ReactElement {
-  const guidance = useGuidance();
-  const reading = useApp((state) => state.reading);
+  const judged = useApp(({ history, today }) => dayOf(history, today).verdict.score !== null);
   const [pulled, setPulled] = useState(false);
+  const refreshing = useApp((state) => pulled && state.reading);
   function pull(): void {
     setPulled(true);
     void advisor.refresh('pull').then(() => setPulled(false));
@@ -65,17 +67,13 @@ export function TodayScreen(): ReactElement {
     <Screen
       testID="today"
       refreshControl={
-        <RefreshControl
-          refreshing={pulled && reading}
-          onRefresh={pull}
-          tintColor={palette.textSoft}
-        />
+        <RefreshControl refreshing={refreshing} onRefresh={pull} tintColor={palette.textSoft} />
       }
     >
       <TodayHeader />
       <platform.TodayBanner />
-      <StatusNotes overVerdict={guidance.day.verdict.score !== null} />
-      <Morning guidance={guidance} />
+      <StatusNotes overVerdict={judged} />
+      <Morning />
     </Screen>
   );
 }
