@@ -28,7 +28,8 @@
     <noscript>The preview needs JavaScript.</noscript>
     <div id="root"><p id="loading">Loading</p></div>
     <script>
-      // The browser's first layout, time zone and storage calls are slow. Here they overlap the download.
+      // Fonts, and the browser's first layout, time zone and storage calls, overlap the download.
+      document.fonts.forEach((font) => font.load());
       void [document.body.offsetHeight, new Intl.DateTimeFormat().format(), localStorage.length];
     </script>
   </body>

@@ -1,6 +1,6 @@
 /** Makes the exported preview quick to start, and whole on a static server that rewrites nothing. */
 import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { dirname, join, sep } from 'node:path';
+import { basename, dirname, join, sep } from 'node:path';
 
 import { FACTORS } from '../src/engine/verdict/verdict';
 
@@ -15,17 +15,22 @@ const ROUTES = [
   ...FACTORS.map((kind) => `factor/${kind}`),
 ];
 
-// Without this the fonts would be asked for only after the whole script has run.
-const preloads = readdirSync(DIST, { recursive: true, encoding: 'utf8' })
+/** A family has its file's name, which the icon set writes in lower case. */
+function fontFace(file: string): string {
+  const family = basename(file).replace(/\..*/, '').replace('Ionicons', 'ionicons');
+  return `@font-face{font-family:"${family}";src:url("/${file.replaceAll(sep, '/')}")}`;
+}
+
+// Declared where `expo-font` looks for them, so that the first frame has its fonts and icons.
+const fontFaces = readdirSync(DIST, { recursive: true, encoding: 'utf8' })
   .filter((file) => file.endsWith('.ttf'))
-  .map((file) => `<link rel="preload" as="font" href="/${file.replaceAll(sep, '/')}" crossorigin>`);
+  .map(fontFace);
+const fonts = `<style id="expo-generated-fonts">${fontFaces.join('')}</style>`;
 
 const exported = readFileSync(join(DIST, 'index.html'), 'utf8');
 const [scriptTag, scriptPath] = /<script src="([^"]+)" defer><\/script>/.exec(exported) ?? [];
 if (!scriptTag || !scriptPath) throw new Error('The exported page loads no bundle.');
-const page = exported
-  .replace(scriptTag, '')
-  .replace('</head>', `${scriptTag}${preloads.join('')}</head>`);
+const page = exported.replace(scriptTag, '').replace('</head>', `${scriptTag}${fonts}</head>`);
 
 // Tells Chromium to compile the bundle on another thread as it arrives.
 const bundle = join(DIST, scriptPath);
