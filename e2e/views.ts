@@ -49,7 +49,7 @@ export const VIEWS: Record<string, (page: Page) => Promise<void>> = {
   },
   'today-sent': after('easy', 'send-to-watch'),
   'today-tired': after('ready', 'feel-tired'),
-  'today-unwell': after('easy', 'send-to-watch', 'feel-unwell'),
+  'today-sent-then-unwell': after('easy', 'send-to-watch', 'feel-unwell'),
   'today-adjusted': after('easy', 'send-to-watch', 'adjust', 'option-easy-60'),
   'today-all-cautions': after('many-cautions', 'more-cautions'),
   'today-kept-quality': after('hard-yesterday', 'keep-quality'),

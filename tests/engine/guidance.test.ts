@@ -337,4 +337,22 @@ describe('Move and Keep', () => {
       'Nothing. Quality fits again from Sunday.',
     );
   });
+
+  test('it names no day for quality without a verdict, or when run down', () => {
+    expect(moveText(week({ 0: { hrv: null } }))).toBe('Nothing.');
+    expect(moveText(week({ [-1]: { hrv: null, run: 100 }, 0: { hrv: 70, sleep: 280 } }))).toBe(
+      'Nothing.',
+    );
+  });
+
+  test('after three Rest days it names the first day that they no longer caution', () => {
+    const REST = { sleep: 400, rhr: 70, hrv: 45 };
+    const samples = (today: number) =>
+      diary(-30, (offset) => (offset > today ? READY : offset > today - 3 && REST));
+    expect(moveText(guide(samples(0)))).toContain('to Saturday if you are Ready');
+    const leads = [-1, -2, -3].map(
+      (today) => guide(samples(today)).recommendation.session.outline.kind,
+    );
+    expect(leads).toEqual(['easy', 'easy', 'quality']);
+  });
 });

@@ -58,7 +58,7 @@ export function FactorScreen({ kind }: { kind: FactorKind }): ReactElement {
   const { figure, chip, status, detail } = factorOf(kind, day);
   return (
     <Screen testID="factor-detail" title={FACTOR_NAME[kind]} pushed>
-      <View>
+      <View style={layout.stackXs}>
         <View style={layout.spaceBetween}>
           <AppText variant="score" maxScale={1.2}>
             {figure}

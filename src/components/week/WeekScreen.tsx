@@ -73,7 +73,7 @@ export function WeekScreen(): ReactElement {
           testID="use-week"
           icon="calendar"
           title="Follow my week"
-          text={week ? weekTotal(week) : 'Off: the verdict alone picks the session.'}
+          text={week ? weekTotal(week) : 'Off: your verdict and recent runs pick the session.'}
           on={week !== null}
           onChange={(on) =>
             saved(advisor.setWeek(() => (on ? (pausedWeek ?? learned ?? STARTER_WEEK) : null)))

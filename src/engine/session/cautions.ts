@@ -1,5 +1,5 @@
 /** What one night's HRV cannot see: the reasons to think twice about a quality session. */
-import type { Day } from '../day';
+import type { Day, Past } from '../day';
 import type { Effort } from '../load/efforts';
 import type { Morning } from '../morning';
 import { isRunDay } from '../readings/workouts';
@@ -121,6 +121,21 @@ function backFromBreak({ day, past }: Morning): Caution | null {
     : null;
 }
 
+/** Among the latest verdicts, once `daysOn` more mornings have passed without a Rest. */
+function restDaysIn(past: Past, daysOn = 0): number {
+  return past
+    .slice(0, RULE.recentDays + 1 - daysOn)
+    .filter(({ verdict }) => verdict.score !== null)
+    .filter(
+      ({ verdict }, index) => index + daysOn < RULE.restVerdicts.of && verdict.tier === 'rest',
+    ).length;
+}
+
+/** Whether the Rest days so far will still caution that later date, however good its night is. */
+export function restDaysHoldOn({ day, past }: Morning, date: DayNumber): boolean {
+  return restDaysIn([day, ...past], date - day.date - 1) >= RULE.restVerdicts.count;
+}
+
 function lowWeek({ day, past }: Morning): Caution | null {
   const week = day.baseline.hrvMean;
   const others = baselineValues(past, hrvLike(day), Infinity).slice(RULES.hrv.baselineNights);
@@ -132,13 +147,8 @@ function lowWeek({ day, past }: Morning): Caution | null {
     exact(week / usual) <= RULE.lowWeekShare &&
     day.hrv.ms < usual;
 
-  const { count, of } = RULE.restVerdicts;
-  const restDays = past
-    .slice(0, RULE.recentDays + 1)
-    .filter(({ verdict }) => verdict.score !== null)
-    .slice(0, of)
-    .filter(({ verdict }) => verdict.tier === 'rest').length;
-  if (!low && restDays < count) return null;
+  const restDays = restDaysIn(past);
+  if (!low && restDays < RULE.restVerdicts.count) return null;
   return { kind: 'low-week', hrv: low ? { week, usual } : null, restDays };
 }
 

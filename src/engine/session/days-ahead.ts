@@ -7,7 +7,7 @@ import { RULES } from '../rules';
 import { daysFrom, WEEK_DAYS, type DayNumber } from '../support/calendar';
 import { present } from '../support/collections';
 import { isSteady } from '../verdict/verdict';
-import { afterRace, isRunDown, isSound, recentQuality } from './cautions';
+import { afterRace, isRunDown, isSound, recentQuality, restDaysHoldOn } from './cautions';
 import { brokenLimit, sessionFor, type Situation } from './lead';
 import { plannedOutline } from './outline';
 import { sessionLoad, type Session } from './session';
@@ -60,6 +60,11 @@ function tooSoon(hard: readonly Hard[], date: DayNumber): boolean {
   );
 }
 
+/** Whether it is already known that quality on that later date would be cautioned. */
+function isCautioned(situation: Situation, hard: readonly Hard[], date: DayNumber): boolean {
+  return tooSoon(hard, date) || restDaysHoldOn(situation, date);
+}
+
 const hardAmong = (efforts: readonly Effort[]): Hard[] =>
   efforts.filter(({ kind }) => kind !== 'easy');
 
@@ -108,13 +113,16 @@ function landing(situation: Situation, { outline, from }: Waiting, hard: readonl
     (runner.week ? from : day.date) + RULES.session.waitsDays[kind],
   );
   const planned = (wanted: string): DayNumber | undefined =>
-    dates.find((date) => plannedOutline(runner, date)?.kind === wanted);
+    dates.find(
+      (date) => plannedOutline(runner, date)?.kind === wanted && !restDaysHoldOn(situation, date),
+    );
   if (kind === 'long') {
-    const to = planned('easy') ?? planned('off') ?? null;
-    return { session, from, to, optional: planned('easy') === undefined };
+    const easy = planned('easy');
+    return { session, from, to: easy ?? planned('off') ?? null, optional: easy === undefined };
   }
   const to = dates.find(
-    (date) => !tooSoon(hard, date) && (!runner.week || hasRoomForQuality(runner, date)),
+    (date) =>
+      !isCautioned(situation, hard, date) && (!runner.week || hasRoomForQuality(runner, date)),
   );
   return { session, from, to: to ?? null, optional: false };
 }
@@ -134,7 +142,7 @@ export function moveOf(
   session: SessionOutline,
   pending: SessionOutline | null,
 ): Move {
-  const { day, runner, feeling, recovery, efforts, recorded } = situation;
+  const { day, runner, feeling, recovery, cautions, efforts, recorded } = situation;
   if (feeling === 'unwell' || recovery || shortRunsUntil(situation)) return { kind: 'paused' };
   if (!runner.week && tooLong(situation) && session.kind !== 'quality')
     return {
@@ -160,12 +168,17 @@ export function moveOf(
     .map((waiting) => landing(situation, waiting, hard))
     // One that has nowhere to go is mentioned on the day that it gives way, and then let go.
     .filter(({ from, to }) => to !== null || from === day.date);
-  const nextQuality = runner.week ? null : (ahead.find((date) => !tooSoon(hard, date)) ?? null);
+  const nextQuality = runner.week
+    ? null
+    : (ahead.find((date) => !isCautioned(situation, hard, date)) ?? null);
   if (nextQuality !== null && !fitsLoad(situation, pending, nextQuality))
     return sessions[0]
       ? { kind: 'not-yet', session: sessions[0].session, limit: 'load' }
       : { kind: 'nothing', nextQuality: null };
-  return sessions.length > 0 ? { kind: 'moved', sessions } : { kind: 'nothing', nextQuality };
+  if (sessions.length > 0) return { kind: 'moved', sessions };
+  // Without a verdict, or when run down, nobody can say when quality will fit.
+  const foreseeable = day.verdict.score !== null && !cautions.some(isRunDown);
+  return { kind: 'nothing', nextQuality: foreseeable ? nextQuality : null };
 }
 
 export function keepOf(situation: Situation, session: SessionOutline, move: Move): Keep {
