@@ -11,7 +11,7 @@ import {
 import type { SyncState } from '@/storage/source-records';
 
 /** Enough for a year of trends with a baseline behind it. */
-export const HISTORY_DAYS = 400;
+const HISTORY_DAYS = 400;
 
 /** All that can reach today's verdict: the look-back, and what settles its oldest days' sources. */
 const VERDICT_DAYS = LOOK_BACK_DAYS + RULES.sourceDays;

@@ -102,7 +102,7 @@ export function hrvAgainstAverage(day: Day): string | null {
   return `${relation} your ${NIGHTS}-day average of ${hrvFigure(day, day.baseline.hrvMean)}`;
 }
 
-export function costName(signal: CoSignal, { baseline }: Day): string {
+function costName(signal: CoSignal, { baseline }: Day): string {
   if (signal === 'load')
     return hasRatio(baseline.usualWeekLoad) ? 'a load spike' : 'a jump in load';
   return signal === 'rhr' ? 'a high resting rate' : 'short sleep';

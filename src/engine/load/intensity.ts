@@ -7,7 +7,7 @@ import { clamp, exact, median } from '../support/stats';
 
 const { load: LOAD } = RULES;
 
-export function estimatedMax(
+function estimatedMax(
   date: DayNumber,
   birthYear: number | null,
 ): Omit<HeartRange, 'resting'> {

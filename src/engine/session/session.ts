@@ -30,7 +30,7 @@ export interface Session {
 }
 
 /** No jog follows the last repeat. */
-export function blockMinutes({ minutes, repeats = 1, jogMinutes = 0 }: Block): number {
+function blockMinutes({ minutes, repeats = 1, jogMinutes = 0 }: Block): number {
   return repeats * minutes + (repeats - 1) * jogMinutes;
 }
 

@@ -32,7 +32,7 @@ export function hrvDeltaPct({ hrv, baseline: { hrvMean } }: Signals): number | n
   return hrv && hrvMean !== null ? roundWhole(((hrv.ms - hrvMean) / hrvMean) * 100) : null;
 }
 
-export function restingRise({ restingHr, baseline: { rhrMean } }: Signals): number | null {
+function restingRise({ restingHr, baseline: { rhrMean } }: Signals): number | null {
   return restingHr && rhrMean !== null ? exact(restingHr.value - rhrMean) : null;
 }
 
