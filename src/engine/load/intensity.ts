@@ -7,10 +7,7 @@ import { clamp, exact, median } from '../support/stats';
 
 const { load: LOAD } = RULES;
 
-function estimatedMax(
-  date: DayNumber,
-  birthYear: number | null,
-): Omit<HeartRange, 'resting'> {
+function estimatedMax(date: DayNumber, birthYear: number | null): Omit<HeartRange, 'resting'> {
   const { base, perYear, unknownAge } = LOAD.maxHr;
   return birthYear === null
     ? { max: unknownAge, basis: 'default' }
