@@ -16,6 +16,7 @@ import { mean } from '@/engine/support/stats';
 import { balancedRange, hrvZ, type FactorKind } from '@/engine/verdict/verdict';
 import { hasRatio } from '@/engine/load/outlook';
 import type { TimeZone } from '@/engine/support/time-zones';
+import { weeksOf } from '@/engine/week/summary';
 import { hrvSourceText, restingFigure, usualSleepText } from './factor-text';
 import {
   bpm,
@@ -126,8 +127,8 @@ function usualWeekTable({ day, past }: Guidance): Table {
   if (usual === null)
     return { title, rows: [], note: 'There is not enough history for a usual week yet.' };
   // Seven sums to a row. Each row's mean, weighted by its count, gives the usual week exactly.
-  const rows = Array.from({ length: Math.ceil(sums.length / WEEK_DAYS) }, (_, index) => {
-    const own = sums.slice(index * WEEK_DAYS, (index + 1) * WEEK_DAYS).reverse();
+  const rows = weeksOf(sums).map((newestFirst, index) => {
+    const own = newestFirst.reverse();
     const last = day.date - RULES.load.usualEndsDaysAgo[0] - index * WEEK_DAYS;
     return {
       name: `Ending ${dateRange(last - own.length + 1, last)}`,

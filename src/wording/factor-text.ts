@@ -10,7 +10,7 @@ import {
   type FactorKind,
   type Status,
 } from '@/engine/verdict/verdict';
-import { decimal, duration, NO_VALUE, orNone, placesFor, shown } from './format';
+import { comparedTo, decimal, duration, NO_VALUE, orNone, placesFor, shown } from './format';
 import { againstUsual, loadFigures } from './load-text';
 import { FALLBACK_WINDOW, hrvAgainstAverage, hrvFigure } from './verdict-text';
 
@@ -71,8 +71,7 @@ function restingDetail(day: Day): string {
   if (rhrMean === null) return `${whose}still learning your average`;
   const average = restingFigure(day, rhrMean);
   const gap = exact(Number(restingFigure(day, restingHr.value)) - Number(average));
-  const relation = gap === 0 ? 'level with' : `${Math.abs(gap)} ${gap < 0 ? 'below' : 'above'}`;
-  return `${whose}${relation} your average of ${average} bpm`;
+  return `${whose}${comparedTo(gap)} your average of ${average} bpm`;
 }
 
 export function sleepDetail(day: Day): string {

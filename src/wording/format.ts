@@ -52,6 +52,11 @@ export function signed(value: number, places = 0): string {
   return digits === '0' ? digits : `${value < 0 ? '−' : '+'}${digits}`;
 }
 
+/** "12% below", "3 above" or "level with". */
+export function comparedTo(gap: number, unit = ''): string {
+  return gap === 0 ? 'level with' : `${Math.abs(gap)}${unit} ${gap < 0 ? 'below' : 'above'}`;
+}
+
 export function percent(share: number): string {
   return `${whole(share * 100)}%`;
 }

@@ -20,6 +20,8 @@ export const FEELING_LABEL: Record<Feeling, string> = {
 export const UNWELL_OPTIONS_TEXT =
   'While you are unwell, a day off is the only suggestion. Tap I’m better on the card when that changes.';
 
+const BY_FEEL = 'No verdict, so go by feel.';
+
 /** For a morning that is short of Ready, but has nothing wrong with it. */
 function normalText({ day }: Guidance): string | null {
   const statuses = FACTORS.map((kind) => statusOf(kind, day));
@@ -46,8 +48,7 @@ function verdictWhy(guidance: Guidance): string {
 }
 
 function weekWhy(guidance: Guidance, text: string): string {
-  const lead =
-    guidance.day.verdict.score === null ? 'No verdict, so go by feel.' : normalText(guidance);
+  const lead = guidance.day.verdict.score === null ? BY_FEEL : normalText(guidance);
   return lead ? `${lead} ${text}` : text;
 }
 
@@ -67,7 +68,7 @@ export function whyText(guidance: Guidance): string {
     case 'verdict':
       return verdictWhy(guidance);
     case 'by-feel':
-      return 'No verdict, so go by feel.';
+      return BY_FEEL;
     case 'longest-run':
       return `Kept close to your longest recent run, ${duration(habits.longestRunMin ?? 0)}.`;
     case 'load':

@@ -6,6 +6,7 @@ import { RULES } from '@/engine/rules';
 import { CO_SIGNALS, scoringOf, type FactorKind } from '@/engine/verdict/verdict';
 import { factorOf } from './factor-text';
 import { duration, percent, signed } from './format';
+import { BALANCED_TEXT } from './load-text';
 
 const { hrv, restingHr, sleep, load, score } = RULES;
 const COST = `costs ${score.penalty} points`;
@@ -31,7 +32,7 @@ const RULE_TEXT: Record<FactorKind, (guidance: Guidance) => string[]> = {
     `With a heart rate, intensity is r × ${load.banister.scale} × e^(${load.banister.exponent} r), where r is the share of your heart-rate reserve: (average − resting) ÷ (maximum − resting). Without one it is estimated from the activity: ${load.estimatedIntensity.run} for a run, ${load.estimatedIntensity.walk} for a walk.`,
     `At most ${duration(load.capMin)} of a workout counts, unless your heart rate stayed at ${percent(load.realWorkReserve)} of reserve or more.`,
     `Your usual week is the average of the 7-day totals that ended ${load.usualEndsDaysAgo[0]} to ${load.usualEndsDaysAgo[1]} days ago, so a big week does not raise its own yardstick. That needs ${load.usualNeedsSums} totals, and today has ${usualWeekSums(past).length}.`,
-    `Balanced is ${load.balanced[0]}–${load.balanced[1]}× your usual week. Above that ${COST}, unless the total is ${load.neverSpikeUpTo} or less. A usual week of ${load.ratioNeedsOver} or less is too small to divide by, so it shows no ratio.`,
+    `Balanced is ${BALANCED_TEXT} your usual week. Above that ${COST}, unless the total is ${load.neverSpikeUpTo} or less. A usual week of ${load.ratioNeedsOver} or less is too small to divide by, so it shows no ratio.`,
     'Today’s workouts count from tomorrow’s verdict.',
   ],
 };

@@ -9,6 +9,7 @@ import { costsOf, hrvDeltaPct, scoringOf, statusOf, type CoSignal } from '@/engi
 import {
   capitalised,
   clockTime,
+  comparedTo,
   count,
   decimal,
   listOf,
@@ -61,7 +62,7 @@ export interface RingFace {
   spoken: string;
 }
 
-const NO_SCORE: RingFace = {
+export const NO_SCORE: RingFace = {
   fill: 0,
   text: NO_VALUE,
   caption: 'Recovery',
@@ -97,9 +98,7 @@ export function hrvFigure(day: Day, value: number): string {
 export function hrvAgainstAverage(day: Day): string | null {
   const delta = hrvDeltaPct(day);
   if (delta === null || day.baseline.hrvMean === null) return null;
-  const relation =
-    delta === 0 ? 'level with' : `${Math.abs(delta)}% ${delta < 0 ? 'below' : 'above'}`;
-  return `${relation} your ${NIGHTS}-day average of ${hrvFigure(day, day.baseline.hrvMean)}`;
+  return `${comparedTo(delta, '%')} your ${NIGHTS}-day average of ${hrvFigure(day, day.baseline.hrvMean)}`;
 }
 
 function costName(signal: CoSignal, { baseline }: Day): string {

@@ -3,7 +3,7 @@ import { RULES } from '@/engine/rules';
 import { roundWhole } from '@/engine/support/stats';
 import type { PeriodFigures, WeekRuns, WeekSummary } from '@/engine/week/summary';
 import type { FigureRow } from './factor-tables';
-import { count, dateRange, duration, listOf, ms, orNone, whole } from './format';
+import { comparedTo, count, dateRange, duration, listOf, ms, orNone, whole } from './format';
 
 export function weekDates(monday: DayNumber): string {
   return dateRange(monday, monday + WEEK_DAYS - 1);
@@ -42,9 +42,7 @@ export function recoveryText({ avgScore, prior }: WeekSummary): string | null {
   const score = roundWhole(avgScore);
   if (prior.avgScore === null) return `Recovery averaged ${score}.`;
   const change = score - roundWhole(prior.avgScore);
-  const relation =
-    change === 0 ? 'level with' : `${Math.abs(change)} ${change < 0 ? 'below' : 'above'}`;
-  return `Recovery averaged ${score}, ${relation} the ${RULES.week.comparedWeeks} weeks before.`;
+  return `Recovery averaged ${score}, ${comparedTo(change)} the ${RULES.week.comparedWeeks} weeks before.`;
 }
 
 export function breakdownRows(week: WeekSummary): FigureRow[] {

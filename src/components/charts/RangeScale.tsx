@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
-import Svg, { Line, Path, Text } from 'react-native-svg';
+import Svg, { Line, Path } from 'react-native-svg';
 
 import { clamp } from '@/engine/support/stats';
-import { palette, tone, typography } from '@/theme';
-import { ChartFrame, useCardWidth } from './ChartFrame';
+import { palette, tone } from '@/theme';
+import { AxisLabel, ChartFrame, useCardWidth } from './ChartFrame';
 import { boxPath, dotPath } from './paths';
 
 const HEIGHT = 40;
 const MIDDLE = 10;
 const INSET = 9;
 
-export type MarkShape = 'dot' | 'ring' | 'tick';
+export type MarkShape = 'ring' | 'tick';
 
 interface Props {
   /** The values at the two ends. */
@@ -25,10 +25,6 @@ interface Props {
 /** One mark, centred on `x`. The shapes differ, so that colour is not alone. */
 export function Mark({ shape, x, y }: { shape: MarkShape; x: number; y: number }): ReactElement {
   if (shape === 'tick') return <Path d={boxPath([x, y], 3, 18)} fill={palette.text} />;
-  if (shape === 'dot')
-    return (
-      <Path d={dotPath([x, y], 5.5)} fill={palette.text} stroke={palette.card} strokeWidth={1.5} />
-    );
   return <Path d={dotPath([x, y], 7)} fill="none" stroke={palette.actionText} strokeWidth={2.5} />;
 }
 
@@ -60,17 +56,14 @@ export function RangeScale({
           <Mark key={shape} shape={shape} x={x(value)} y={MIDDLE} />
         ))}
         {rangeLabels.map((label, side) => (
-          <Text
+          <AxisLabel
             key={side}
             x={x(range[side] ?? 0) + (side === 0 ? -2 : 2)}
             y={HEIGHT - 5}
             textAnchor={side === 0 ? 'end' : 'start'}
-            fill={palette.textMuted}
-            fontFamily={typography.small.fontFamily}
-            fontSize={typography.small.fontSize}
           >
             {label}
-          </Text>
+          </AxisLabel>
         ))}
       </Svg>
     </ChartFrame>

@@ -5,9 +5,8 @@ import type { Guidance } from '@/engine/guidance';
 import { scoreChange } from '@/engine/verdict/verdict';
 import { useApp } from '@/state/instance';
 import { palette, space, tierTone, tone } from '@/theme';
-import { NO_VALUE } from '@/wording/format';
 import { missingText } from '@/wording/missing-text';
-import { changeText, headlineOf, noteOf } from '@/wording/verdict-text';
+import { changeText, headlineOf, NO_SCORE, noteOf } from '@/wording/verdict-text';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
 import { useLargeText, useScaledWidth, AppText } from '../ui/AppText';
@@ -50,7 +49,7 @@ function RingAndLabel({ ring, label, color, aside, children }: FrameProps): Reac
 }
 
 export function LoadingHero(): ReactElement {
-  const face = { fill: 0, text: NO_VALUE, caption: 'Recovery', spoken: 'Recovery score, loading' };
+  const face = { ...NO_SCORE, spoken: 'Recovery score, loading' };
   const ring = <Ring testID="loading-ring" face={face} fill={palette.raised} />;
   return (
     <RingAndLabel

@@ -9,7 +9,7 @@ import { present } from '../support/collections';
 import { isSteady } from '../verdict/verdict';
 import { afterRace, isRunDown, isSound, recentQuality, restDaysHoldOn } from './cautions';
 import { brokenLimit, sessionFor, type Situation } from './lead';
-import { plannedOutline } from './outline';
+import { plannedOutline, qualitySession } from './outline';
 import { sessionLoad, type Session } from './session';
 import {
   hasRoomForQuality,
@@ -68,11 +68,7 @@ function isCautioned(situation: Situation, hard: readonly Hard[], date: DayNumbe
 const hardAmong = (efforts: readonly Effort[]): Hard[] =>
   efforts.filter(({ kind }) => kind !== 'easy');
 
-const ownQuality = ({ runner }: Situation): SessionOutline => ({
-  kind: 'quality',
-  style: runner.qualityPref,
-  minutes: null,
-});
+const ownQuality = ({ runner }: Situation): SessionOutline => qualitySession(runner.qualityPref);
 
 const tooLong = (situation: Situation): boolean =>
   brokenLimit(situation, ownQuality(situation)) === 'longest-run';

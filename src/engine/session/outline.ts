@@ -14,6 +14,11 @@ export const LEVEL: Record<SessionKind, number> = { off: 0, walk: 1, easy: 2, lo
 
 export const easyRun = (minutes: number): SessionOutline => ({ kind: 'easy', minutes });
 
+/** At its own length, with no planned minutes to fill. */
+export function qualitySession(style: QualityStyle): SessionOutline {
+  return { kind: 'quality', style, minutes: null };
+}
+
 export function isRunning({ kind }: SessionOutline): boolean {
   return LEVEL[kind] >= LEVEL.easy;
 }
@@ -39,7 +44,7 @@ export function specifiedOutline(
   style: QualityStyle,
 ): SessionOutline | null {
   if (score === null) return null;
-  if (tier === 'ready') return { kind: 'quality', style, minutes: null };
+  if (tier === 'ready') return qualitySession(style);
   if (tier === 'easy') return easyRun(minutesAt('easy', score));
   return score < offUnderScore ? OFF : { kind: 'walk', minutes: minutesAt('walk', score) };
 }

@@ -5,7 +5,7 @@ import type { Morning } from '../morning';
 import { RULES } from '../rules';
 import type { Runner } from '../runner';
 import type { DayNumber } from '../support/calendar';
-import { plannedOutline } from './outline';
+import { plannedOutline, qualitySession } from './outline';
 
 const { waitsDays, shortenedLongShare } = RULES.session;
 
@@ -68,9 +68,7 @@ export function waitingOf(morning: Morning, kind: KeyKind): Waiting | null {
   for (let from = day.date - waitsDays[kind]; from < day.date; from++) {
     const gaveWay = log.get(from)?.offered?.gaveWay;
     // The week may have been set, changed or switched off since.
-    const outline = runner.week
-      ? plannedOutline(runner, from)
-      : { kind: 'quality' as const, style: runner.qualityPref, minutes: null };
+    const outline = runner.week ? plannedOutline(runner, from) : qualitySession(runner.qualityPref);
     if (gaveWay?.kind !== kind || outline?.kind !== kind) continue;
     if (!isSettled(morning, { outline, from }, day.date - 1)) return { outline, from };
   }

@@ -1,3 +1,4 @@
+import { createQueue } from '../queue';
 import { FAULT_CODES, USAGE_CODES, type ReportCode, type Reports } from './codes';
 import { isCollecting, isLinked, startReporter, type Reporter } from './crashlytics';
 import { scrubUncaughtErrors, startWithoutHandlers } from './uncaught';
@@ -9,12 +10,11 @@ if (isLinked) scrubUncaughtErrors();
 
 let optedIn = false;
 let reporter: Reporter | null = null;
-let lastStep: Promise<void> = Promise.resolve();
+const queue = createQueue();
 
 /** Keeps a report behind the opt-in before it, and swallows every failure. */
 function enqueue(step: () => void | Promise<void>): Promise<void> {
-  lastStep = lastStep.then(step).catch(() => undefined);
-  return lastStep;
+  return queue(async () => step()).catch(() => undefined);
 }
 
 // Crashlytics applies a change of mind at the next launch, so each report is checked here too.
