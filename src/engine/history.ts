@@ -89,7 +89,7 @@ export function judgeDays(
     if (readings) {
       const heartRange = heartRangeOn(date, past, runner);
       if (heartRange.max !== pastMax) past = atMaximum(past, heartRange.max);
-      day = judge(date, readings, past, heartRange, log.get(date)?.hrvLeftOut ?? false);
+      day = judge(date, readings, past, heartRange, Boolean(log.get(date)?.leftOutNight));
       days.push(day);
     }
     pastMax = readings ? day.heartRange.max : null;

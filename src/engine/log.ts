@@ -1,7 +1,8 @@
 /** What the runner said and did on each day, and what they were told. None of it can be rebuilt. */
 import type { Verdict } from './day';
+import type { Activity } from './readings/samples';
 import type { QualityStyle } from './runner';
-import type { DayNumber, Instant } from './support/calendar';
+import type { DayNumber, Instant, Span } from './support/calendar';
 
 /** A session before it is laid out in blocks. Quality without minutes takes its own length. */
 export type SessionOutline =
@@ -16,6 +17,12 @@ export type Feeling = (typeof FEELINGS)[number];
 
 export const EFFORT_MARKS = ['easy', 'hard', 'race'] as const;
 export type EffortMark = (typeof EFFORT_MARKS)[number];
+
+/** It names an activity and a span, so that it holds when the workout is cropped or another copy wins. */
+export interface Mark extends Span {
+  activity: Activity;
+  mark: EffortMark;
+}
 
 /** What the card last showed on a day. */
 export interface Offer {
@@ -43,9 +50,9 @@ export interface LogEntry {
   offered: Offer | null;
   /** The verdict that a later one replaced. */
   revised: { at: Instant; from: Verdict } | null;
-  /** Each names an instant inside its effort, which holds when another copy of the workout wins. */
-  marks: { at: Instant; mark: EffortMark }[];
-  hrvLeftOut: boolean;
+  marks: Mark[];
+  /** From the first to the last sample of the reading that the runner left out. */
+  leftOutNight: Span | null;
 }
 
 export type Log = ReadonlyMap<DayNumber, LogEntry>;
@@ -60,7 +67,7 @@ export function emptyEntry(date: DayNumber): LogEntry {
     offered: null,
     revised: null,
     marks: [],
-    hrvLeftOut: false,
+    leftOutNight: null,
   };
 }
 

@@ -1,10 +1,6 @@
 /** The app without its screens: one store, and every action that changes it. */
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import type { Effort } from '@/engine/load/efforts';
-import type { EffortMark, Feeling, SessionOutline } from '@/engine/log';
-import type { TrainingWeek } from '@/engine/runner';
-import type { DayNumber } from '@/engine/support/calendar';
 import { singleFlight } from '@/services/single-flight';
 import { AbortError } from '@/services/timeout';
 import type { Settings } from '@/storage/settings';
@@ -12,15 +8,29 @@ import { CLOSED, type AppState, type Services } from './app-state';
 import { createConnection, type Context } from './connection';
 import { publishOnChange } from './publish';
 import { historyRange } from './read-plan';
+import * as readingActions from './reading-actions';
 import type { RefreshCause } from './refresh';
 import { createRefresher } from './refresher';
-import { adjust, checkIn, leaveOutNight, markEffort, setMaxHr, setWeek } from './runner-actions';
+import * as runnerActions from './runner-actions';
 import { changeSettings, deleteAll } from './settings';
 import { checkEntitlement, subscriptionActions, type SubscriptionActions } from './subscription';
 import { sendToWatch, takeOffWatch, type SendResult } from './watch-actions';
 
+type Action = (context: Context, ...args: never[]) => Promise<boolean>;
+
+/** A module's actions as the screens call them, without the context. */
+type Bound<Actions> = {
+  [Name in keyof Actions]: Actions[Name] extends (
+    context: Context,
+    ...args: infer Args
+  ) => infer Result
+    ? (...args: Args) => Result
+    : never;
+};
+
 /** No action rejects. Those that give a boolean say whether they succeeded. */
-export interface Advisor extends SubscriptionActions {
+export interface Advisor
+  extends SubscriptionActions, Bound<typeof runnerActions>, Bound<typeof readingActions> {
   store: StoreApi<AppState>;
   /** Opens storage if need be, then reads Health. */
   refresh(cause?: RefreshCause): Promise<boolean>;
@@ -31,12 +41,6 @@ export interface Advisor extends SubscriptionActions {
   /** Shows Health's permission sheet if it has not been answered, then refreshes. */
   connectHealth(): Promise<boolean>;
   loadYear(): Promise<boolean>;
-  checkIn(feeling: Feeling | null): Promise<boolean>;
-  adjust(outline: SessionOutline | null): Promise<boolean>;
-  markEffort(effort: Effort, mark: EffortMark | null): Promise<boolean>;
-  leaveOutNight(date: DayNumber, leftOut: boolean): Promise<boolean>;
-  setWeek(change: (week: TrainingWeek | null) => TrainingWeek | null): Promise<boolean>;
-  setMaxHr(bpm: number | null): Promise<boolean>;
   sendToWatch(): Promise<SendResult | false>;
   takeOffWatch(): Promise<boolean>;
   changeSettings(change: Partial<Settings>): Promise<boolean>;
@@ -64,6 +68,11 @@ export function createAdvisor(services: Services): Advisor {
         if (!(error instanceof AbortError)) connection.halt(error);
         return false;
       });
+
+  const bindAll = <Actions extends Record<string, Action>>(actions: Actions): Bound<Actions> =>
+    Object.fromEntries(
+      Object.entries(actions).map(([name, run]) => [name, action(run)]),
+    ) as Bound<Actions>;
 
   return {
     store,
@@ -98,12 +107,8 @@ export function createAdvisor(services: Services): Advisor {
       if (sync.firstSamples && !get().sync.firstSamples) void refresh();
       return true;
     }),
-    checkIn: action(checkIn),
-    adjust: action(adjust),
-    markEffort: action(markEffort),
-    leaveOutNight: action(leaveOutNight),
-    setWeek: action(setWeek),
-    setMaxHr: action(setMaxHr),
+    ...bindAll(runnerActions),
+    ...bindAll(readingActions),
     sendToWatch: singleFlight(action(sendToWatch)),
     takeOffWatch: singleFlight(action(takeOffWatch)),
     changeSettings: action(changeSettings),

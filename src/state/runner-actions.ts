@@ -1,32 +1,18 @@
 /** What the runner tells the app. Each resolves to whether it is on disk. */
-import { judgeDays } from '@/engine/history';
-import { withMark, type Effort } from '@/engine/load/efforts';
+import type { Effort } from '@/engine/load/efforts';
+import { withMark } from '@/engine/load/marks';
 import {
   entryOf,
   withAdjustment,
   withFeeling,
   type EffortMark,
   type Feeling,
-  type LogEntry,
   type SessionOutline,
 } from '@/engine/log';
-import { LOOK_BACK_DAYS } from '@/engine/rules';
 import { withUnwell, type TrainingWeek } from '@/engine/runner';
-import type { DayNumber } from '@/engine/support/calendar';
-import { withDated } from '@/engine/support/collections';
+import { changeEntry } from './change-entry';
 import type { Context } from './connection';
-import { historyRange } from './read-plan';
-import { recordsOf } from './selectors';
-
-export function changeEntry(
-  context: Context,
-  date: DayNumber,
-  change: (entry: LogEntry) => LogEntry,
-): Promise<boolean> {
-  return context.write((writer) =>
-    writer.save({ entries: [change(entryOf(context.get().log, date))] }),
-  );
-}
+import { selectGuidance } from './selectors';
 
 /** Anything but Unwell clears Unwell, null included. */
 export function checkIn({ get, write }: Context, feeling: Feeling | null): Promise<boolean> {
@@ -46,11 +32,14 @@ export function adjust(context: Context, outline: SessionOutline | null): Promis
 }
 
 export function markEffort(
-  context: Context,
+  { get, write }: Context,
   effort: Effort,
   mark: EffortMark | null,
 ): Promise<boolean> {
-  return changeEntry(context, effort.date, (entry) => withMark(entry, effort, mark));
+  return write((writer) => {
+    const { recorded, efforts } = selectGuidance(get());
+    return writer.save({ entries: withMark(get().log, [...recorded, ...efforts], effort, mark) });
+  });
 }
 
 /** Null switches the week off. Either way, the proposal has had its answer. */
@@ -63,28 +52,5 @@ export function setWeek(
     const week = change(runner.week);
     const pausedWeek = week ? null : (runner.week ?? runner.pausedWeek);
     return writer.save({ runner: { ...runner, week, pausedWeek, weekProposed: true } });
-  });
-}
-
-export function leaveOutNight(
-  { get, write }: Context,
-  date: DayNumber,
-  hrvLeftOut: boolean,
-): Promise<boolean> {
-  return write((writer) => {
-    const state = get();
-    const entries = [{ ...entryOf(state.log, date), hrvLeftOut }];
-    const records = recordsOf({ ...state, log: withDated(state.log, entries) });
-    return writer.save({ entries, days: judgeDays(records, { first: date, last: state.today }) });
-  });
-}
-
-/** Null returns to the estimate. It sets every workout's load, so the history is judged again. */
-export function setMaxHr({ get, write }: Context, maxHr: number | null): Promise<boolean> {
-  return write(async (writer) => {
-    const range = historyRange(get().today);
-    await writer.load({ ...range, first: range.first - LOOK_BACK_DAYS });
-    const runner = { ...get().runner, maxHr };
-    return writer.save({ runner, days: judgeDays(recordsOf({ ...get(), runner }), range) });
   });
 }

@@ -3,8 +3,8 @@ import type { SentWorkout } from '@/engine/log';
 import { watchWorkoutOf } from '@/services/companion/build-snapshot';
 import { withTimeout } from '@/services/timeout';
 import type { SendFailure } from '@/services/watch/watch';
+import { changeEntry } from './change-entry';
 import type { Context } from './connection';
-import { changeEntry } from './runner-actions';
 import { selectGuidance } from './selectors';
 
 /** A first send waits on a permission sheet. */

@@ -1,6 +1,5 @@
 import {
   array,
-  boolean,
   literal,
   nullable,
   number,
@@ -11,9 +10,11 @@ import {
 } from 'valibot';
 
 import { EFFORT_MARKS, type LogEntry } from '@/engine/log';
+import { ACTIVITIES } from '@/engine/readings/samples';
 import { QUALITY_STYLES } from '@/engine/runner';
 import { VerdictSchema } from './day-schema';
 
+const span = { start: number(), end: number() };
 const timedKind = picklist(['easy', 'long', 'walk']);
 
 const outline = variant('kind', [
@@ -26,7 +27,7 @@ const outline = variant('kind', [
   object({ kind: literal('off') }),
 ]);
 
-export const LogEntrySchema: GenericSchema<LogEntry> = object({
+export const LogEntrySchema: GenericSchema<unknown, LogEntry> = object({
   date: number(),
   feeling: nullable(picklist(['good', 'tired'])),
   adjusted: nullable(outline),
@@ -36,6 +37,6 @@ export const LogEntrySchema: GenericSchema<LogEntry> = object({
     object({ verdict: VerdictSchema, session: outline, gaveWay: nullable(outline) }),
   ),
   revised: nullable(object({ at: number(), from: VerdictSchema })),
-  marks: array(object({ at: number(), mark: picklist(EFFORT_MARKS) })),
-  hrvLeftOut: boolean(),
+  marks: array(object({ ...span, activity: picklist(ACTIVITIES), mark: picklist(EFFORT_MARKS) })),
+  leftOutNight: nullable(object(span)),
 });

@@ -2,7 +2,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { is, number, object, safeParse, unknown, type GenericSchema } from 'valibot';
 
-export const FORMAT_VERSION = 2;
+export const FORMAT_VERSION = 3;
 
 /** Starts every key that Delete all data removes. */
 export const APP_PREFIX = 'advisor/';

@@ -109,7 +109,7 @@ function single<T>(key: string, schema: GenericSchema<unknown, T>): Single<T> {
   return { read: () => readRecord(key, schema), write: (value) => writeRecord(key, value) };
 }
 
-function paged<T>(key: string, item: GenericSchema<T>): Paged<T> {
+function paged<T>(key: string, item: GenericSchema<unknown, T>): Paged<T> {
   const schema = array(item);
   return {
     read: (page) => readRecord(`${key}/${page}`, schema),

@@ -7,6 +7,7 @@ import type { RunKind } from '../runner';
 import { MINUTE, type DayNumber, type Span } from '../support/calendar';
 import { present } from '../support/collections';
 import { exact, percentile, sum } from '../support/stats';
+import { markOn } from './marks';
 
 const { effort: RULE } = RULES;
 
@@ -93,10 +94,11 @@ export function effortsOf(days: readonly Day[], log: Log): Effort[] {
       (each) => isRun(each) && each.date < today && today - each.date <= RULES.habits.days,
     ),
   );
-  return all.reverse().map(({ day, date, activity, start, end, workouts, minutes, reserve }) => {
+  return all.reverse().map((joined) => {
+    const { day, date, activity, start, end, workouts, minutes, reserve } = joined;
     const size = { minutes, reserve };
     const entry = log.get(date);
-    const mark = entry?.marks.find(({ at }) => at >= start && at <= end)?.mark ?? null;
+    const mark = markOn(joined, all, log);
     const run = activity === 'run';
     const long = (run && minutes >= RULE.longRunMin) || reaches(size, RULE.long);
     // A race between a warm-up and a cool-down is still a race, so each part is judged alone too.
@@ -115,10 +117,4 @@ export function effortsOf(days: readonly Day[], log: Log): Effort[] {
 
 export function isRun({ activity, minutes }: Pick<Effort, 'activity' | 'minutes'>): boolean {
   return activity === 'run' && minutes >= RULE.runMin;
-}
-
-/** Null takes the mark back. The entry is that of the effort's date. */
-export function withMark(entry: LogEntry, { start, end }: Span, mark: EffortMark | null): LogEntry {
-  const others = entry.marks.filter(({ at }) => at < start || at > end);
-  return { ...entry, marks: mark ? [...others, { at: (start + end) / 2, mark }] : others };
 }

@@ -4,12 +4,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DAMAGED_PREFIX, FORMAT_VERSION, openEnvelope, writeRecord } from '../records';
 import { SETTINGS_KEY } from '../settings';
 import { fromVersion1 } from './from-version-1';
+import { fromVersion2 } from './from-version-2';
 
 /** From every record of one version, by key, to those of the next. A key that is left out is removed. */
 export type Migration = (records: ReadonlyMap<string, unknown>) => Map<string, unknown>;
 
 /** By the version that each one reads. */
-const MIGRATIONS: Record<number, Migration> = { 1: fromVersion1 };
+const MIGRATIONS: Record<number, Migration> = { 1: fromVersion1, 2: fromVersion2 };
 
 /**
  * It is safe to interrupt. Records under new keys are written first, while all that they are made
