@@ -14,6 +14,13 @@ export type PlannedDay = { kind: 'off' } | { kind: RunKind; minutes: number };
 /** Seven days, from Monday. */
 export type TrainingWeek = readonly PlannedDay[];
 
+export const RACE_DISTANCES = ['5k', '10k', 'half', 'marathon', 'ultra'] as const;
+
+export interface Race {
+  date: DayNumber;
+  distance: (typeof RACE_DISTANCES)[number];
+}
+
 export interface Illness {
   from: DayNumber;
   /** The first day of feeling better; null until the runner says so. */
@@ -27,8 +34,12 @@ export interface Runner {
   /** The runner's own figure. */
   maxHr: number | null;
   week: TrainingWeek | null;
-  /** Oldest first. */
+  /** Changes to one date alone. */
+  plans: Readonly<Record<DayNumber, PlannedDay>>;
+  /** Oldest first, as are the two below. Only the last can still lie ahead. */
+  races: readonly Race[];
   illnesses: readonly Illness[];
+  injuries: readonly Illness[];
 }
 
 export const NEW_RUNNER: Runner = {
@@ -37,7 +48,10 @@ export const NEW_RUNNER: Runner = {
   birthYear: null,
   maxHr: null,
   week: null,
+  plans: {},
+  races: [],
   illnesses: [],
+  injuries: [],
 };
 
 export function illnessOn(illnesses: readonly Illness[], date: DayNumber): Illness | null {

@@ -10,14 +10,17 @@ import {
   nullable,
   number,
   object,
+  optional,
   picklist,
   pipe,
+  record,
+  string,
   variant,
   type GenericSchema,
 } from 'valibot';
 
 import { RULES } from '@/engine/rules';
-import { RUN_KINDS, type Runner } from '@/engine/runner';
+import { RACE_DISTANCES, RUN_KINDS, type Runner } from '@/engine/runner';
 import { WEEK_DAYS } from '@/engine/support/calendar';
 
 function wholeNumber([least, most]: readonly [number, number]): GenericSchema<number> {
@@ -29,20 +32,18 @@ export const MaxHrSchema = wholeNumber(RULES.load.maxHr.valid);
 
 const SEVEN_DAYS = `a list of ${WEEK_DAYS} days, from Monday`;
 
-export const WeekSchema = pipe(
-  array(
-    variant(
-      'kind',
-      [
-        object({ kind: literal('off') }),
-        object({ kind: picklist(RUN_KINDS), minutes: wholeNumber(RULES.trainingWeek.validMin) }),
-      ],
-      'off, easy, quality or long',
-    ),
-    SEVEN_DAYS,
-  ),
-  length(WEEK_DAYS, SEVEN_DAYS),
+export const PlannedDaySchema = variant(
+  'kind',
+  [
+    object({ kind: literal('off') }),
+    object({ kind: picklist(RUN_KINDS), minutes: wholeNumber(RULES.trainingWeek.validMin) }),
+  ],
+  'off, easy, quality or long',
 );
+
+export const WeekSchema = pipe(array(PlannedDaySchema, SEVEN_DAYS), length(WEEK_DAYS, SEVEN_DAYS));
+
+const spells = array(object({ from: number(), until: nullable(number()) }));
 
 /** The preferences are among the settings. */
 export interface RunnerRecord extends Omit<Runner, 'qualityPref' | 'easyZone'> {
@@ -56,7 +57,22 @@ export const RunnerSchema: GenericSchema<unknown, RunnerRecord> = object({
   birthYear: nullable(number()),
   maxHr: nullable(MaxHrSchema),
   week: nullable(WeekSchema),
-  illnesses: array(object({ from: number(), until: nullable(number()) })),
+  plans: optional(record(string(), PlannedDaySchema), {}),
+  races: optional(array(object({ date: number(), distance: picklist(RACE_DISTANCES) })), []),
+  illnesses: spells,
+  injuries: optional(spells, []),
   weekProposed: boolean(),
   pausedWeek: nullable(WeekSchema),
 });
+
+export const EMPTY_RUNNER: RunnerRecord = {
+  birthYear: null,
+  maxHr: null,
+  week: null,
+  plans: {},
+  races: [],
+  illnesses: [],
+  injuries: [],
+  weekProposed: false,
+  pausedWeek: null,
+};

@@ -21,7 +21,7 @@ import { present } from '@/engine/support/collections';
 import { DaySchema } from './day-schema';
 import { LogEntrySchema } from './log-schema';
 import { APP_PREFIX, readRecord, removeRecords, writeRecord, type Stored } from './records';
-import { RunnerSchema, type RunnerRecord } from './runner-schema';
+import { EMPTY_RUNNER, RunnerSchema, type RunnerRecord } from './runner-schema';
 
 /** Dated items are kept in pages, so that a morning touches as little with ten years stored as with one. */
 const PAGE_DAYS = 16;
@@ -60,14 +60,7 @@ export interface SingleRecords {
 }
 
 export const EMPTY_RECORDS: SingleRecords = {
-  runner: {
-    birthYear: null,
-    maxHr: null,
-    week: null,
-    illnesses: [],
-    weekProposed: false,
-    pausedWeek: null,
-  },
+  runner: EMPTY_RUNNER,
   published: { morning: null, weekly: null, watchUsedOn: null },
   sync: {
     lastRead: null,
