@@ -45,6 +45,8 @@ export interface RecordedWorkout extends Span {
   activity: Activity;
   recordedMin: number;
   averageHr: number | null;
+  /** The rate that its hardest minutes reached, which repeats hide from the average. */
+  hardestHr: number | null;
   copiesDropped: number;
 }
 

@@ -30,6 +30,7 @@ export const RULES = {
     morningHour: 6,
     nightMin: 120,
     shiftSleepMin: 180,
+    shiftTimesNight: 2,
     fragmentMin: 60,
     partialUnderMin: 180,
     stagedShare: 0.8,
@@ -45,6 +46,9 @@ export const RULES = {
     bridgeGapMin: 30,
     fallbackHours: [1, 6],
     wild: { needsSamples: 3, timesMedian: 2 },
+    /** A baseline night this many times the median of the others is pointed out. */
+    outlierTimesMedian: 2,
+    sourceGivesWayNights: 3,
     baselineNights: 7,
     missingAfterNights: 3,
     awayFromDays: 7,
@@ -105,6 +109,8 @@ export const RULES = {
       [150, 0.75],
       [180, 0],
     ],
+    /** The hardest `minutes` of a run, after its first `afterMin`, at this reserve and this far above the median run. */
+    repeats: { afterMin: 10, minutes: 9, reserve: 0.8, above: 0.15 },
     briskRun: { minutes: 20, reserve: 0.7, percentile: 0.25, above: 0.08, needsRuns: 8 },
   },
   habits: { days: 56, needsRuns: 4, longestRunDays: 28, longRunNeedsWeeks: 2 },

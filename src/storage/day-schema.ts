@@ -4,6 +4,7 @@ import {
   nullable,
   number,
   object,
+  optional,
   picklist,
   string,
   type GenericSchema,
@@ -28,7 +29,7 @@ const hrv = nullable(
 
 export const VerdictSchema = object({ tier: picklist(TIERS), score: unknownOrAmount });
 
-export const DaySchema: GenericSchema<Day> = object({
+export const DaySchema: GenericSchema<unknown, Day> = object({
   date: amount,
   known: boolean(),
   sleep: nullable(
@@ -54,6 +55,7 @@ export const DaySchema: GenericSchema<Day> = object({
       activity: picklist(ACTIVITIES),
       recordedMin: amount,
       averageHr: unknownOrAmount,
+      hardestHr: optional(unknownOrAmount, null),
       copiesDropped: amount,
       minutes: amount,
       reserve: unknownOrAmount,

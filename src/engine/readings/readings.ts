@@ -8,11 +8,11 @@ import { RULES } from '../rules';
 import { DAY, type DayNumber, type Instant } from '../support/calendar';
 import { present } from '../support/collections';
 import { instantAt, localDay, zoneAt, type TimeZone } from '../support/time-zones';
-import { withoutCopies } from './copies';
 import type { SampleIndex } from './sample-index';
 import { SAMPLE_TYPES, type FirstSamples, type SampleType } from './samples';
 import { chooseSource, fromChosen } from './sources';
-import { latestStart, overnightHrv, restingHrOf, samplesIn, smallHours, vo2MaxOf } from './vitals';
+import { latestStart, overnightHrv, restingHrOf, samplesIn, smallHours } from './vitals';
+import { workoutDay } from './workout-day';
 
 export type Readings = NightReading & WorkoutDay<RecordedWorkout>;
 
@@ -29,7 +29,7 @@ export function sharedFrom(firstSamples: FirstSamples): Instant {
   return Math.min(...SAMPLE_TYPES.map((type) => firstSamples[type]).filter(present));
 }
 
-type Keeps = (type: SampleType, stored: { start: Instant } | null) => boolean;
+export type Keeps = (type: SampleType, stored: { start: Instant } | null) => boolean;
 
 function nightReading(
   samples: SampleIndex,
@@ -68,39 +68,6 @@ function nightReading(
     lastWatchHrv,
     restingHr,
     restingSources,
-  };
-}
-
-/** Workouts used to come and now none does, not even an old one. Days read before then stand. */
-function workoutsHidden({ firstSamples, today, workoutsSharedOn }: Read, date: DayNumber): boolean {
-  if (firstSamples.workouts !== null || workoutsSharedOn === null) return false;
-  return date > workoutsSharedOn || date === today;
-}
-
-function workoutDay(
-  read: Read,
-  stored: Day,
-  past: Past,
-  keeps: Keeps,
-): WorkoutDay<RecordedWorkout> {
-  const { samples, firstSamples } = read;
-  const withStoredHeartRate = (workout: RecordedWorkout): RecordedWorkout => ({
-    ...workout,
-    averageHr:
-      workout.averageHr ??
-      stored.workouts.find(({ start }) => start === workout.start)?.averageHr ??
-      null,
-  });
-  const fresh = samples.workouts.get(stored.date) ?? [];
-  const recorded = [
-    ...stored.workouts.filter((workout) => keeps('workouts', workout)),
-    ...(firstSamples.heartRate === null ? fresh.map(withStoredHeartRate) : fresh),
-  ];
-  const vo2 = samples.vo2Max.get(stored.date);
-  return {
-    workouts: withoutCopies(recorded, past),
-    workoutsHidden: workoutsHidden(read, stored.date),
-    vo2Max: keeps('vo2Max', stored.vo2Max) ? stored.vo2Max : vo2 ? vo2MaxOf(vo2) : null,
   };
 }
 

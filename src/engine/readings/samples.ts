@@ -50,6 +50,8 @@ export interface WorkoutSample extends Span {
   /** Moving time, pauses excluded. */
   durationMin: number | null;
   averageHr: number | null;
+  /** Only from a source that has the heart rate minute by minute. */
+  hardestHr?: number | null;
   source: string;
 }
 

@@ -48,6 +48,7 @@ function recordedWorkout(sample: WorkoutSample): RecordedWorkout {
     activity,
     recordedMin: durationMin !== null && durationMin > 0 ? Math.min(durationMin, span) : span,
     averageHr: measured ? averageHr : null,
+    hardestHr: sample.hardestHr ?? null,
     copiesDropped: 0,
   };
 }
