@@ -2,7 +2,8 @@ import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './scripts/chromium';
 
-const ORIGIN = 'http://127.0.0.1:4173';
+const ADDRESS = `127.0.0.1:${process.env.PREVIEW_PORT ?? 4173}`;
+const ORIGIN = `http://${ADDRESS}`;
 
 export default defineConfig({
   testDir: 'e2e',
@@ -13,13 +14,13 @@ export default defineConfig({
   reporter: 'dot',
   use: {
     baseURL: ORIGIN,
-    viewport: { width: 390, height: 844 },
+    viewport: { width: 393, height: 852 },
     timezoneId: 'Europe/London',
     locale: 'en-GB',
     launchOptions,
   },
   webServer: {
-    command: 'serve dist --listen tcp://127.0.0.1:4173 --no-clipboard --no-request-logging',
+    command: `serve dist --listen tcp://${ADDRESS} --no-clipboard --no-request-logging`,
     env: { NO_UPDATE_CHECK: '1' },
     url: ORIGIN,
     reuseExistingServer: !process.env.CI,
