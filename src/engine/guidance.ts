@@ -1,16 +1,22 @@
-/** Everything that the app has to say about one day, before it is put into words. */
+/** The one result: everything that the app has to say about a morning, before it is put into words. */
 import type { Records } from './history';
 import { loadOutlook, type LoadOutlook } from './load/outlook';
-import { morningOf } from './morning';
-import type { Situation } from './session/lead';
-import { recommendationOf, situationOf, type Recommendation } from './session/recommendation';
-import { sessionLoad } from './session/session';
+import { morningOf, type Morning } from './morning';
+import { keepOf, moveOf, type Keep, type Move } from './session/days-ahead';
+import { forecastOf, type Forecast } from './session/forecast';
+import { recommendationOf, type Recommendation } from './session/recommendation';
+import { roomOf } from './session/room';
 import type { DayNumber } from './support/calendar';
 import { doubtOf, type Doubt } from './verdict/doubt';
 import { missingOf, type Missing } from './verdict/missing';
 
-export interface Guidance extends Situation {
+export interface Guidance extends Morning {
   recommendation: Recommendation;
+  forecast: Forecast;
+  move: Move;
+  keep: Keep;
+  /** The longest easy run that today allows, when that is more than the session. */
+  roomMin: number | null;
   doubt: Doubt | null;
   /** Null when there is a verdict. */
   missing: Missing | null;
@@ -18,15 +24,19 @@ export interface Guidance extends Situation {
 }
 
 export function guidanceFor(records: Records, date: DayNumber): Guidance {
-  const situation = situationOf(morningOf(records, date));
-  const { day, past, habits } = situation;
-  const recommendation = recommendationOf(situation);
-  const { session, done } = recommendation;
+  const morning = morningOf(records, date);
+  const { day, past } = morning;
+  const recommendation = recommendationOf(morning);
+  const forecast = forecastOf(morning, recommendation);
   return {
-    ...situation,
+    ...morning,
     recommendation,
+    forecast,
+    move: moveOf(morning, recommendation, forecast),
+    keep: keepOf(morning, recommendation, forecast),
+    roomMin: roomOf(morning, recommendation),
     doubt: doubtOf(day, past),
     missing: missingOf(day, past),
-    load: loadOutlook(situation, done.length > 0 ? 0 : sessionLoad(session, habits)),
+    load: loadOutlook(morning, forecast[0].morning),
   };
 }

@@ -1,6 +1,7 @@
 /** What the runner said and did on each day, and what they were told. None of it can be rebuilt. */
-import type { Verdict } from './day';
+import type { Day, Verdict } from './day';
 import type { Activity } from './readings/samples';
+import { isRunDay } from './readings/workouts';
 import type { QualityStyle } from './runner';
 import type { DayNumber, Instant, Span } from './support/calendar';
 
@@ -84,6 +85,11 @@ export function withAdjustment(entry: LogEntry, outline: SessionOutline | null):
   return outline && entry.feeling === 'tired'
     ? { ...entry, adjustedWhenTired: outline }
     : { ...entry, adjusted: outline, adjustedWhenTired: null };
+}
+
+/** Once a run is recorded, the day's offer is what it answered, and no later tap rewrites it. */
+export function isOfferFixed(day: Day): boolean {
+  return isRunDay(day);
 }
 
 export function withOffer(entry: LogEntry, offered: Offer, at: Instant): LogEntry {

@@ -1,39 +1,62 @@
 import { dayOf, type Day, type Past } from './day';
 import { pastOf, type Records } from './history';
 import { effortsOf, type Effort } from './load/efforts';
+import { habitsOf, type Habits } from './load/habits';
 import { atMaximum } from './load/intensity';
-import { entryOf, type Feeling, type Log, type LogEntry } from './log';
+import { entryOf, type Feeling, type Log, type LogEntry, type SessionOutline } from './log';
 import { illnessOn, type Runner } from './runner';
+import { cautionsOf, type Caution } from './session/cautions';
+import { plannedOn } from './session/plan';
 import type { DayNumber } from './support/calendar';
 
-/** One day with everything behind it, which is what the load and the session are worked out from. */
+/** The one input of the session's rules: a day, with everything behind it. */
 export interface Morning {
   day: Day;
   /** At today's maximum heart rate. */
   past: Past;
   runner: Runner;
   log: Log;
-  entry: LogEntry;
-  feeling: Feeling | null;
   /** Before today, newest first. */
   efforts: Effort[];
   /** Today's, newest first. They never change today's session. */
   recorded: Effort[];
+  habits: Habits;
+  entry: LogEntry;
+  feeling: Feeling | null;
+  /** Null without a plan for the date. */
+  planned: SessionOutline | null;
+  cautions: Caution[];
+}
+
+/** Adds what follows from the rest, for a real morning and a forecast one alike. */
+export function morningFrom(
+  given: Omit<Morning, 'entry' | 'feeling' | 'planned' | 'cautions'>,
+): Morning {
+  const { day, log, runner } = given;
+  const entry = entryOf(log, day.date);
+  const feeling = illnessOn(runner.illnesses, day.date) ? 'unwell' : entry.feeling;
+  const morning: Morning = {
+    ...given,
+    entry,
+    feeling,
+    planned: plannedOn(runner, day.date),
+    cautions: [],
+  };
+  return Object.assign(morning, { cautions: cautionsOf(morning) });
 }
 
 export function morningOf({ history, log, runner }: Records, date: DayNumber): Morning {
   const day = dayOf(history, date);
   const past = atMaximum(pastOf(history, date), day.heartRange.max);
-  const entry = entryOf(log, date);
-  const efforts = effortsOf([day, ...past], log);
-  return {
+  const all = effortsOf([day, ...past], log);
+  const efforts = all.filter((effort) => effort.date < date);
+  return morningFrom({
     day,
     past,
     runner,
     log,
-    entry,
-    feeling: illnessOn(runner.illnesses, date) ? 'unwell' : entry.feeling,
-    efforts: efforts.filter((effort) => effort.date < date),
-    recorded: efforts.filter((effort) => effort.date === date),
-  };
+    efforts,
+    recorded: all.filter((effort) => effort.date === date),
+    habits: habitsOf({ day, past, efforts }),
+  });
 }

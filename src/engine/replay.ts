@@ -6,7 +6,7 @@ import { morningOf } from './morning';
 import { indexSamples } from './readings/sample-index';
 import { firstSamplesOf, type Samples } from './readings/samples';
 import { NEW_RUNNER, type Runner } from './runner';
-import { offerOf, situationOf } from './session/recommendation';
+import { offerOf, recommendationOf } from './session/recommendation';
 import type { DayNumber } from './support/calendar';
 import { withDated } from './support/collections';
 import type { TimeZone } from './support/time-zones';
@@ -40,7 +40,8 @@ export function withEveryOffer(records: Records): Records {
   const log = new Map(records.log);
   const opened = { ...records, log };
   for (const date of Array.from(records.history.keys()).sort((a, b) => a - b)) {
-    const offered = offerOf(situationOf(morningOf(opened, date)));
+    const morning = morningOf(opened, date);
+    const offered = offerOf(morning, recommendationOf(morning).session.outline);
     log.set(date, { ...entryOf(log, date), offered });
   }
   return opened;

@@ -113,14 +113,13 @@ export const RULES = {
     repeats: { afterMin: 10, minutes: 9, reserve: 0.8, above: 0.15 },
     briskRun: { minutes: 20, reserve: 0.7, percentile: 0.25, above: 0.08, needsRuns: 8 },
   },
-  habits: { days: 56, needsRuns: 4, longestRunDays: 28, longRunNeedsWeeks: 2 },
+  habits: { days: 56, needsRuns: 4, recentDays: 28, longRunNeedsWeeks: 2 },
   session: {
     stepMin: 5,
     easy: { warmupMin: 10, cooldownMin: 5, shortMin: 30, longMin: 45, longFromScore: 50 },
-    easyChoicesMin: [20, 30, 45, 60],
     walk: { warmupMin: 5, cooldownMin: 5, shortMin: 20, longMin: 30, longFromScore: 25, zone: 1 },
     offUnderScore: 15,
-    quality: { warmupMin: 15, cooldownMin: 10, leastEasyMin: 15, longestJogMin: 2, volumeDays: 28 },
+    quality: { warmupMin: 15, cooldownMin: 10, leastEasyMin: 15, longestJogMin: 2 },
     qualityZones: { intervals: [4, 5], tempo: [3, 4] },
     /** Each pair is repeats × minutes. */
     qualityByVolume: [
@@ -134,12 +133,12 @@ export const RULES = {
     timesLongestRun: 1.2,
     shortestRunMin: 15,
     shortenedLongShare: 2 / 3,
+    longRunsApartDays: 5,
     waitsDays: { quality: 6, long: 2 },
   },
   caution: {
     afterUnwellDays: [2, 7],
     afterRace: { minutesADay: 20, days: [3, 14], halvedUnder: 0.7, walkFromMin: 150, walkDays: 2 },
-    recoveryRunMin: 45,
     sleepUnderMin: 300,
     restingOverMedianBpm: 8,
     hrvTimesMedian: 2,
@@ -160,6 +159,7 @@ export const RULES = {
     validMin: [10, 360],
     /** What a run starts at when it is set by hand. */
     usualMin: { easy: 30, quality: 45, long: 90 },
+    lengthsMin: { easy: [20, 30, 45, 60], quality: [30, 45, 60, 75], long: [75, 90, 120, 150] },
   },
   doubt: { spreadDays: 14, edgePoints: 3, sleepShortMin: 15 },
   week: { closesHour: 18, comparedWeeks: 3 },

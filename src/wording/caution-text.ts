@@ -1,5 +1,5 @@
-import type { Guidance } from '@/engine/guidance';
 import { isRun, type Effort } from '@/engine/load/efforts';
+import type { Morning } from '@/engine/morning';
 import { RULES } from '@/engine/rules';
 import type { BodySign, Caution } from '@/engine/session/cautions';
 import type { CoSignal } from '@/engine/verdict/verdict';
@@ -40,7 +40,7 @@ function effortText(effort: Effort, today: number): string {
   return `Your ${effortName(effort)} ${on} was hard`;
 }
 
-function breakText(daysSinceRun: number, runsBack: number, { recorded }: Guidance): CautionText {
+function breakText(daysSinceRun: number, runsBack: number, { recorded }: Morning): CautionText {
   const done = runsBack + Number(recorded.some(isRun));
   const left = RULES.caution.runsBack - done;
   return {
@@ -55,8 +55,8 @@ function breakText(daysSinceRun: number, runsBack: number, { recorded }: Guidanc
   };
 }
 
-export function cautionText(caution: Caution, guidance: Guidance): CautionText {
-  const today = guidance.day.date;
+export function cautionText(caution: Caution, morning: Morning): CautionText {
+  const today = morning.day.date;
   switch (caution.kind) {
     case 'after-unwell':
       return { short: 'You have just been unwell', why: 'Come back gently.' };
@@ -75,7 +75,7 @@ export function cautionText(caution: Caution, guidance: Guidance): CautionText {
     case 'hard-yesterday':
       return { short: effortText(caution.effort, today), why: 'HRV does not see tired legs.' };
     case 'back-from-break':
-      return breakText(caution.daysSinceRun, caution.runsBack, guidance);
+      return breakText(caution.daysSinceRun, caution.runsBack, morning);
     case 'low-week':
       return {
         short: caution.hrv

@@ -3,7 +3,8 @@ import type { Guidance } from '@/engine/guidance';
 import { RULES } from '@/engine/rules';
 import type { Moved } from '@/engine/session/days-ahead';
 import type { Session } from '@/engine/session/session';
-import { capitalised, dayAhead, duration, weekday } from './format';
+import { capitalised, dayBy, duration } from './format';
+import { causeText } from './reason-text';
 import { KIND_NAME, lengthText, sessionTitle } from './session-text';
 
 /** "intervals", "long run" */
@@ -11,46 +12,45 @@ function nameOf({ outline }: Session): string {
   return outline.kind === 'quality' ? outline.style : KIND_NAME[outline.kind].toLowerCase();
 }
 
-function movedText({ session, from, to, optional }: Moved, { day, runner }: Guidance): string {
-  const whose = from === day.date ? 'Today’s' : `${weekday(from)}’s`;
-  const what = runner.week ? `${whose} ${nameOf(session)}` : `The ${sessionTitle(session)}`;
+function movedText(
+  { session, from, to, optional, planned, heldBy }: Moved,
+  guidance: Guidance,
+): string {
+  const today = guidance.day.date;
+  const what = planned
+    ? `${dayBy(from, today)}’s ${nameOf(session)}`
+    : `the ${sessionTitle(session)}`;
+  const why = heldBy ? ` ${causeText(heldBy, guidance)}.` : '';
+  if (to === null && !planned) return `${capitalised(what)}, until your week has room.`;
   if (to === null)
-    return `Nothing: no later day has room for ${what.replace(/^(Today|The)/, (word) => word.toLowerCase())}.`;
-  const when = dayAhead(to, day.date);
-  if (optional) return `${what}, to ${when} only if you want it.`;
-  return `${what}, to ${when} ${session.outline.kind === 'long' ? 'unless it is a Rest day' : 'if you are Ready'}.`;
+    return heldBy
+      ? `Nothing: ${what} is let go.${why}`
+      : `Nothing: no later day has room for ${what}.`;
+  const proviso = session.outline.kind === 'long' ? 'unless it is a Rest day' : 'if you are Ready';
+  return `${capitalised(what)}, to ${dayBy(to, today)} ${optional ? 'only if you want it' : proviso}.${why}`;
 }
 
 export function moveText(guidance: Guidance): string {
-  const {
-    day,
-    recommendation: { move },
-  } = guidance;
+  const { day, move } = guidance;
   switch (move.kind) {
     case 'moved': {
-      const landing = move.sessions.filter(({ to }) => to !== null);
+      const landing = move.sessions.filter(({ to, heldBy }) => to !== null || heldBy);
       return (landing.length > 0 ? landing : move.sessions)
         .map((each) => movedText(each, guidance))
         .join(' ');
     }
     case 'paused':
       return 'Nothing needs making up.';
-    case 'not-yet': {
-      if (move.limit === 'load')
-        return `The ${sessionTitle(move.session)}, until your week has room.`;
-      const { timesLongestRun, stepMin } = RULES.session;
-      const needed =
-        Math.ceil((move.session.durationMin ?? 0) / timesLongestRun / stepMin) * stepMin;
-      return `The ${sessionTitle(move.session)}, until you are running ${needed} min.`;
-    }
+    case 'not-yet':
+      return `The ${sessionTitle(move.session)}, until you are running ${move.needsMin} min.`;
     case 'nothing':
       return move.nextQuality === null
         ? 'Nothing.'
-        : `Nothing. Quality fits again from ${dayAhead(move.nextQuality, day.date)}.`;
+        : `Nothing. Quality fits again from ${dayBy(move.nextQuality, day.date)}.`;
   }
 }
 
-export function keepText({ day, feeling, recommendation: { keep } }: Guidance): string {
+export function keepText({ day, feeling, keep }: Guidance): string {
   switch (keep.kind) {
     case 'resting':
       return feeling === 'unwell' ? 'Fluids, food and sleep.' : 'Your usual bedtime.';
@@ -58,11 +58,11 @@ export function keepText({ day, feeling, recommendation: { keep } }: Guidance): 
       const until =
         keep.lastDay === null
           ? `until ${RULES.caution.runsBack} are done`
-          : `through ${dayAhead(keep.lastDay, day.date)}`;
-      return `Runs easy and at most ${RULES.caution.recoveryRunMin} min, ${until}.`;
+          : `through ${dayBy(keep.lastDay, day.date)}`;
+      return `Runs easy and at most ${RULES.session.easy.longMin} min, ${until}.`;
     }
     case 'planned': {
-      const whose = capitalised(dayAhead(keep.date, day.date));
+      const whose = capitalised(dayBy(keep.date, day.date));
       const proviso = keep.ifRecovered ? ', if you have recovered' : '';
       return `${whose}’s ${nameOf(keep.session)}, ${lengthText(keep.session.durationMin ?? 0)}${proviso}.`;
     }

@@ -1,7 +1,14 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
-import { DAY, MINUTE, type DayNumber, type Instant } from '@/engine/support/calendar';
+import {
+  DAY,
+  MINUTE,
+  mondayOf,
+  WEEK_DAYS,
+  type DayNumber,
+  type Instant,
+} from '@/engine/support/calendar';
 import { roundWhole } from '@/engine/support/stats';
 import { clockMinutes, type TimeZone } from '@/engine/support/time-zones';
 
@@ -29,9 +36,14 @@ export function dayBefore(day: DayNumber, today: DayNumber): string {
   return today - day < 7 ? weekday(day) : shortDate(day);
 }
 
-export function dayAhead(day: DayNumber, today: DayNumber): string {
-  if (day === today + 1) return 'tomorrow';
-  return day - today < 7 ? weekday(day) : shortDate(day);
+/** A weekday alone is always one of this week's: "Monday", "last Monday", "next Monday". */
+export function dayBy(day: DayNumber, today: DayNumber): string {
+  const near = ['yesterday', 'today', 'tomorrow'][day - today + 1];
+  const week = ['last ', '', 'next '][(mondayOf(day) - mondayOf(today)) / WEEK_DAYS + 1];
+  return (
+    near ??
+    (week === undefined || Math.abs(day - today) > WEEK_DAYS ? shortDate(day) : week + weekday(day))
+  );
 }
 
 export function clockTime(at: Instant, zone: TimeZone): string {

@@ -93,13 +93,13 @@ export function loadStory({ day, past, load }: Guidance): LoadStory {
 }
 
 /** Null when there is nothing to forecast against. */
-export function forecastOf({ day, load: { tomorrow } }: Guidance): Guidance['load']['tomorrow'] {
+export function tomorrowsLoad({ day, load: { tomorrow } }: Guidance): Guidance['load']['tomorrow'] {
   return statusOf('load', day) === 'unknown' ? null : tomorrow;
 }
 
 /** Today's session is what would leave tomorrow's 7 days above the range. */
 export function goesAbove(guidance: Guidance): boolean {
-  const forecast = forecastOf(guidance);
+  const forecast = tomorrowsLoad(guidance);
   const walk = guidance.recommendation.session.outline.kind === 'walk';
   return (
     forecast !== null &&
@@ -128,13 +128,13 @@ export function forecastName({ load: { tomorrow } }: Guidance): string {
 
 /** Why tomorrow's figure is lower than today's. */
 export function dropsOutText(guidance: Guidance): string | null {
-  const day = forecastOf(guidance)?.dropsOut;
+  const day = tomorrowsLoad(guidance)?.dropsOut;
   if (!day) return null;
   const minutes = sum(day.workouts.map((workout) => workout.minutes));
   return `Last ${weekday(day.date)}’s ${duration(minutes)} drops out`;
 }
 
-export function roomText({ recommendation: { roomMin } }: Guidance): string | null {
+export function roomText({ roomMin }: Guidance): string | null {
   return roomMin === null ? null : `Room today: up to ${duration(roomMin)} easy.`;
 }
 

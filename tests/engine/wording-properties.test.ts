@@ -11,7 +11,7 @@ import { morningText } from '@/preview/cli/morning-text';
 import { buildSnapshot } from '@/services/companion/build-snapshot';
 import { keepText, moveText } from '@/wording/days-ahead-text';
 import { factorOf } from '@/wording/factor-text';
-import { forecastOf, loadFigures, loadStatus, roomText } from '@/wording/load-text';
+import { tomorrowsLoad, loadFigures, loadStatus, roomText } from '@/wording/load-text';
 import { morningMessage } from '@/wording/notification-text';
 import { whyText } from '@/wording/recommendation-text';
 import { sessionPhrase, sessionTitle } from '@/wording/session-text';
@@ -195,7 +195,7 @@ test('each percent, gap, ratio and product can be redone from the numbers beside
 
     for (const each of [
       { load: day.sevenDayLoad, usual: day.baseline.usualWeekLoad },
-      forecastOf(guidance),
+      tomorrowsLoad(guidance),
     ]) {
       const figures = each && loadFigures(each.load, each.usual);
       expect(Boolean(figures?.ratio)).toBe((each?.usual ?? 0) > 60);

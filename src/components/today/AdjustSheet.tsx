@@ -1,87 +1,114 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import type { SessionOutline } from '@/engine/log';
-import { outlineKey, sameOutline } from '@/engine/session/outline';
-import type { Session } from '@/engine/session/session';
-import { groupBy } from '@/engine/support/collections';
+import type { Guidance } from '@/engine/guidance';
+import type { SessionKind, SessionOutline } from '@/engine/log';
+import { RULES } from '@/engine/rules';
+import type { QualityStyle } from '@/engine/runner';
+import { qualitySession, sameOutline } from '@/engine/session/outline';
+import { usualLongRunOf } from '@/engine/session/room';
+import { lengthOf, specifiedSession } from '@/engine/session/session';
+import { waitingOn } from '@/engine/session/waiting';
 import { advisor, useGuidance } from '@/state/instance';
-import { palette, tone } from '@/theme';
-import { harderText, UNWELL_OPTIONS_TEXT } from '@/wording/recommendation-text';
-import { KIND_NAME, lengthText, sessionPhrase, sessionTitle } from '@/wording/session-text';
+import { tone } from '@/theme';
+import { CHOICE_FITS, choiceWarning } from '@/wording/choice-text';
+import { capitalised } from '@/wording/format';
+import { sessionPhrase } from '@/wording/session-text';
+import { saved } from '../shell/save';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { SectionTitle } from '../ui/Card';
-import { Icon } from '../ui/Icon';
-import { layout } from '../ui/layout';
-import { RadioGroup, type Option } from '../ui/RadioGroup';
+import { Note } from '../ui/Note';
 import { closeSheet, openSheet } from '../ui/sheet';
-import { SESSION_ICON } from './icons';
+import { SessionPicker, type KindOption } from '../week/SessionPicker';
 
-function optionOf(session: Session): Option<string> {
-  const { kind } = session.outline;
-  const [value, time] = [outlineKey(session.outline), lengthText(session.durationMin ?? 0)];
-  if (kind === 'quality') return { value, label: sessionTitle(session), detail: `${time} in all` };
-  return kind === 'off'
-    ? { value, label: 'No training' }
-    : { value, label: time, spoken: `${time} ${KIND_NAME[kind]}` };
+type Kind = QualityStyle | Exclude<SessionKind, 'quality'>;
+
+const { usualMin, lengthsMin } = RULES.trainingWeek;
+
+const kindOf = (outline: SessionOutline): Kind =>
+  outline.kind === 'quality' ? outline.style : outline.kind;
+
+function outlineOf(kind: Kind, minutes: number): SessionOutline {
+  if (kind === 'intervals' || kind === 'tempo') return { kind: 'quality', style: kind, minutes };
+  return kind === 'easy' || kind === 'long' || kind === 'walk' ? { kind, minutes } : { kind };
 }
 
-function AdjustOptions(): ReactElement {
+/** Each kind starts at the length that today already has for it, or else at the runner's usual one. */
+function kindsFor(guidance: Guidance): KindOption<Kind>[] {
+  const { habits, planned, recommendation } = guidance;
+  const { session, recommended } = recommendation;
+  const todays = [
+    session.outline,
+    recommended.outline,
+    planned,
+    waitingOn(guidance, 'long')?.outline,
+  ];
+  const usual: SessionOutline[] = [
+    qualitySession('intervals'),
+    qualitySession('tempo'),
+    { kind: 'long', minutes: usualLongRunOf(guidance) ?? usualMin.long },
+    { kind: 'easy', minutes: habits.easyRunMin ?? usualMin.easy },
+    { kind: 'walk', minutes: RULES.session.walk.longMin },
+    { kind: 'off' },
+  ];
+  return usual.map((each) => {
+    const value = kindOf(each);
+    const outline = todays.find((own) => own && kindOf(own) === value) ?? each;
+    return {
+      value,
+      label: capitalised(value),
+      minutes: lengthOf(guidance, outline) || undefined,
+      lengths: value === 'easy' || value === 'long' ? lengthsMin[value] : undefined,
+    };
+  });
+}
+
+function chooseAndClose(outline: SessionOutline | null): void {
+  closeSheet();
+  void saved(advisor.adjust(outline));
+}
+
+function Adjust(): ReactElement {
   const guidance = useGuidance();
-  const { options, session, recommended, specified, reason } = guidance.recommendation;
-  function choose(outline: SessionOutline | null): void {
-    closeSheet();
-    void advisor.adjust(outline);
-  }
-  const byVerdict =
-    specified && !sameOutline(specified.outline, recommended.outline)
-      ? ` The verdict alone gives ${sessionPhrase(specified)}.`
-      : '';
+  const { session, recommended, reason } = guidance.recommendation;
+  const specified = specifiedSession(guidance);
+  const chosen = reason.kind === 'chosen';
+  const warning = chosen ? choiceWarning(guidance) : null;
   return (
     <>
-      <AppText>
-        {guidance.feeling === 'unwell'
-          ? UNWELL_OPTIONS_TEXT
-          : `The suggestion is ${sessionPhrase(recommended)}.${byVerdict} Your choice holds until midnight.`}
-      </AppText>
-      {Array.from(
-        groupBy(options, ({ outline }) => outline.kind),
-        ([kind, sessions]) => {
-          const harder = sessions[0] && harderText(guidance, sessions[0]);
-          return (
-            <View key={kind} style={layout.stackSm}>
-              <View style={layout.row}>
-                <Icon name={SESSION_ICON[kind]} size={14} color={palette.textMuted} />
-                <SectionTitle>{KIND_NAME[kind]}</SectionTitle>
-              </View>
-              {harder && (
-                <AppText testID="harder-note" color={tone.amber.color}>
-                  {harder}
-                </AppText>
-              )}
-              <RadioGroup
-                name={KIND_NAME[kind]}
-                testID="option"
-                options={sessions.map(optionOf)}
-                selected={outlineKey(session.outline)}
-                onSelect={(key) =>
-                  choose(
-                    sessions.find(({ outline }) => outlineKey(outline) === key)?.outline ?? null,
-                  )
-                }
-              />
-            </View>
-          );
-        },
+      <AppText>{`The suggestion is ${sessionPhrase(recommended)}. Your choice holds until midnight.`}</AppText>
+      <SessionPicker
+        key={guidance.day.date}
+        name="Session"
+        testID="option"
+        kinds={kindsFor(guidance)}
+        initialKind={kindOf(session.outline)}
+        onChange={(kind, minutes) => saved(advisor.adjust(outlineOf(kind, minutes)))}
+      />
+      {chosen && (
+        <Note
+          testID="choice-note"
+          icon={warning ? 'alert-circle' : 'checkmark-circle'}
+          tone={warning ? tone.amber : tone.green}
+        >
+          {warning ?? CHOICE_FITS}
+        </Note>
       )}
-      {reason.kind === 'chosen' && (
+      <Button testID="sheet-done" label="Done" onPress={closeSheet} />
+      {chosen && (
         <Button
           testID="sheet-undo"
-          variant="secondary"
+          variant="link"
           icon="arrow-undo"
           label="Back to the suggestion"
-          onPress={() => choose(null)}
+          onPress={() => chooseAndClose(null)}
+        />
+      )}
+      {!chosen && specified && !sameOutline(specified.outline, session.outline) && (
+        <Button
+          testID="by-verdict"
+          variant="link"
+          label={`By the verdict alone: ${sessionPhrase(specified)}`}
+          onPress={() => chooseAndClose(specified.outline)}
         />
       )}
     </>
@@ -89,5 +116,5 @@ function AdjustOptions(): ReactElement {
 }
 
 export function openAdjust(): void {
-  openSheet({ title: 'Adjust today', testID: 'adjust-sheet', content: <AdjustOptions /> });
+  openSheet({ title: 'Adjust today', testID: 'adjust-sheet', content: <Adjust /> });
 }

@@ -9,7 +9,7 @@ import { balancedRange } from '@/engine/verdict/verdict';
 import {
   dropsOutText,
   forecastName,
-  forecastOf,
+  tomorrowsLoad,
   loadFigures,
   loadStory,
   roomText,
@@ -80,7 +80,7 @@ export function LoadCard({ guidance }: { guidance: Guidance }): ReactElement {
   const { day } = guidance;
   const usual = day.baseline.usualWeekLoad;
   const { headline, sentence } = loadStory(guidance);
-  const [forecast, room] = [forecastOf(guidance), roomText(guidance)];
+  const [forecast, room] = [tomorrowsLoad(guidance), roomText(guidance)];
   if (usual === null || !forecast) {
     return (
       <Card testID="load-card" title="Training load">

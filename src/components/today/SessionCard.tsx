@@ -8,7 +8,8 @@ import { advisor } from '@/state/instance';
 import { palette, space, statusTone, tierTone, tone } from '@/theme';
 import { keepText, moveText } from '@/wording/days-ahead-text';
 import { goesAbove, loadStatus } from '@/wording/load-text';
-import { doneText, whyText } from '@/wording/recommendation-text';
+import { whyText } from '@/wording/reason-text';
+import { doneText } from '@/wording/recommendation-text';
 import { feelText, lengthText, sessionPhrase, sessionTitle } from '@/wording/session-text';
 import { AppText, useLargeText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -45,7 +46,7 @@ function Why({ guidance }: Props): ReactElement {
 
 /** The way to the session that gave way, or back from the runner's own choice. */
 function Alternative({ guidance }: Props): ReactElement | null {
-  const { reason, instead, session, recommended, cautions, done } = guidance.recommendation;
+  const { reason, instead, session, recommended, done } = guidance.recommendation;
   if (reason.kind === 'unwell')
     return (
       <Button
@@ -58,7 +59,7 @@ function Alternative({ guidance }: Props): ReactElement | null {
   if (reason.kind === 'chosen') {
     const cautioned =
       session.outline.kind === 'quality' &&
-      cautions.length > 0 &&
+      guidance.cautions.length > 0 &&
       recommended.outline.kind === 'easy';
     return (
       <TextLink
@@ -70,9 +71,9 @@ function Alternative({ guidance }: Props): ReactElement | null {
     );
   }
   if (!instead || done.length > 0) return null;
-  const { outline } = instead.session;
-  const label = `Instead of ${sessionPhrase(instead.session)}`;
-  if (!instead.offered || reason.kind === 'tired')
+  const { outline } = instead;
+  const label = `Instead of ${sessionPhrase(instead)}`;
+  if (reason.kind === 'tired')
     return (
       <AppText testID="session-instead" color={palette.textMuted}>
         {label}

@@ -4,19 +4,23 @@ import { runningMinutes, workoutLoad } from '../readings/workouts';
 import { RULES } from '../rules';
 import { mondayOf, WEEK_DAYS } from '../support/calendar';
 import { groupBy } from '../support/collections';
-import { exact, floorTo, median, roundTo, sum } from '../support/stats';
+import { exact, median, roundTo, sum } from '../support/stats';
 import { isRun, type Effort } from './efforts';
 
 const { habits: RULE, session: SESSION, load: LOAD } = RULES;
 
-export interface Habits {
+/** The part that one more run can change, which the forecast works out again for each day. */
+export interface RecentRunning {
   weeklyMin: number;
-  /** Each of these four is null until there are enough runs to tell. */
+  recentRuns: number;
+  /** 0 without a run. */
+  longestRunMin: number;
+}
+
+export interface Habits extends RecentRunning {
+  /** Both are null until there are enough runs to tell. */
   easyRunMin: number | null;
   longRunMin: number | null;
-  longestRunMin: number | null;
-  /** The longest run that is a safe step up from the recent ones. */
-  runLimitMin: number | null;
   /** The load of a minute of easy running, and how many of the runner's own runs set it. */
   easyMinute: { load: number; runs: number };
 }
@@ -54,21 +58,30 @@ function easyMinute(recentRuns: readonly Effort[]): Habits['easyMinute'] {
   return { load: median(loads) ?? LOAD.estimatedIntensity.run, runs: loads.length };
 }
 
-export function habitsOf({ day, past, efforts }: Morning): Habits {
-  const runs = efforts.filter((each) => isRun(each) && day.date - each.date <= RULE.days);
-  const recent = runs.filter(({ date }) => day.date - date <= RULE.longestRunDays);
-  const easy = minutesOf(runs.filter(({ kind }) => kind === 'easy'));
-  const longest = recent.length < RULE.needsRuns ? null : Math.max(...minutesOf(recent));
-  const runLimitMin = longest && floorTo(longest * SESSION.timesLongestRun, SESSION.stepMin);
-  const long = usualLongRun(runs);
-  const longRunMin = long && runLimitMin && Math.min(roundTo(long, SESSION.stepMin), runLimitMin);
-  const { volumeDays } = SESSION.quality;
+type Training = Pick<Morning, 'day' | 'past' | 'efforts'>;
+
+function runsWithin({ day, efforts }: Training, days: number): Effort[] {
+  return efforts.filter((each) => day.date - each.date <= days && isRun(each));
+}
+
+export function recentRunning(training: Training): RecentRunning {
+  const runs = runsWithin(training, RULE.recentDays);
+  const days = training.past.slice(0, RULE.recentDays);
   return {
-    weeklyMin: exact((sum(past.slice(0, volumeDays).map(runningMinutes)) * WEEK_DAYS) / volumeDays),
+    weeklyMin: exact((sum(days.map(runningMinutes)) * WEEK_DAYS) / RULE.recentDays),
+    recentRuns: runs.length,
+    longestRunMin: Math.max(0, ...minutesOf(runs)),
+  };
+}
+
+export function habitsOf(training: Training): Habits {
+  const runs = runsWithin(training, RULE.days);
+  const easy = minutesOf(runs.filter(({ kind }) => kind === 'easy'));
+  const long = usualLongRun(runs);
+  return {
+    ...recentRunning(training),
     easyRunMin: easy.length < RULE.needsRuns ? null : roundTo(median(easy) ?? 0, SESSION.stepMin),
-    longRunMin: longRunMin && standsOutAsLong(longRunMin, []) ? longRunMin : null,
-    longestRunMin: longest,
-    runLimitMin,
-    easyMinute: easyMinute(recent),
+    longRunMin: long && roundTo(long, SESSION.stepMin),
+    easyMinute: easyMinute(runsWithin(training, RULE.recentDays)),
   };
 }

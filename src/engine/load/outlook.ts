@@ -10,7 +10,7 @@ import { balancedRange } from '../verdict/verdict';
 
 const { load: LOAD } = RULES;
 
-export interface Forecast {
+export interface TomorrowsLoad {
   load: number;
   /** As it will be tomorrow. */
   usual: number;
@@ -24,7 +24,7 @@ export interface LoadOutlook {
   runningMin: number;
   usualRunningMin: number | null;
   /** Null while the usual week is unknown. */
-  tomorrow: Forecast | null;
+  tomorrow: TomorrowsLoad | null;
 }
 
 /** A smaller usual week is too small to divide by. */
@@ -32,30 +32,25 @@ export function hasRatio(usual: number | null): usual is number {
   return usual !== null && usual > LOAD.ratioNeedsOver;
 }
 
-/** What earlier days bring to the 7 that end today, or `daysOn` later. */
-const carriedLoad = (past: Past, daysOn = 0): number =>
-  totalLoad(past.slice(0, Math.max(0, WEEK_DAYS - 1 - daysOn)));
-
-function usualTomorrow({ day, past }: Morning): number | null {
-  return day.baseline.usualWeekLoad === null ? null : usualWeek([day, ...past]);
+/** What today can add before tomorrow's 7 days go above the range; Infinity if that is unknown. */
+export function spareLoad({ day, past }: Morning): number {
+  const usual = day.baseline.usualWeekLoad === null ? null : usualWeek([day].concat(past));
+  return hasRatio(usual)
+    ? balancedRange(usual)[1] - totalLoad(past.slice(0, WEEK_DAYS - 1))
+    : Infinity;
 }
 
-/** What can be added before the 7 days ending `daysOn` from today go above the range; Infinity if unknown. */
-export function spareLoad(morning: Morning, daysOn = 0): number {
-  const usual = usualTomorrow(morning);
-  return hasRatio(usual) ? balancedRange(usual)[1] - carriedLoad(morning.past, daysOn) : Infinity;
-}
-
-export function loadOutlook(morning: Morning, pendingLoad: number): LoadOutlook {
-  const { day, past } = morning;
-  const usual = usualTomorrow(morning);
-  const load = carriedLoad(past) + dayLoad(day) + pendingLoad;
+/** `tomorrow` is the forecast's first morning. */
+export function loadOutlook({ day, past }: Morning, tomorrow: Morning): LoadOutlook {
+  const load = tomorrow.day.sevenDayLoad;
+  const usual = day.baseline.usualWeekLoad === null ? null : tomorrow.day.baseline.usualWeekLoad;
+  const withSession = totalLoad(tomorrow.past.slice(0, 1)) > dayLoad(day);
   const oldest = past[WEEK_DAYS - 1];
   const dropsOut = oldest && load < day.sevenDayLoad ? oldest : null;
   return {
     runningMin: sum(past.slice(0, WEEK_DAYS).map(runningMinutes)),
     usualRunningMin: usualWeek(past, runningMinutes),
-    tomorrow: usual === null ? null : { load, usual, withSession: pendingLoad > 0, dropsOut },
+    tomorrow: usual === null ? null : { load, usual, withSession, dropsOut },
   };
 }
 

@@ -8,7 +8,7 @@ import type { DayNumber } from '../support/calendar';
 import { present } from '../support/collections';
 import { clamp, exact, median } from '../support/stats';
 import { baselineValues, hrvLike, restingLike } from '../verdict/baseline';
-import { costsOf, isSteady, statusOf, type CoSignal } from '../verdict/verdict';
+import { costsOf, type CoSignal } from '../verdict/verdict';
 
 const { caution: RULE } = RULES;
 
@@ -21,41 +21,12 @@ export type BodySign =
 /** Each with the figures behind it. `lastDay` is the last date on which it holds. */
 export type Caution =
   | { kind: 'after-unwell'; lastDay: DayNumber }
-  | { kind: 'after-race'; lastDay: DayNumber; effort: Effort }
+  | { kind: 'after-race'; lastDay: DayNumber; noRunThrough: DayNumber; effort: Effort }
   | { kind: 'body-signal'; signs: BodySign[] }
   | { kind: 'hard-yesterday'; effort: Effort }
   | { kind: 'back-from-break'; daysSinceRun: number; runsBack: number }
   | { kind: 'low-week'; hrv: { week: number; usual: number } | null; restDays: number }
   | { kind: 'enough-quality'; efforts: Effort[] };
-
-/** These hold whatever the verdict, and keep every run short. */
-export type Recovery = Extract<
-  Caution,
-  { kind: 'after-unwell' | 'after-race' | 'back-from-break' }
->;
-
-export function isRecovery(caution: Caution): caution is Recovery {
-  const { kind } = caution;
-  return kind === 'after-unwell' || kind === 'after-race' || kind === 'back-from-break';
-}
-
-/** The body is behind, which is a reason to run less and not only slower. */
-export function isRunDown({ kind }: Caution): boolean {
-  return kind === 'body-signal' || kind === 'low-week';
-}
-
-/**
- * Nothing hints at trouble, so the card may speak of doing more. A baseline soon gets used to a
- * cold, so a steady morning with a raised pulse, or soon after a Rest day, is not enough.
- */
-export function isSound({ day, past }: Morning): boolean {
-  const lately = past.slice(0, RULE.restVerdicts.of);
-  return (
-    isSteady(day) &&
-    statusOf('rhr', day) !== 'warn' &&
-    !lately.some(({ verdict }) => verdict.tier === 'rest')
-  );
-}
 
 function afterUnwell({ day, runner, feeling }: Morning): Caution | null {
   if (feeling === 'unwell') return null;
@@ -68,17 +39,18 @@ function afterUnwell({ day, runner, feeling }: Morning): Caution | null {
   return lastDay >= day.date ? { kind: 'after-unwell', lastDay } : null;
 }
 
-export function afterRace(efforts: readonly Effort[], date: DayNumber): Recovery | null {
-  const { minutesADay, days: limits, halvedUnder } = RULE.afterRace;
+function afterRace({ day, efforts }: Morning): Caution | null {
+  const { minutesADay, days: limits, halvedUnder, walkFromMin, walkDays } = RULE.afterRace;
   const holding = efforts
     .filter(({ raceSized }) => raceSized)
     .map((effort) => {
       const days = clamp(Math.ceil(exact(effort.minutes / minutesADay)), ...limits);
       const gentle = effort.reserve !== null && effort.reserve < halvedUnder;
       const lastDay = effort.date + (gentle ? Math.ceil(days / 2) : days);
-      return { kind: 'after-race' as const, lastDay, effort };
+      const noRunThrough = effort.date + (effort.minutes >= walkFromMin && !gentle ? walkDays : 0);
+      return { kind: 'after-race' as const, lastDay, noRunThrough, effort };
     })
-    .filter(({ lastDay }) => lastDay >= date);
+    .filter(({ lastDay }) => lastDay >= day.date);
   return holding.sort((a, b) => b.lastDay - a.lastDay)[0] ?? null;
 }
 
@@ -88,8 +60,8 @@ function longerMedian(values: readonly number[]): number | null {
 
 function bodySignal({ day, past }: Morning): Caution | null {
   const { hrv, restingHr, sleep } = day;
-  const usualResting = longerMedian(baselineValues(past, restingLike(day), Infinity));
-  const usualHrv = longerMedian(baselineValues(past, hrvLike(day), Infinity));
+  const usualResting = restingHr && longerMedian(baselineValues(past, restingLike(day), Infinity));
+  const usualHrv = hrv && longerMedian(baselineValues(past, hrvLike(day), Infinity));
   const overBpm = restingHr && usualResting !== null ? exact(restingHr.value - usualResting) : 0;
   const costs = costsOf(day);
 
@@ -121,25 +93,18 @@ function backFromBreak({ day, past }: Morning): Caution | null {
     : null;
 }
 
-/** Among the latest verdicts, once `daysOn` more mornings have passed without a Rest. */
-function restDaysIn(past: Past, daysOn = 0): number {
+function restDaysIn(past: Past): number {
   return past
-    .slice(0, RULE.recentDays + 1 - daysOn)
+    .slice(0, RULE.recentDays + 1)
     .filter(({ verdict }) => verdict.score !== null)
-    .filter(
-      ({ verdict }, index) => index + daysOn < RULE.restVerdicts.of && verdict.tier === 'rest',
-    ).length;
-}
-
-/** Whether the Rest days so far will still caution that later date, however good its night is. */
-export function restDaysHoldOn({ day, past }: Morning, date: DayNumber): boolean {
-  return restDaysIn([day, ...past], date - day.date - 1) >= RULE.restVerdicts.count;
+    .slice(0, RULE.restVerdicts.of)
+    .filter(({ verdict }) => verdict.tier === 'rest').length;
 }
 
 function lowWeek({ day, past }: Morning): Caution | null {
   const week = day.baseline.hrvMean;
-  const others = baselineValues(past, hrvLike(day), Infinity).slice(RULES.hrv.baselineNights);
-  const usual = longerMedian(others);
+  const nights = day.hrv ? baselineValues(past, hrvLike(day), Infinity) : [];
+  const usual = longerMedian(nights.slice(RULES.hrv.baselineNights));
   const low =
     day.hrv &&
     week !== null &&
@@ -152,31 +117,25 @@ function lowWeek({ day, past }: Morning): Caution | null {
   return { kind: 'low-week', hrv: low ? { week, usual } : null, restDays };
 }
 
-/** Those in the days before `date` that count towards enough quality, oldest first. */
-export function recentQuality<T extends Pick<Effort, 'date' | 'kind'>>(
-  efforts: readonly T[],
-  date: DayNumber,
-): T[] {
-  const recent = efforts.filter(
-    (each) => each.kind === 'quality' && each.date < date && date - each.date <= RULE.recentDays,
-  );
-  return recent.filter((each, index) => each.date !== recent[index - 1]?.date).reverse();
-}
-
 function enoughQuality({ day, efforts }: Morning): Caution | null {
-  const recent = recentQuality(efforts, day.date);
+  const recent = efforts
+    .filter(({ kind, date }) => kind === 'quality' && day.date - date <= RULE.recentDays)
+    .filter(({ date }, index, all) => date !== all[index - 1]?.date)
+    .reverse();
   return recent.length >= RULE.recentQuality ? { kind: 'enough-quality', efforts: recent } : null;
 }
 
+const CAUTIONS = [
+  afterUnwell,
+  afterRace,
+  bodySignal,
+  hardYesterday,
+  backFromBreak,
+  lowWeek,
+  enoughQuality,
+];
+
 /** Everything that holds, whatever the verdict, in the order in which it is told. */
 export function cautionsOf(morning: Morning): Caution[] {
-  return [
-    afterUnwell(morning),
-    afterRace(morning.efforts, morning.day.date),
-    bodySignal(morning),
-    hardYesterday(morning),
-    backFromBreak(morning),
-    lowWeek(morning),
-    enoughQuality(morning),
-  ].filter(present);
+  return CAUTIONS.map((rule) => rule(morning)).filter(present);
 }

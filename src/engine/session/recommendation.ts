@@ -1,67 +1,72 @@
 /** The one session that the card, the notification, the widgets and the watch name. */
 import { isRun, type Effort } from '../load/efforts';
-import { habitsOf } from '../load/habits';
 import type { Offer, SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
 import type { DayNumber, Instant } from '../support/calendar';
-import { floorTo } from '../support/stats';
-import { cautionsOf, isRecovery, isSound, type Caution } from './cautions';
-import { choiceOf, levelOf } from './choices';
-import { gaveWayOf, keepOf, moveOf, type Keep, type Move } from './days-ahead';
-import { brokenLimit, leadOf, sessionFor, type Reason, type Situation } from './lead';
-import { easyRun, isRunning, plannedOutline, sameOutline, specifiedOutline } from './outline';
-import type { Session } from './session';
-import { isKey, waitingOf } from './waiting';
+import { cautionStep } from './caution-effects';
+import { adjustmentOf, checkIn } from './check-in';
+import { loadRange, longestRun } from './limits';
+import { demandOf, easyRun, isQualityOrLong, sameOutline, specifiedOutline } from './outline';
+import { sessionFor, type Session } from './session';
+import type { Change, Reason, Step } from './step';
+import { thisMorning } from './this-morning';
+import { gaveWayOf, movedHere, waitingOn } from './waiting';
 
 export interface Recommendation {
   /** What to do: after the check-in and any adjustment. */
   session: Session;
   reason: Reason;
-  /** What `session` takes the place of, and whether the runner may still choose that. */
-  instead: { session: Session; offered: boolean } | null;
+  /** What `session` takes the place of. */
+  instead: Session | null;
   /** After the check-in, before any adjustment. */
   recommended: Session;
-  /** From the verdict alone; null without one. */
-  specified: Session | null;
-  options: Session[];
-  /** Options above this level are a step harder than the morning's signals call for. */
-  level: number;
-  /** The cautions that bear on this session. */
-  cautions: Caution[];
+  /** The day on which `session` gave way, if it has waited since. */
+  movedFrom: DayNumber | null;
   /** Today's recorded efforts that stand for the session. */
   done: Effort[];
-  /** The day that the waiting quality session, or the long run that leads, gave way on. */
-  movedFrom: DayNumber | null;
-  move: Move;
-  keep: Keep;
-  /** The longest easy run that today allows, when that is more than the session. */
-  roomMin: number | null;
   /** When this very session went to the watch. */
   sentToWatchAt: Instant | null;
   /** The watch holds a session from before a change. */
   staleOnWatch: boolean;
 }
 
-export function situationOf(morning: Morning): Situation {
-  const cautions = cautionsOf(morning);
-  return {
-    ...morning,
-    habits: habitsOf(morning),
-    cautions,
-    recovery: cautions.find(isRecovery) ?? null,
-  };
+function startingSession({ day, runner, habits, planned }: Morning): Change {
+  if (planned) return [planned, { kind: 'planned' }];
+  const specified = specifiedOutline(day.verdict, runner.qualityPref);
+  if (specified) return [specified, { kind: 'verdict' }];
+  const { shortMin, longMin } = RULES.session.easy;
+  return [easyRun(Math.min(habits.easyRunMin ?? shortMin, longMin)), { kind: 'by-feel' }];
 }
 
-/** What the log keeps of a day's card. */
-export function offerOf(
-  situation: Situation,
-  session: SessionOutline = choiceOf(situation, leadOf(situation)).outline,
-): Offer {
-  return { verdict: situation.day.verdict, session, gaveWay: gaveWayOf(situation, session) };
+/** The plan for the date, and then what is already done or waits. */
+function dueSession(morning: Morning): Change {
+  const start = startingSession(morning);
+  const [outline] = start;
+  return movedHere(morning, outline, outline) ?? start;
 }
 
-function doneOf({ recorded }: Situation, { kind }: SessionOutline): Effort[] {
+/** In order. Each can only make the session shorter or easier. */
+const stepsFor = ({ cautions }: Morning): Step[] => [
+  thisMorning,
+  ...cautions.map(cautionStep),
+  longestRun,
+  loadRange,
+];
+
+/** The session after every step, with the reason of the step that changed it most. */
+export function throughSteps(morning: Morning, [due, firstReason]: Change): Change {
+  let [outline, reason, mostEased] = [due, firstReason, 0];
+  for (const step of stepsFor(morning)) {
+    const [next, why] = step(morning, outline, due) ?? [outline, reason];
+    const eased = demandOf(outline) - demandOf(next);
+    if (!sameOutline(next, outline) && eased >= mostEased) [reason, mostEased] = [why, eased];
+    outline = next;
+  }
+  return [outline, reason];
+}
+
+function doneOf({ recorded }: Morning, { kind }: SessionOutline): Effort[] {
   const runs = recorded.filter(isRun);
   if (runs.length > 0 || kind !== 'walk') return runs;
   return recorded.filter(
@@ -69,72 +74,42 @@ function doneOf({ recorded }: Situation, { kind }: SessionOutline): Effort[] {
   );
 }
 
-/** It is advice, so it is given only when nothing at all speaks for holding back. */
-function roomOf(situation: Situation, session: Session, reason: Reason): number | null {
-  const { day, habits, cautions, feeling, recorded } = situation;
-  const free = reason.kind === 'verdict' || reason.kind === 'planned';
-  const fresh =
-    day.verdict.score !== null &&
-    isSound(situation) &&
-    cautions.length === 0 &&
-    feeling !== 'tired';
-  if (!free || !fresh || session.outline.kind !== 'easy' || recorded.length > 0) return null;
-  if (isKey(plannedOutline(situation.runner, day.date + 1))) return null;
-  const { stepMin } = RULES.session;
-  // Spare load is no reason to run long, so room ends at the runner's usual easy run.
-  const longest = floorTo(Math.min(habits.easyRunMin ?? 0, habits.longestRunMin ?? 0), stepMin);
-  for (let minutes = longest; minutes > (session.durationMin ?? 0); minutes -= stepMin)
-    if (!brokenLimit(situation, easyRun(minutes))) return minutes;
-  return null;
-}
-
-function cautionsOn(
-  { cautions, feeling }: Situation,
-  session: SessionOutline,
-  reason: Reason,
-): Caution[] {
-  if (feeling === 'unwell') return [];
-  if (session.kind === 'quality') return cautions;
-  if (reason.kind !== 'caution') return isRunning(session) ? cautions.filter(isRecovery) : [];
-  return [reason.caution, ...cautions.filter((caution) => caution !== reason.caution)];
-}
-
-export function recommendationOf(situation: Situation): Recommendation {
-  const { day, runner, entry, feeling } = situation;
-  const { outline, reason, instead, recommended, options } = choiceOf(situation, leadOf(situation));
-  const laidOut = (each: SessionOutline): Session => sessionFor(situation, each);
-  const session = laidOut(outline);
-  const specified = specifiedOutline(day.verdict, runner.qualityPref);
-  const done = doneOf(situation, outline);
-  const move = moveOf(situation, outline, done.length > 0 ? null : outline);
-  const { sent } = entry;
-  const onWatch =
+function sentAt(
+  { entry: { sent } }: Morning,
+  { outline, durationMin, blocks }: Session,
+): Instant | null {
+  const same =
     sent?.kind === outline.kind &&
-    sent.minutes === session.durationMin &&
-    sent.hrZone === session.blocks[1]?.hrZone;
+    sent.minutes === durationMin &&
+    sent.hrZone === blocks[1]?.hrZone;
+  return same ? sent.at : null;
+}
+
+export function recommendationOf(morning: Morning): Recommendation {
+  const [due, dueReason] = dueSession(morning);
+  const [ruled, ruledReason] = throughSteps(morning, [due, dueReason]);
+  // The runner's own word comes last, and is always the reason.
+  const [recommended, reason] = checkIn(morning, ruled, due) ?? [ruled, ruledReason];
+  const chosen = adjustmentOf(morning, recommended);
+  const outline = chosen ?? recommended;
+
+  const session = sessionFor(morning, outline);
+  const replaced = !chosen && dueReason.kind !== 'by-feel' && !sameOutline(due, outline);
+  const waited = isQualityOrLong(outline) && outline.kind !== morning.planned?.kind;
+  const sentToWatchAt = sentAt(morning, session);
   return {
     session,
-    reason,
-    instead: instead && {
-      session: laidOut(instead),
-      offered: options.some((option) => sameOutline(option, instead)),
-    },
-    recommended: laidOut(recommended),
-    specified: specified && laidOut(specified),
-    options: options.map(laidOut),
-    level: levelOf(situation, feeling === 'tired'),
-    cautions: cautionsOn(situation, outline, reason),
-    done,
-    movedFrom:
-      reason.kind === 'moved'
-        ? reason.from
-        : situation.recovery
-          ? null
-          : (waitingOf(situation, 'quality')?.from ?? null),
-    move,
-    keep: keepOf(situation, outline, move),
-    roomMin: roomOf(situation, session, reason),
-    sentToWatchAt: onWatch ? sent.at : null,
-    staleOnWatch: sent !== null && !onWatch,
+    reason: chosen ? { kind: 'chosen' } : reason,
+    instead: replaced && reason.kind !== 'unwell' ? sessionFor(morning, due) : null,
+    recommended: chosen ? sessionFor(morning, recommended) : session,
+    movedFrom: waited ? (waitingOn(morning, outline.kind)?.from ?? null) : null,
+    done: doneOf(morning, outline),
+    sentToWatchAt,
+    staleOnWatch: morning.entry.sent !== null && sentToWatchAt === null,
   };
+}
+
+/** What the log keeps of a recommendation that was shown. */
+export function offerOf(morning: Morning, session: SessionOutline): Offer {
+  return { verdict: morning.day.verdict, session, gaveWay: gaveWayOf(morning, session) };
 }

@@ -3,9 +3,11 @@ import type { HeartRange } from '../day';
 import type { Habits } from '../load/habits';
 import { intensityAt } from '../load/intensity';
 import type { SessionOutline } from '../log';
+import type { Morning } from '../morning';
 import { RULES } from '../rules';
 import type { QualityStyle } from '../runner';
 import { roundWhole } from '../support/stats';
+import { specifiedOutline } from './outline';
 
 const { session: RULE } = RULES;
 
@@ -67,11 +69,11 @@ function around(
   };
 }
 
-export function sessionFrom(outline: SessionOutline, weeklyMin: number, easyZone: number): Session {
-  if (outline.kind === 'off') return { outline, durationMin: null, blocks: [] };
+export function sessionFor({ habits, runner }: Morning, outline: SessionOutline): Session {
+  if (!('minutes' in outline)) return { outline, durationMin: null, blocks: [] };
   if (outline.kind === 'quality') {
     const { warmupMin, cooldownMin, leastEasyMin } = RULE.quality;
-    const main = qualityBlock(outline.style, weeklyMin, outline.minutes);
+    const main = qualityBlock(outline.style, habits.weeklyMin, outline.minutes);
     const usualMin = warmupMin + cooldownMin;
     const easyMin =
       outline.minutes === null
@@ -85,13 +87,23 @@ export function sessionFrom(outline: SessionOutline, weeklyMin: number, easyZone
   // In a very short session each end takes a third at most, so that the middle keeps some time.
   const most = minutes > warmupMin + cooldownMin ? Infinity : Math.floor(minutes / 3);
   const [warmup, cooldown] = [Math.min(warmupMin, most), Math.min(cooldownMin, most)];
-  const hrZone = kind === 'walk' ? RULE.walk.zone : easyZone;
+  const hrZone = kind === 'walk' ? RULE.walk.zone : runner.easyZone;
   return around(
     outline,
     warmup,
     { type: 'zone', minutes: minutes - warmup - cooldown, hrZone },
     cooldown,
   );
+}
+
+export function lengthOf(morning: Morning, outline: SessionOutline): number {
+  return sessionFor(morning, outline).durationMin ?? 0;
+}
+
+/** From the verdict alone; null without one. */
+export function specifiedSession(morning: Morning): Session | null {
+  const outline = specifiedOutline(morning.day.verdict, morning.runner.qualityPref);
+  return outline && sessionFor(morning, outline);
 }
 
 /** A run in a zone that is too high to be called easy. */

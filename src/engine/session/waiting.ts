@@ -1,81 +1,113 @@
-/** The quality session and the long run that gave way on an earlier day. One of each waits at most. */
+/** The quality session and the long run that gave way. One of each waits at most. */
 import { isRun } from '../load/efforts';
 import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
-import type { Runner } from '../runner';
 import type { DayNumber } from '../support/calendar';
-import { plannedOutline, qualitySession } from './outline';
+import { isRecovery, showsStrain, spacesHardDays } from './caution-effects';
+import { runLimitOf } from './limits';
+import { isQualityOrLong, minutesOf, qualitySession } from './outline';
+import { plannedOn } from './plan';
+import { lengthOf } from './session';
+import type { Reason, Step } from './step';
 
 const { waitsDays, shortenedLongShare } = RULES.session;
 
-export type KeyKind = keyof typeof waitsDays;
+export const WAITING_KINDS = ['long', 'quality'] as const;
+type WaitingKind = (typeof WAITING_KINDS)[number];
 
 export interface Waiting {
   outline: SessionOutline;
   from: DayNumber;
+  /** It is the runner's own, and not the specification's. */
+  planned: boolean;
 }
 
-export function isKey(
-  outline: SessionOutline | null,
-): outline is SessionOutline & { kind: KeyKind } {
-  return outline?.kind === 'quality' || outline?.kind === 'long';
+export function movesNothing({ feeling, cautions }: Morning): boolean {
+  return feeling === 'unwell' || cautions.some(isRecovery);
 }
 
-/** Whether a recorded effort on a date from `from` on, and up to `to`, stands in for the session. */
-function wasRun(
-  { efforts, recorded, runner }: Morning,
+export function isQualityTooLong(morning: Morning): boolean {
+  return lengthOf(morning, qualitySession(morning.runner.qualityPref)) > runLimitOf(morning);
+}
+
+/** Without a plan, quality is due on any morning with a verdict that recent running leaves free. */
+function unplannedDue(morning: Morning): SessionOutline | null {
+  const { day, runner, cautions } = morning;
+  const free =
+    day.verdict.score !== null && !cautions.some(spacesHardDays) && !isQualityTooLong(morning);
+  return free ? qualitySession(runner.qualityPref) : null;
+}
+
+/** The day's own quality session or long run, if `session` is something else. */
+export function gaveWayOf(morning: Morning, session: SessionOutline): SessionOutline | null {
+  const own = movesNothing(morning) ? null : (morning.planned ?? unplannedDue(morning));
+  return isQualityOrLong(own) && own.kind !== session.kind ? own : null;
+}
+
+/** Before that date the card has led with it, or the runner has done it anyway. */
+function isSettled(
+  { efforts, log, runner }: Morning,
   { outline, from }: Waiting,
-  to: DayNumber,
+  before: DayNumber,
 ): boolean {
-  return [...recorded, ...efforts].some((effort) => {
-    const { date } = effort;
-    if (date < from || date > to || hasOwn(runner, outline, date, from)) return false;
+  const isItsOwn = (date: DayNumber): boolean =>
+    date > from && plannedOn(runner, date)?.kind === outline.kind;
+  for (let date = from + 1; date < before; date++)
+    if (log.get(date)?.offered?.session.kind === outline.kind && !isItsOwn(date)) return true;
+  return efforts.some((effort) => {
+    if (effort.date < from || effort.date >= before || isItsOwn(effort.date)) return false;
     if (outline.kind !== 'long') return effort.kind === 'quality';
-    const most = Math.max(outline.minutes * shortenedLongShare, easyMinutesOn(runner, date) + 1);
-    return isRun(effort) && effort.minutes >= Math.min(most, outline.minutes);
+    const planned = plannedOn(runner, effort.date);
+    const overEasyMin = planned?.kind === 'easy' ? minutesOf(planned) + 1 : 0;
+    const enough = Math.max(outline.minutes * shortenedLongShare, overEasyMin);
+    return isRun(effort) && effort.minutes >= Math.min(enough, outline.minutes);
   });
 }
 
-function easyMinutesOn(runner: Runner, date: DayNumber): number {
-  const planned = plannedOutline(runner, date);
-  return planned?.kind === 'easy' ? planned.minutes : 0;
-}
-
-/** A later day that has such a session of its own does not settle the one that waits. */
-function hasOwn(
-  runner: Runner,
-  { kind }: SessionOutline,
-  date: DayNumber,
-  from: DayNumber,
-): boolean {
-  return date > from && plannedOutline(runner, date)?.kind === kind;
-}
-
-/** It is settled once the card has led with it, or the runner has done it anyway. */
-export function isSettled(morning: Morning, waiting: Waiting, through: DayNumber): boolean {
-  const { outline, from } = waiting;
-  for (let date = from + 1; date <= Math.min(through, morning.day.date - 1); date++) {
-    const led = morning.log.get(date)?.offered?.session.kind === outline.kind;
-    if (led && !hasOwn(morning.runner, outline, date, from)) return true;
-  }
-  return wasRun(morning, waiting, through);
-}
-
-/** As of this morning: the oldest one that has neither been settled nor lapsed. */
-export function waitingOf(morning: Morning, kind: KeyKind): Waiting | null {
-  const { day, log, runner } = morning;
-  for (let from = day.date - waitsDays[kind]; from < day.date; from++) {
-    const gaveWay = log.get(from)?.offered?.gaveWay;
-    // The week may have been set, changed or switched off since.
-    const outline = runner.week ? plannedOutline(runner, from) : qualitySession(runner.qualityPref);
-    if (gaveWay?.kind !== kind || outline?.kind !== kind) continue;
-    if (!isSettled(morning, { outline, from }, day.date - 1)) return { outline, from };
+/** As of this morning, or an earlier one: the one that has neither been settled nor lapsed. */
+export function waitingOn(
+  morning: Morning,
+  kind: WaitingKind,
+  date = morning.day.date,
+): Waiting | null {
+  const { log, runner } = morning;
+  if (movesNothing(morning)) return null;
+  for (let from = date - waitsDays[kind]; from < date; from++) {
+    if (log.get(from)?.offered?.gaveWay?.kind !== kind) continue;
+    // The plan may have been set, changed or switched off since.
+    const planned = plannedOn(runner, from);
+    const waiting = {
+      outline: planned ?? qualitySession(runner.qualityPref),
+      from,
+      planned: planned !== null,
+    };
+    if (waiting.outline.kind === kind && !isSettled(morning, waiting, date)) return waiting;
   }
   return null;
 }
 
-/** A planned easy day that is not the eve of a quality session or a long run. */
-export function hasRoomForQuality(runner: Runner, date: DayNumber): boolean {
-  return plannedOutline(runner, date)?.kind === 'easy' && !isKey(plannedOutline(runner, date + 1));
+/** Null if this morning could take a long run that waits. */
+export function longRunHeldBy({ day, cautions }: Morning): Reason | null {
+  const caution = cautions.find(showsStrain);
+  if (caution) return { kind: 'caution', caution };
+  return day.verdict.tier === 'rest' ? { kind: 'rest' } : null;
 }
+
+const CAN_LEAD: Record<WaitingKind, (morning: Morning) => boolean> = {
+  long: (morning) => longRunHeldBy(morning) === null,
+  quality: ({ day, runner, cautions }) =>
+    day.verdict.tier === 'ready' &&
+    cautions.length === 0 &&
+    !isQualityOrLong(plannedOn(runner, day.date + 1)),
+};
+
+/** A session that waits takes the place of a planned easy run. */
+export const movedHere: Step = (morning) => {
+  if (morning.planned?.kind !== 'easy') return null;
+  for (const kind of WAITING_KINDS) {
+    const waiting = CAN_LEAD[kind](morning) && waitingOn(morning, kind);
+    if (waiting) return [waiting.outline, { kind: 'moved' }];
+  }
+  return null;
+};

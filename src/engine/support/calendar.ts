@@ -37,6 +37,10 @@ export function mondayOf(day: DayNumber): DayNumber {
   return day - weekdayOf(day);
 }
 
+export function endOfNextWeek(day: DayNumber): DayNumber {
+  return mondayOf(day) + 2 * WEEK_DAYS - 1;
+}
+
 /** Both ends included. */
 export function daysFrom(first: DayNumber, last: DayNumber): DayNumber[] {
   const days: DayNumber[] = [];

@@ -113,8 +113,8 @@ export function scoreChange(today: Day, yesterday: Day): number | null {
   return now === null || before === null ? null : now - before;
 }
 
-/** HRV is not under its normal range, and nothing costs points. So is a morning without a verdict. */
-export function isSteady(signals: Signals): boolean {
+/** HRV is not under its normal range, and nothing costs points. True also without a verdict. */
+export function hasNormalSignals(signals: Signals): boolean {
   const z = hrvZ(signals);
   return z === null || (z >= RULES.hrv.okFromZ && costsOf(signals).length === 0);
 }

@@ -4,9 +4,8 @@ import type { Guidance } from '../guidance';
 import { isRun } from '../load/efforts';
 import type { SessionKind } from '../log';
 import { RULES } from '../rules';
-import { sessionFor } from '../session/lead';
-import { plannedOutline } from '../session/outline';
-import type { Session } from '../session/session';
+import { plannedOn } from '../session/plan';
+import { sessionFor, type Session } from '../session/session';
 import { daysFrom, mondayOf, WEEK_DAYS, type DayNumber } from '../support/calendar';
 import { sum } from '../support/stats';
 
@@ -33,33 +32,22 @@ function runOn({ efforts, recorded, runner }: Guidance, date: DayNumber): Traini
   if (runs.length === 0) return null;
   const minutes = sum(runs.map((run) => run.minutes));
   const asPlanned =
-    plannedOutline(runner, date)?.kind === 'long' && minutes >= RULES.trainingWeek.longRun.leastMin;
+    plannedOn(runner, date)?.kind === 'long' && minutes >= RULES.trainingWeek.longRun.leastMin;
   const kind = runs.find((run) => run.kind !== 'easy')?.kind ?? (asPlanned ? 'long' : 'easy');
   return { kind, minutes, state: 'run' };
 }
 
-function plannedOn(guidance: Guidance, date: DayNumber): Training | null {
-  const { day, log, runner, feeling, recommendation } = guidance;
-  const { session, reason, move, keep } = recommendation;
-  if (date === day.date) return trainingOf(session, reason.kind === 'moved' ? 'moved' : 'planned');
+function sessionOn(guidance: Guidance, date: DayNumber): Training | null {
+  const { day, log, runner, feeling, forecast } = guidance;
+  const planned = plannedOn(runner, date);
   if (date < day.date) {
-    const gaveWay = runner.week && log.get(date)?.offered?.gaveWay;
-    const planned = gaveWay && gaveWay.kind === plannedOutline(runner, date)?.kind;
-    return planned ? trainingOf(sessionFor(guidance, gaveWay), 'gave-way') : null;
+    const gaveWay = planned && log.get(date)?.offered?.gaveWay?.kind === planned.kind;
+    return gaveWay ? trainingOf(sessionFor(guidance, planned), 'gave-way') : null;
   }
-  const moved =
-    move.kind === 'moved' && move.sessions.find(({ to, optional }) => to === date && !optional);
-  if (moved) return trainingOf(moved.session, 'moved');
-
-  // Nobody knows yet when an illness ends, so nothing is planned during one.
-  const outline = feeling === 'unwell' ? null : plannedOutline(runner, date);
-  if (!outline) return null;
-  const planned = trainingOf(sessionFor(guidance, outline), 'planned');
-  const short =
-    keep.kind === 'short-runs' && date <= (keep.lastDay ?? Infinity) && outline.kind !== 'off';
-  return short
-    ? { ...planned, kind: 'easy', minutes: Math.min(planned.minutes, RULES.caution.recoveryRunMin) }
-    : planned;
+  // The app writes no plan, and nobody knows yet when an illness ends.
+  if (date > day.date && (!planned || feeling === 'unwell')) return null;
+  const { session, movedFrom } = (forecast[date - day.date - 1] ?? guidance).recommendation;
+  return trainingOf(session, planned && movedFrom !== null ? 'moved' : 'planned');
 }
 
 export function thisWeek(guidance: Guidance): WeekDay[] {
@@ -67,6 +55,6 @@ export function thisWeek(guidance: Guidance): WeekDay[] {
   const monday = mondayOf(today.date);
   return daysFrom(monday, monday + WEEK_DAYS - 1).map((date) => ({
     day: date === today.date ? today : (past[today.date - date - 1] ?? unknownDay(date)),
-    training: runOn(guidance, date) ?? plannedOn(guidance, date),
+    training: runOn(guidance, date) ?? sessionOn(guidance, date),
   }));
 }

@@ -26,3 +26,10 @@ export function withMinutesStepped(day: PlannedDay, direction: -1 | 1): PlannedD
   if (day.kind === 'off') return day;
   return { ...day, minutes: clamp(day.minutes + direction * RULES.session.stepMin, ...validMin) };
 }
+
+/** To the next whole step, so that 48 min becomes 45 or 50. */
+export function steppedMinutes(minutes: number, direction: -1 | 1): number {
+  const { stepMin } = RULES.session;
+  const round = direction > 0 ? Math.floor : Math.ceil;
+  return clamp((round(minutes / stepMin) + direction) * stepMin, ...validMin);
+}

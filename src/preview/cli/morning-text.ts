@@ -8,7 +8,8 @@ import { factorOf } from '@/wording/factor-text';
 import { fullDate } from '@/wording/format';
 import { loadStatus, roomText } from '@/wording/load-text';
 import { missingText } from '@/wording/missing-text';
-import { doneText, otherCautions, whyText } from '@/wording/recommendation-text';
+import { whyText } from '@/wording/reason-text';
+import { doneText, otherCautions } from '@/wording/recommendation-text';
 import {
   blockLabels,
   feelText,
@@ -24,7 +25,7 @@ function sessionLines(guidance: Guidance): Line[] {
   const { session, instead } = guidance.recommendation;
   const lines = [
     whyText(guidance),
-    instead && `Instead of ${sessionPhrase(instead.session)}.`,
+    instead && `Instead of ${sessionPhrase(instead)}.`,
     ...otherCautions(guidance).map(
       (caution) => `Caution: ${cautionText(caution, guidance).short}.`,
     ),

@@ -1,21 +1,25 @@
 /** One day as plain data, under the names of the specification's data model. */
 import type { Guidance } from '@/engine/guidance';
 import { dayLoad } from '@/engine/readings/workouts';
-import { isRecovery } from '@/engine/session/cautions';
+import { isRecovery } from '@/engine/session/caution-effects';
+import { specifiedSession } from '@/engine/session/session';
+import { waitingOn } from '@/engine/session/waiting';
 import { isoDate } from '@/engine/support/calendar';
 import { FACTORS, hrvDeltaPct, hrvZ } from '@/engine/verdict/verdict';
 import { learnedWeek } from '@/engine/week/learned-week';
 import { keepText, moveText } from '@/wording/days-ahead-text';
 import { factorOf } from '@/wording/factor-text';
-import { whyText } from '@/wording/recommendation-text';
+import { whyText } from '@/wording/reason-text';
 import { sessionTitle } from '@/wording/session-text';
 import { doubtText, headlineOf } from '@/wording/verdict-text';
 
 export type DayReport = Record<string, unknown> & { date: string };
 
 export function reportDay(guidance: Guidance): DayReport {
-  const { day, doubt, cautions } = guidance;
-  const { specified, session, movedFrom, sentToWatchAt } = guidance.recommendation;
+  const { day, doubt, cautions, recommendation } = guidance;
+  const { session, sentToWatchAt } = recommendation;
+  const specified = specifiedSession(guidance);
+  const movedFrom = recommendation.movedFrom ?? waitingOn(guidance, 'quality')?.from ?? null;
   const { sleep, hrv } = day;
   return {
     date: isoDate(day.date),

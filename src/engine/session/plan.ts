@@ -1,0 +1,12 @@
+/** The one question that the rules ask of the runner's plan. */
+import type { SessionOutline } from '../log';
+import type { Runner } from '../runner';
+import { weekdayOf, type DayNumber } from '../support/calendar';
+
+/** What is planned on this date; null if nothing is. */
+export function plannedOn({ week, qualityPref }: Runner, date: DayNumber): SessionOutline | null {
+  const planned = week?.[weekdayOf(date)];
+  if (!planned || !('minutes' in planned)) return planned ?? null;
+  const { kind, minutes } = planned;
+  return kind === 'quality' ? { kind, style: qualityPref, minutes } : { kind, minutes };
+}

@@ -1,0 +1,21 @@
+/** The one shape of a session rule. `recommendation.ts` has them in their order. */
+import type { SessionOutline } from '../log';
+import type { Morning } from '../morning';
+import type { Caution } from './cautions';
+
+export type Reason =
+  | { kind: 'verdict' | 'by-feel' | 'planned' | 'moved' }
+  /** The plan gave way to a morning of that kind. */
+  | { kind: 'steady' | 'easy' | 'rest' }
+  | { kind: 'caution'; caution: Caution }
+  | { kind: 'longest-run' | 'load' }
+  | { kind: 'unwell' | 'tired' | 'chosen' };
+
+export type Change = [outline: SessionOutline, reason: Reason];
+
+/** From the session so far, and the one that was `due`. Null, or the same session, leaves it alone. */
+export type Step = (
+  morning: Morning,
+  outline: SessionOutline,
+  due: SessionOutline,
+) => Change | null;

@@ -1,0 +1,108 @@
+/** Each reason for a session, in words. */
+import type { Guidance } from '@/engine/guidance';
+import type { Morning } from '@/engine/morning';
+import type { Reason } from '@/engine/session/step';
+import { FACTORS, hasNormalSignals, statusOf } from '@/engine/verdict/verdict';
+import { cautionText } from './caution-text';
+import { dayBy, duration } from './format';
+import { sessionPhrase } from './session-text';
+
+/** The fact behind a reason, as a clause that a sentence can go on from. */
+export function causeText(reason: Reason, morning: Morning): string {
+  switch (reason.kind) {
+    case 'steady':
+      return morning.day.verdict.score === null
+        ? 'There is no verdict'
+        : 'Your night is short of Ready';
+    case 'easy':
+      return 'Not every signal is back to normal';
+    case 'rest':
+      return 'Your body is still recovering';
+    case 'caution':
+      return cautionText(reason.caution, morning).short;
+    case 'longest-run': {
+      const { longestRunMin } = morning.habits;
+      return longestRunMin > 0
+        ? `Your longest recent run is ${duration(longestRunMin)}`
+        : 'Health has no recent training run';
+    }
+    case 'load':
+      return 'Your week is near the top of its range';
+    case 'tired':
+      return 'You feel tired or sore';
+    case 'unwell':
+      return 'You are unwell';
+    case 'verdict':
+    case 'by-feel':
+    case 'planned':
+    case 'moved':
+    case 'chosen':
+      return 'Nothing holds it back';
+  }
+}
+
+const BY_FEEL = 'No verdict, so go by feel.';
+
+function verdictWhy({ day, recommendation: { movedFrom } }: Guidance): string {
+  if (day.verdict.tier === 'rest') return 'Your body is still recovering.';
+  if (day.verdict.tier === 'ready')
+    return `${movedFrom === null ? 'You are recovered' : `Moved from ${dayBy(movedFrom, day.date)}`}. A hard session of your own will do in place of this one.`;
+  if (!hasNormalSignals(day) || statusOf('rhr', day) === 'warn')
+    return 'Not every signal is back to normal.';
+  const statuses = FACTORS.map((kind) => statusOf(kind, day));
+  if (statuses.includes('warn')) return 'An ordinary morning, which suits easy running.';
+  return statuses.includes('unknown')
+    ? 'Nothing is outside your normal range.'
+    : 'Everything is in your normal range.';
+}
+
+function plannedWhy({ day, feeling, recommendation: { session } }: Guidance): string {
+  const { tier, score } = day.verdict;
+  if (session.outline.kind === 'off') return 'A day off in your plan.';
+  if (feeling === 'good' && tier !== 'ready') return 'You feel good, so as planned.';
+  return score === null ? 'As planned, and by feel.' : 'As planned.';
+}
+
+function reasonText(guidance: Guidance): string {
+  const { reason, session, recommended, instead } = guidance.recommendation;
+  const { kind } = session.outline;
+  const cause = causeText(reason, guidance);
+  switch (reason.kind) {
+    case 'verdict':
+      return verdictWhy(guidance);
+    case 'by-feel':
+      return BY_FEEL;
+    case 'planned':
+      return plannedWhy(guidance);
+    case 'moved':
+      return '';
+    case 'steady':
+      return 'Quality waits for a Ready morning.';
+    case 'easy':
+      return `${kind === 'long' ? 'Shortened' : 'Eased'}, as not every signal is back to normal.`;
+    case 'rest':
+      return `${cause}.`;
+    case 'caution':
+      return `${cause}. ${cautionText(reason.caution, guidance).why}`;
+    case 'longest-run':
+      return `${cause}, so build up gradually.`;
+    case 'load':
+      return kind === 'easy'
+        ? 'Sized to fit your load range.'
+        : 'Your load range has no room for a run.';
+    case 'unwell':
+      return 'Rest until you feel better, whatever the score. See a clinician for fever, chest pain or breathlessness.';
+    case 'tired':
+      return instead ? 'Eased, as you feel tired or sore.' : `${cause}, so keep it gentle.`;
+    case 'chosen':
+      return `Your choice, in place of ${sessionPhrase(recommended)}.`;
+  }
+}
+
+/** The card's one line of why. A moved session is called so even when it is then shortened. */
+export function whyText(guidance: Guidance): string {
+  const { day, planned, recommendation } = guidance;
+  const { movedFrom, reason } = recommendation;
+  const moved = planned && movedFrom !== null && reason.kind !== 'chosen';
+  return `${moved ? `Moved from ${dayBy(movedFrom, day.date)}. ` : ''}${reasonText(guidance)}`.trim();
+}
