@@ -5,13 +5,16 @@ import { morningOf, type Morning } from './morning';
 import { keepOf, moveOf, type Keep, type Move } from './session/days-ahead';
 import { forecastOf, type Forecast } from './session/forecast';
 import { recommendationOf, type Recommendation } from './session/recommendation';
-import { roomOf } from './session/room';
+import { ifGoodOf, roomOf } from './session/room';
+import type { Session } from './session/session';
 import type { DayNumber } from './support/calendar';
 import { doubtOf, type Doubt } from './verdict/doubt';
 import { missingOf, type Missing } from './verdict/missing';
 
 export interface Guidance extends Morning {
   recommendation: Recommendation;
+  /** The session that a tap on Good would give, when that is another one. */
+  ifGood: Session | null;
   forecast: Forecast;
   move: Move;
   keep: Keep;
@@ -31,6 +34,7 @@ export function guidanceFor(records: Records, date: DayNumber): Guidance {
   return {
     ...morning,
     recommendation,
+    ifGood: ifGoodOf(morning, recommendation),
     forecast,
     move: moveOf(morning, recommendation, forecast),
     keep: keepOf(morning, recommendation, forecast),

@@ -119,6 +119,7 @@ export const RULES = {
     easy: { warmupMin: 10, cooldownMin: 5, shortMin: 30, longMin: 45, longFromScore: 50 },
     walk: { warmupMin: 5, cooldownMin: 5, shortMin: 20, longMin: 30, longFromScore: 25, zone: 1 },
     offUnderScore: 15,
+    steadyFromScore: 25,
     quality: { warmupMin: 15, cooldownMin: 10, leastEasyMin: 15, longestJogMin: 2 },
     qualityZones: { intervals: [4, 5], tempo: [3, 4] },
     /** Each pair is repeats × minutes. */

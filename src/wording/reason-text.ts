@@ -79,6 +79,8 @@ function reasonText(guidance: Guidance): string {
     case 'steady':
       return 'Quality waits for a Ready morning.';
     case 'easy':
+      if (guidance.day.verdict.tier === 'rest')
+        return 'You feel good after a poor night, so keep it short.';
       return `${kind === 'long' ? 'Shortened' : 'Eased'}, as not every signal is back to normal.`;
     case 'rest':
       return `${cause}.`;

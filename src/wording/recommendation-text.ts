@@ -8,6 +8,7 @@ import { sum } from '@/engine/support/stats';
 import { cautionText } from './caution-text';
 import { capitalised, count, duration, withArticle } from './format';
 import { whyText } from './reason-text';
+import { sessionPhrase } from './session-text';
 
 export const FEELING_LABEL: Record<Feeling, string> = {
   good: 'Good',
@@ -59,4 +60,8 @@ export function otherCautions({
   if (reason.kind === 'caution') return cautions.filter((caution) => caution !== reason.caution);
   if ((instead ?? session).outline.kind === 'quality' && reason.kind !== 'rest') return cautions;
   return isRunning(session.outline) ? cautions.filter(isRecovery) : [];
+}
+
+export function ifGoodText({ ifGood }: Guidance): string | null {
+  return ifGood && `Tap Good for ${sessionPhrase(ifGood)}`;
 }

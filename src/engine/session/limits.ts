@@ -4,11 +4,16 @@ import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
 import { exact, floorTo } from '../support/stats';
-import { asEasy, easyRun, isRunning, minutesOf, SHORT_WALK } from './outline';
+import { asEasy, easyRun, isRunning, minutesOf, restSession, SHORT_WALK } from './outline';
 import { lengthOf, sessionFor, sessionLoad } from './session';
 import type { Step } from './step';
 
 const { session: RULE } = RULES;
+
+/** In place of a run. On a Rest day that is the day's own session, so that Good never gives less. */
+function noRun({ day: { verdict } }: Morning): SessionOutline {
+  return verdict.tier === 'rest' ? restSession(verdict.score ?? 0) : SHORT_WALK;
+}
 
 /** The longest run that is a safe step up from one of this length. */
 export function stepUpFrom(minutes: number): number {
@@ -24,7 +29,7 @@ export const longestRun: Step = (morning, outline) => {
   const limit = runLimitOf(morning);
   if (morning.planned || !isRunning(outline) || lengthOf(morning, outline) <= limit) return null;
   const run = asEasy(outline, floorTo(limit, RULE.stepMin));
-  return [limit < RULE.shortestRunMin ? SHORT_WALK : run, { kind: 'longest-run' }];
+  return [limit < RULE.shortestRunMin ? noRun(morning) : run, { kind: 'longest-run' }];
 };
 
 /** The test for whether a session keeps tomorrow's 7 days from going above the range. */
@@ -49,5 +54,5 @@ export function easyRunInRange(morning: Morning, mostMin: number): SessionOutlin
 export const loadRange: Step = (morning, outline) => {
   if (morning.planned || !isRunning(outline) || fitsLoadRange(morning)(outline)) return null;
   const mostMin = Math.min(minutesOf(outline), lengthOf(morning, outline));
-  return [easyRunInRange(morning, mostMin) ?? SHORT_WALK, { kind: 'load' }];
+  return [easyRunInRange(morning, mostMin) ?? noRun(morning), { kind: 'load' }];
 };

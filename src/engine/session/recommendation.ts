@@ -10,7 +10,7 @@ import { loadRange, longestRun } from './limits';
 import { demandOf, easyRun, isQualityOrLong, sameOutline, specifiedOutline } from './outline';
 import { sessionFor, type Session } from './session';
 import type { Change, Reason, Step } from './step';
-import { thisMorning } from './this-morning';
+import { goodCounts, thisMorning } from './this-morning';
 import { gaveWayOf, movedHere, waitingOn } from './waiting';
 
 export interface Recommendation {
@@ -31,11 +31,14 @@ export interface Recommendation {
   staleOnWatch: boolean;
 }
 
-function startingSession({ day, runner, habits, planned }: Morning): Change {
+function startingSession(morning: Morning): Change {
+  const { day, runner, habits, planned } = morning;
+  const { shortMin, longMin } = RULES.session.easy;
   if (planned) return [planned, { kind: 'planned' }];
+  if (day.verdict.tier === 'rest' && goodCounts(morning))
+    return [easyRun(shortMin), { kind: 'easy' }];
   const specified = specifiedOutline(day.verdict, runner.qualityPref);
   if (specified) return [specified, { kind: 'verdict' }];
-  const { shortMin, longMin } = RULES.session.easy;
   return [easyRun(Math.min(habits.easyRunMin ?? shortMin, longMin)), { kind: 'by-feel' }];
 }
 

@@ -3,9 +3,10 @@ import type { Morning } from '../morning';
 import { RULES } from '../rules';
 import { hasNormalSignals, statusOf } from '../verdict/verdict';
 import { easyRunInRange, stepUpFrom } from './limits';
-import { isQualityOrLong, minutesOf } from './outline';
+import { isQualityOrLong, minutesOf, sameOutline } from './outline';
 import { plannedOn } from './plan';
-import type { Recommendation } from './recommendation';
+import { recommendationOf, type Recommendation } from './recommendation';
+import type { Session } from './session';
 
 /** A baseline soon gets used to a cold, so a raised pulse or a recent Rest day counts too. */
 export function hasNoWarningSigns({ day, past }: Morning): boolean {
@@ -43,4 +44,10 @@ export function roomOf(morning: Morning, recommendation: Recommendation): number
 export function usualLongRunOf({ habits }: Morning): number | null {
   const minutes = Math.min(habits.longRunMin ?? 0, stepUpFrom(habits.longestRunMin));
   return minutes >= RULES.trainingWeek.longRun.leastMin ? minutes : null;
+}
+
+export function ifGoodOf(morning: Morning, { session, done }: Recommendation): Session | null {
+  if (morning.feeling !== null || done.length > 0) return null;
+  const good = recommendationOf({ ...morning, feeling: 'good' }).session;
+  return sameOutline(good.outline, session.outline) ? null : good;
 }

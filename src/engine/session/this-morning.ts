@@ -3,7 +3,6 @@ import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
 import type { RunKind } from '../runner';
-import { hasNormalSignals } from '../verdict/verdict';
 import { asEasy, isRunning, minutesAt, restSession, scaled } from './outline';
 import type { Step } from './step';
 
@@ -22,11 +21,24 @@ const TABLE: Record<RunKind, Record<Column, Cell>> = {
   long: { ready: asPlanned, steady: asPlanned, easy: twoThirds, rest: noRun },
 };
 
-function columnOf({ day, feeling }: Morning): Column {
-  const { tier } = day.verdict;
-  if (tier === 'ready' || tier === 'rest') return tier;
-  if (!hasNormalSignals(day)) return 'easy';
-  return feeling === 'good' ? 'ready' : 'steady';
+const TOWARD_PLAN: Record<Column, Column> = {
+  rest: 'easy',
+  easy: 'steady',
+  steady: 'ready',
+  ready: 'ready',
+};
+
+/** One night's HRV is noisy, and the runner's word is evidence too. Two Rest nights are no noise. */
+export function goodCounts({ day, past, feeling, cautions }: Morning): boolean {
+  const secondRest = day.verdict.tier === 'rest' && past[0]?.verdict.tier === 'rest';
+  return feeling === 'good' && cautions.length === 0 && !secondRest;
+}
+
+function columnOf(morning: Morning): Column {
+  const { tier, score } = morning.day.verdict;
+  const steady = score === null || score >= RULES.session.steadyFromScore;
+  const column = tier === 'ready' || tier === 'rest' ? tier : steady ? 'steady' : 'easy';
+  return goodCounts(morning) ? TOWARD_PLAN[column] : column;
 }
 
 export const thisMorning: Step = (morning, outline) => {
