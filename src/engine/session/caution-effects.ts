@@ -42,7 +42,7 @@ function underCaution(
   const { plannedMin, unplannedMin, longRun } = EFFECTS[caution.kind];
   if ('noRunThrough' in caution && day.date <= caution.noRunThrough) return SHORT_WALK;
   if (run.kind !== 'long' || longRun === 'easy')
-    return asEasy(run, planned || due.kind !== 'quality' ? plannedMin : unplannedMin);
+    return asEasy(run, planned ? plannedMin : unplannedMin);
   // Of the run that was due, so that two reasons do not shorten it twice.
   const shortened = scaled(due, RULES.session.shortenedLongShare);
   return longRun === 'shortened' && minutesOf(shortened) < run.minutes ? shortened : run;
