@@ -9,7 +9,8 @@ export const ZONES: readonly number[] = [1, 2, 3, 4, 5];
 export const RUN_KINDS = ['easy', 'quality', 'long'] as const;
 export type RunKind = (typeof RUN_KINDS)[number];
 
-export type PlannedDay = { kind: 'off' } | { kind: RunKind; minutes: number };
+/** `other` is another sport. */
+export type PlannedDay = { kind: 'off' | 'other' } | { kind: RunKind; minutes: number };
 
 /** Seven days, from Monday. */
 export type TrainingWeek = readonly PlannedDay[];

@@ -4,7 +4,6 @@ import {
   boolean,
   integer,
   length,
-  literal,
   maxValue,
   minValue,
   nullable,
@@ -35,10 +34,10 @@ const SEVEN_DAYS = `a list of ${WEEK_DAYS} days, from Monday`;
 export const PlannedDaySchema = variant(
   'kind',
   [
-    object({ kind: literal('off') }),
+    object({ kind: picklist(['off', 'other']) }),
     object({ kind: picklist(RUN_KINDS), minutes: wholeNumber(RULES.trainingWeek.validMin) }),
   ],
-  'off, easy, quality or long',
+  'off, easy, quality, long or other',
 );
 
 export const WeekSchema = pipe(array(PlannedDaySchema, SEVEN_DAYS), length(WEEK_DAYS, SEVEN_DAYS));

@@ -59,6 +59,10 @@ function verdictWhy({ day, recommendation: { movedFrom } }: Guidance): string {
 function plannedWhy({ day, feeling, recommendation: { session } }: Guidance): string {
   const { tier, score } = day.verdict;
   if (session.outline.kind === 'off') return 'A day off in your plan.';
+  if (session.outline.kind === 'other')
+    return tier === 'rest'
+      ? 'Your body is still recovering, so keep it gentle.'
+      : 'No run in your plan.';
   if (feeling === 'good' && tier !== 'ready') return 'You feel good, so as planned.';
   return score === null ? 'As planned, and by feel.' : 'As planned.';
 }

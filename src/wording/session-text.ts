@@ -16,8 +16,11 @@ export const KIND_NAME: Record<SessionKind, string> = {
   long: 'Long run',
   easy: 'Easy run',
   walk: 'Walk',
+  other: 'Other sport',
   off: 'Day off',
 };
+
+const PHRASE = { off: 'a day off', other: 'another sport' };
 
 /** From this zone on, a run is not called easy at all. */
 const HARD_ZONE = 4;
@@ -46,14 +49,15 @@ export function lengthText(minutes: number): string {
 export function sessionPhrase(session: Session): string {
   const { outline } = session;
   if (outline.kind === 'quality') return sessionTitle(session);
-  if (outline.kind === 'off') return 'a day off';
+  if (!('minutes' in outline)) return PHRASE[outline.kind];
   return withArticle(`${lengthText(outline.minutes)} ${sessionTitle(session).toLowerCase()}`);
 }
 
-export function sessionTags({ durationMin, blocks: [, main] }: Session): string[] {
-  return durationMin === null || !main
-    ? ['No training']
-    : [lengthText(durationMin), zoneText(main)];
+const TAG = { off: 'No training', other: 'No running' };
+
+export function sessionTags({ outline, durationMin, blocks: [, main] }: Session): string[] {
+  if (!('minutes' in outline)) return [TAG[outline.kind]];
+  return main ? [lengthText(durationMin ?? 0), zoneText(main)] : [];
 }
 
 function bpmText(main: MainBlock, heart: HeartRange): string {
@@ -96,6 +100,7 @@ export function feelText(session: Session): string | null {
       return 'Conversational throughout. Walking counts too.';
     case 'walk':
       return 'Unhurried. Stop if you feel worse.';
+    case 'other':
     case 'off':
       return null;
   }

@@ -11,6 +11,7 @@ export const PLANNED_LABEL: Record<PlannedDay['kind'], string> = {
   easy: 'Easy',
   quality: 'Quality',
   long: 'Long',
+  other: 'Other',
 };
 
 /** Monday is 0. */
@@ -30,7 +31,7 @@ export function trainingText({ kind, minutes, state }: Training): string {
 }
 
 export function weekTotal(week: TrainingWeek): string {
-  const runs = week.flatMap((day) => (day.kind === 'off' ? [] : [day.minutes]));
+  const runs = week.flatMap((day) => ('minutes' in day ? [day.minutes] : []));
   return runs.length === 0
     ? 'No runs'
     : `${count(runs.length, 'run')}, ${duration(sum(runs))} in all`;

@@ -7,6 +7,7 @@ export const SESSION_ICON: Record<SessionKind, IconName> = {
   long: 'trail-sign',
   easy: 'leaf',
   walk: 'walk',
+  other: 'bicycle',
   off: 'moon',
 };
 

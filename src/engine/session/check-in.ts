@@ -19,8 +19,10 @@ function stepDown({ day }: Morning, outline: SessionOutline): SessionOutline {
       const usual = minutesAt('walk', day.verdict.score ?? walk.longFromScore);
       return { kind: 'walk', minutes: Math.min(outline.minutes, usual) };
     }
-    default:
+    case 'walk':
       return OFF;
+    default:
+      return outline;
   }
 }
 

@@ -11,7 +11,14 @@ export const OFF: SessionOutline = { kind: 'off' };
 export const SHORT_WALK: SessionOutline = { kind: 'walk', minutes: RULE.walk.shortMin };
 
 /** How demanding each kind is. A long run is an easy run. */
-export const LEVEL: Record<SessionKind, number> = { off: 0, walk: 1, easy: 2, long: 2, quality: 3 };
+export const LEVEL: Record<SessionKind, number> = {
+  off: 0,
+  walk: 1,
+  other: 1,
+  easy: 2,
+  long: 2,
+  quality: 3,
+};
 
 export const easyRun = (minutes: number): SessionOutline => ({ kind: 'easy', minutes });
 

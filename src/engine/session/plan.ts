@@ -4,8 +4,11 @@ import type { Runner } from '../runner';
 import { weekdayOf, type DayNumber } from '../support/calendar';
 
 /** What is planned on this date; null if nothing is. */
-export function plannedOn({ week, qualityPref }: Runner, date: DayNumber): SessionOutline | null {
-  const planned = week?.[weekdayOf(date)];
+export function plannedOn(
+  { week, plans, qualityPref }: Runner,
+  date: DayNumber,
+): SessionOutline | null {
+  const planned = plans[date] ?? week?.[weekdayOf(date)];
   if (!planned || !('minutes' in planned)) return planned ?? null;
   const { kind, minutes } = planned;
   return kind === 'quality' ? { kind, style: qualityPref, minutes } : { kind, minutes };
