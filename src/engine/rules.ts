@@ -120,7 +120,13 @@ export const RULES = {
     walk: { warmupMin: 5, cooldownMin: 5, shortMin: 20, longMin: 30, longFromScore: 25, zone: 1 },
     offUnderScore: 15,
     steadyFromScore: 25,
-    quality: { warmupMin: 15, cooldownMin: 10, leastEasyMin: 15, longestJogMin: 2 },
+    quality: {
+      warmupMin: 15,
+      cooldownMin: 10,
+      leastEasyMin: 15,
+      longestJogMin: 2,
+      leastWorkShare: 0.4,
+    },
     qualityZones: { intervals: [4, 5], tempo: [3, 4] },
     /** Each pair is repeats × minutes. */
     qualityByVolume: [

@@ -36,20 +36,22 @@ function blockMinutes({ minutes, repeats = 1, jogMinutes = 0 }: Block): number {
   return repeats * minutes + (repeats - 1) * jogMinutes;
 }
 
-/** The biggest set that the runner's volume calls for and the time allows, or else the smallest. */
+/** The biggest set that the runner's volume calls for and the time allows, cut down if none fits. */
 function qualityBlock(style: QualityStyle, weeklyMin: number, totalMin: number | null): MainBlock {
+  const { longestJogMin, leastEasyMin, leastWorkShare } = RULE.quality;
   const [hrZone, hrZoneMax] = RULE.qualityZones[style];
-  const blockFor = (row: (typeof RULE.qualityByVolume)[number]): MainBlock => {
-    const [repeats, minutes] = row[style];
-    const jogMinutes = repeats > 1 ? Math.min(minutes, RULE.quality.longestJogMin) : 0;
+  const blockOf = ([repeats, minutes]: readonly [number, number]): MainBlock => {
+    const jogMinutes = repeats > 1 ? Math.min(minutes, longestJogMin) : 0;
     return { type: 'zone', minutes, hrZone, hrZoneMax, repeats, jogMinutes };
   };
-  const time = (totalMin ?? Infinity) - RULE.quality.leastEasyMin;
-  return blockFor(
-    RULE.qualityByVolume.reduce((fit, row) =>
-      weeklyMin >= row.fromWeeklyMin && blockMinutes(blockFor(row)) <= time ? row : fit,
-    ),
-  );
+  const total = totalMin ?? Infinity;
+  const time = Math.max(total - leastEasyMin, Math.floor(total * leastWorkShare));
+  const [most, minutes] = RULE.qualityByVolume.reduce((fit, row) =>
+    weeklyMin >= row.fromWeeklyMin && blockMinutes(blockOf(row[style])) <= time ? row : fit,
+  )[style];
+  let repeats: number = most;
+  while (repeats > 1 && blockMinutes(blockOf([repeats, minutes])) > time) repeats--;
+  return blockOf([repeats, Math.min(minutes, time)]);
 }
 
 function around(
@@ -72,13 +74,10 @@ function around(
 export function sessionFor({ habits, runner }: Morning, outline: SessionOutline): Session {
   if (!('minutes' in outline)) return { outline, durationMin: null, blocks: [] };
   if (outline.kind === 'quality') {
-    const { warmupMin, cooldownMin, leastEasyMin } = RULE.quality;
+    const { warmupMin, cooldownMin } = RULE.quality;
     const main = qualityBlock(outline.style, habits.weeklyMin, outline.minutes);
     const usualMin = warmupMin + cooldownMin;
-    const easyMin =
-      outline.minutes === null
-        ? usualMin
-        : Math.max(leastEasyMin, outline.minutes - blockMinutes(main));
+    const easyMin = outline.minutes === null ? usualMin : outline.minutes - blockMinutes(main);
     const warmup = roundWhole((easyMin * warmupMin) / usualMin);
     return around(outline, warmup, main, easyMin - warmup);
   }
