@@ -82,7 +82,7 @@ export function withFeeling(entry: LogEntry, feeling: Feeling | null): LogEntry 
 
 /** Null returns to the recommended session. */
 export function withAdjustment(entry: LogEntry, outline: SessionOutline | null): LogEntry {
-  return outline && entry.feeling === 'tired'
+  return entry.feeling === 'tired'
     ? { ...entry, adjustedWhenTired: outline }
     : { ...entry, adjusted: outline, adjustedWhenTired: null };
 }
