@@ -105,10 +105,13 @@ export const RULES = {
       [45, 0.75],
     ],
     race: [
+      [35, 0.9],
       [80, 0.85],
       [150, 0.75],
-      [180, 0],
+      [240, 0.4],
     ],
+    raceWithoutHeartRateMin: 180,
+    leftRecordingOverMin: 120,
     /** The hardest `minutes` of a run, after its first `afterMin`, at this reserve and this far above the median run. */
     repeats: { afterMin: 10, minutes: 9, reserve: 0.8, above: 0.15 },
     briskRun: { minutes: 20, reserve: 0.7, percentile: 0.25, above: 0.08, needsRuns: 8 },
@@ -145,7 +148,14 @@ export const RULES = {
   },
   caution: {
     afterUnwellDays: [2, 7],
-    afterRace: { minutesADay: 20, days: [3, 14], halvedUnder: 0.7, walkFromMin: 150, walkDays: 2 },
+    afterRace: {
+      minutesADay: 20,
+      days: [3, 14],
+      halvedUnder: 0.7,
+      neverHalvedFromMin: 360,
+      noRunFromMin: 150,
+      noRunDays: 3,
+    },
     sleepUnderMin: 300,
     restingOverMedianBpm: 8,
     hrvTimesMedian: 2,

@@ -67,6 +67,12 @@ function reaches(
   return levels.some(([leastMin, least]) => minutes >= leastMin && (reserve ?? 0) >= least);
 }
 
+function isRaceSized(size: Size): boolean {
+  return size.reserve === null
+    ? size.minutes >= RULE.raceWithoutHeartRateMin
+    : reaches(size, RULE.race);
+}
+
 /** The reserve from which a run is brisk for this runner; Infinity until there are enough runs. */
 function briskFrom(runs: readonly Size[]): number {
   const { percentile: share, above, needsRuns } = RULE.briskRun;
@@ -109,7 +115,7 @@ export function effortsOf(days: readonly Day[], log: Log): Effort[] {
     const hard = mark ? mark !== 'easy' : long || quality;
     const raceSized = mark
       ? mark === 'race'
-      : (run || activity === 'multisport') && sizes.some((each) => reaches(each, RULE.race));
+      : (run || activity === 'multisport') && sizes.some(isRaceSized);
     const kind = !hard && !raceSized ? 'easy' : long ? 'long' : 'quality';
     return { date, activity, start, end, workouts, minutes, reserve, mark, kind, raceSized };
   });

@@ -4,9 +4,10 @@ import type { Effort } from '../load/efforts';
 import type { Morning } from '../morning';
 import { isRunDay } from '../readings/workouts';
 import { RULES } from '../rules';
-import type { DayNumber } from '../support/calendar';
+import { DAY, type DayNumber } from '../support/calendar';
 import { present } from '../support/collections';
 import { clamp, exact, median } from '../support/stats';
+import { localDay } from '../support/time-zones';
 import { baselineValues, hrvLike, restingLike } from '../verdict/baseline';
 import { costsOf, type CoSignal } from '../verdict/verdict';
 
@@ -21,7 +22,13 @@ export type BodySign =
 /** Each with the figures behind it. `lastDay` is the last date on which it holds. */
 export type Caution =
   | { kind: 'after-unwell'; lastDay: DayNumber }
-  | { kind: 'after-race'; lastDay: DayNumber; noRunThrough: DayNumber; effort: Effort }
+  | {
+      kind: 'after-race';
+      ended: DayNumber;
+      lastDay: DayNumber;
+      noRunThrough: DayNumber;
+      effort: Effort;
+    }
   | { kind: 'body-signal'; signs: BodySign[] }
   | { kind: 'hard-yesterday'; effort: Effort }
   | { kind: 'back-from-break'; daysSinceRun: number; runsBack: number }
@@ -39,19 +46,30 @@ function afterUnwell({ day, runner, feeling }: Morning): Caution | null {
   return lastDay >= day.date ? { kind: 'after-unwell', lastDay } : null;
 }
 
-function afterRace({ day, efforts }: Morning): Caution | null {
-  const { minutesADay, days: limits, halvedUnder, walkFromMin, walkDays } = RULE.afterRace;
+/** An ultra can end on a later date than the one that it counts on. */
+function dateEnded({ date, start, end }: Effort, past: Past): DayNumber {
+  const zone = past.find((day) => day.date <= date && day.sleep)?.sleep?.zone;
+  return (
+    date + (zone ? localDay(end, zone) - localDay(start, zone) : Math.floor((end - start) / DAY))
+  );
+}
+
+function afterRace({ day, past, efforts }: Morning): Caution | null {
+  const rule = RULE.afterRace;
   const holding = efforts
     .filter(({ raceSized }) => raceSized)
     .map((effort) => {
-      const days = clamp(Math.ceil(exact(effort.minutes / minutesADay)), ...limits);
-      const gentle = effort.reserve !== null && effort.reserve < halvedUnder;
-      const lastDay = effort.date + (gentle ? Math.ceil(days / 2) : days);
-      const noRunThrough = effort.date + (effort.minutes >= walkFromMin && !gentle ? walkDays : 0);
-      return { kind: 'after-race' as const, lastDay, noRunThrough, effort };
+      const { minutes, reserve } = effort;
+      const ended = dateEnded(effort, past);
+      const days = clamp(Math.ceil(exact(minutes / rule.minutesADay)), ...rule.days);
+      const gentle = (reserve ?? 1) < rule.halvedUnder && minutes < rule.neverHalvedFromMin;
+      const lastDay = ended + (gentle ? Math.ceil(days / 2) : days);
+      const noRunThrough = ended + (minutes >= rule.noRunFromMin ? rule.noRunDays : 0);
+      return { kind: 'after-race' as const, effort, ended, lastDay, noRunThrough };
     })
-    .filter(({ lastDay }) => lastDay >= day.date);
-  return holding.sort((a, b) => b.lastDay - a.lastDay)[0] ?? null;
+    .filter(({ lastDay }) => lastDay >= day.date)
+    .sort((a, b) => b.lastDay - a.lastDay);
+  return holding.find(({ noRunThrough }) => noRunThrough >= day.date) ?? holding[0] ?? null;
 }
 
 function longerMedian(values: readonly number[]): number | null {

@@ -9,7 +9,7 @@ import { isOfferFixed, type LogEntry } from '../log';
 import { morningFrom, type Morning } from '../morning';
 import { isRunDay, totalLoad } from '../readings/workouts';
 import { RULES } from '../rules';
-import { DAY, endOfNextWeek, MINUTE, WEEK_DAYS, type DayNumber } from '../support/calendar';
+import { DAY, endOfNextWeek, WEEK_DAYS, type DayNumber } from '../support/calendar';
 import { usualWeek } from '../verdict/baseline';
 import { offerOf, recommendationOf, type Recommendation } from './recommendation';
 import { sessionLoad, type Session } from './session';
@@ -29,8 +29,9 @@ function effortOf({ day: { date }, habits }: Morning, session: Session): Effort 
   const { outline, durationMin: minutes } = session;
   if (minutes === null) return null;
   const workout: Workout = {
+    // Its hour is unknown, so it has no span that could run into another date.
     start: date * DAY,
-    end: date * DAY + minutes * MINUTE,
+    end: date * DAY,
     activity: outline.kind === 'walk' ? 'walk' : 'run',
     recordedMin: minutes,
     minutes,
