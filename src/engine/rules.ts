@@ -144,6 +144,8 @@ export const RULES = {
     shortestRunMin: 15,
     shortenedLongShare: 2 / 3,
     longRunsApartDays: 5,
+    doneShare: 0.6,
+    doneEarly: { days: { quality: 2, long: 3 }, share: 0.8, timesOwnDay: 1.3 },
     waitsDays: { quality: 6, long: 2 },
   },
   caution: {

@@ -3,7 +3,7 @@ import type { Morning } from '@/engine/morning';
 import { RULES } from '@/engine/rules';
 import type { BodySign, Caution } from '@/engine/session/cautions';
 import type { CoSignal } from '@/engine/verdict/verdict';
-import { capitalised, count, dayBefore, duration, listOf, ms, weekday, whole } from './format';
+import { capitalised, count, duration, listOf, ms, onDay, weekday, whole } from './format';
 import { effortName } from './workout-text';
 
 export interface CautionText {
@@ -33,8 +33,7 @@ function signText(sign: BodySign): string {
 }
 
 function effortText(effort: Effort, today: number): string {
-  const when = dayBefore(effort.date, today);
-  const on = when === 'yesterday' ? when : `on ${when}`;
+  const on = onDay(effort.date, today);
   if (effort.mark === 'race') return `You raced ${on}`;
   if (isRun(effort) && effort.kind === 'long') return `You ran ${duration(effort.minutes)} ${on}`;
   return `Your ${effortName(effort)} ${on} was hard`;

@@ -36,6 +36,11 @@ export function dayBefore(day: DayNumber, today: DayNumber): string {
   return today - day < 7 ? weekday(day) : shortDate(day);
 }
 
+/** "yesterday", "on Saturday". */
+export function onDay(day: DayNumber, today: DayNumber): string {
+  return `${today - day < 2 ? '' : 'on '}${dayBefore(day, today)}`;
+}
+
 /** A weekday alone is always one of this week's: "Monday", "last Monday", "next Monday". */
 export function dayBy(day: DayNumber, today: DayNumber): string {
   const near = ['yesterday', 'today', 'tomorrow'][day - today + 1];

@@ -4,12 +4,14 @@ import type { Morning } from '@/engine/morning';
 import type { Reason } from '@/engine/session/step';
 import { FACTORS, hasNormalSignals, statusOf } from '@/engine/verdict/verdict';
 import { cautionText } from './caution-text';
-import { dayBy, duration } from './format';
+import { dayBy, duration, onDay } from './format';
 import { sessionPhrase } from './session-text';
 
 /** The fact behind a reason, as a clause that a sentence can go on from. */
 export function causeText(reason: Reason, morning: Morning): string {
   switch (reason.kind) {
+    case 'done-early':
+      return `You did your ${morning.planned?.kind === 'long' ? 'long run' : 'quality session'} ${onDay(reason.effort.date, morning.day.date)}`;
     case 'steady':
       return morning.day.verdict.score === null
         ? 'There is no verdict'
@@ -86,6 +88,7 @@ function reasonText(guidance: Guidance): string {
       if (guidance.day.verdict.tier === 'rest')
         return 'You feel good after a poor night, so keep it short.';
       return `${kind === 'long' ? 'Shortened' : 'Eased'}, as not every signal is back to normal.`;
+    case 'done-early':
     case 'rest':
       return `${cause}.`;
     case 'caution':

@@ -3,12 +3,14 @@ import type { Guidance } from '@/engine/guidance';
 import { isRun } from '@/engine/load/efforts';
 import type { Feeling } from '@/engine/log';
 import { isRecovery } from '@/engine/session/caution-effects';
+import { recordedFor } from '@/engine/session/done';
 import { isRunning } from '@/engine/session/outline';
 import { sum } from '@/engine/support/stats';
 import { cautionText } from './caution-text';
 import { capitalised, count, duration, withArticle } from './format';
 import { whyText } from './reason-text';
 import { sessionPhrase } from './session-text';
+import { effortName } from './workout-text';
 
 export const FEELING_LABEL: Record<Feeling, string> = {
   good: 'Good',
@@ -35,17 +37,17 @@ export function shortNote(guidance: Guidance): string {
   }
 }
 
-/** Takes the place of the line of why, once today's training is in Health. */
-export function doneText({ recommendation: { done } }: Guidance): string | null {
-  const [first] = done;
+/** Acknowledges today's training, whether or not it is long enough to be the session. */
+export function recordedText(guidance: Guidance): string | null {
+  const efforts = recordedFor(guidance, guidance.recommendation.session.outline);
+  const [first] = efforts;
   if (!first) return null;
-  const time = duration(sum(done.map(({ minutes }) => minutes)));
-  const noun = isRun(first) ? 'run' : 'walk';
+  const time = duration(sum(efforts.map(({ minutes }) => minutes)));
   const what =
-    done.length === 1
-      ? `${capitalised(withArticle(`${time} ${noun}`))} is`
-      : `${count(done.length, noun)}, ${time} in all, are`;
-  return `${what} recorded today.`;
+    efforts.length === 1
+      ? `${capitalised(withArticle(effortName(first)))} is`
+      : `${count(efforts.length, isRun(first) ? 'run' : 'workout')}, ${time} in all, are`;
+  return `${what} recorded ${guidance.recommendation.done.length > 0 ? 'today' : 'so far'}.`;
 }
 
 /** The cautions that bear on today, less the one that the line of why carries. */

@@ -9,7 +9,7 @@ import { palette, space, statusTone, tierTone, tone } from '@/theme';
 import { keepText, moveText } from '@/wording/days-ahead-text';
 import { goesAbove, loadStatus } from '@/wording/load-text';
 import { whyText } from '@/wording/reason-text';
-import { doneText } from '@/wording/recommendation-text';
+import { recordedText } from '@/wording/recommendation-text';
 import { feelText, lengthText, sessionPhrase, sessionTitle } from '@/wording/session-text';
 import { AppText, useLargeText } from '../ui/AppText';
 import { Button } from '../ui/Button';
@@ -29,7 +29,7 @@ interface Props {
 
 function Why({ guidance }: Props): ReactElement {
   const { reason } = guidance.recommendation;
-  const done = doneText(guidance);
+  const done = recordedText(guidance);
   if (done && reason.kind !== 'unwell')
     return (
       <Note testID="session-ran" icon="checkmark-circle" tone={tone.green}>

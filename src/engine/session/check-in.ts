@@ -1,7 +1,8 @@
 /** The runner's own word: how they feel, and what they chose in Adjust. Neither changes the verdict. */
-import type { SessionOutline } from '../log';
+import { isOfferFixed, type SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
+import { doneOf } from './done';
 import { asEasy, LEVEL, minutesAt, OFF, sameOutline } from './outline';
 import { lengthOf } from './session';
 import type { Step } from './step';
@@ -33,20 +34,28 @@ function gentler(morning: Morning, a: SessionOutline, b: SessionOutline): Sessio
   return { ...easier, minutes: Math.min(lengthOf(morning, a), lengthOf(morning, b)) };
 }
 
+/** Tired after the session was run is no reason to change it. */
+function isTiredBefore(morning: Morning, session: SessionOutline): boolean {
+  const { feeling, day, entry } = morning;
+  const ran = isOfferFixed(day) && entry.offered && sameOutline(entry.offered.session, session);
+  return feeling === 'tired' && !(ran && doneOf(morning, session).length > 0);
+}
+
 export const checkIn: Step = (morning, outline) => {
   const { feeling, entry } = morning;
   if (feeling === 'unwell') return [OFF, { kind: feeling }];
-  if (feeling !== 'tired') return null;
+  if (!isTiredBefore(morning, entry.adjusted ?? outline)) return null;
   return [
     gentler(morning, stepDown(morning, outline), entry.adjusted ?? outline),
-    { kind: feeling },
+    { kind: 'tired' },
   ];
 };
 
 /** What the runner chose in place of the recommended session, if anything. */
 export function adjustmentOf(morning: Morning, recommended: SessionOutline): SessionOutline | null {
   const { feeling, entry } = morning;
-  const chosen = feeling === 'tired' ? entry.adjustedWhenTired : entry.adjusted;
+  const tired = entry.adjusted ? isTiredBefore(morning, entry.adjusted) : feeling === 'tired';
+  const chosen = tired ? entry.adjustedWhenTired : entry.adjusted;
   if (!chosen || feeling === 'unwell') return null;
   const sized = (outline: SessionOutline): SessionOutline =>
     outline.kind === 'quality' ? { ...outline, minutes: lengthOf(morning, outline) } : outline;

@@ -1,11 +1,12 @@
 /** The one session that the card, the notification, the widgets and the watch name. */
-import { isRun, type Effort } from '../load/efforts';
+import type { Effort } from '../load/efforts';
 import type { Offer, SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
 import type { DayNumber, Instant } from '../support/calendar';
 import { cautionStep } from './caution-effects';
 import { adjustmentOf, checkIn } from './check-in';
+import { doneEarly, doneOf, runDoneEarly } from './done';
 import { loadRange, longestRun } from './limits';
 import { demandOf, easyRun, isQualityOrLong, sameOutline, specifiedOutline } from './outline';
 import { sessionFor, type Session } from './session';
@@ -46,7 +47,7 @@ function startingSession(morning: Morning): Change {
 function dueSession(morning: Morning): Change {
   const start = startingSession(morning);
   const [outline] = start;
-  return movedHere(morning, outline, outline) ?? start;
+  return doneEarly(morning, outline, outline) ?? movedHere(morning, outline, outline) ?? start;
 }
 
 /** In order. Each can only make the session shorter or easier. */
@@ -69,14 +70,6 @@ export function throughSteps(morning: Morning, [due, firstReason]: Change): Chan
   return [outline, reason];
 }
 
-function doneOf({ recorded }: Morning, { kind }: SessionOutline): Effort[] {
-  const runs = recorded.filter(isRun);
-  if (runs.length > 0 || kind !== 'walk') return runs;
-  return recorded.filter(
-    ({ activity, minutes }) => activity === 'walk' && minutes >= RULES.effort.runMin,
-  );
-}
-
 function sentAt(
   { entry: { sent } }: Morning,
   { outline, durationMin, blocks }: Session,
@@ -97,13 +90,14 @@ export function recommendationOf(morning: Morning): Recommendation {
   const outline = chosen ?? recommended;
 
   const session = sessionFor(morning, outline);
-  const replaced = !chosen && dueReason.kind !== 'by-feel' && !sameOutline(due, outline);
+  const full = dueReason.kind === 'moved' ? due : (morning.planned ?? due);
+  const replaced = !chosen && dueReason.kind !== 'by-feel' && !sameOutline(full, outline);
   const waited = isQualityOrLong(outline) && outline.kind !== morning.planned?.kind;
   const sentToWatchAt = sentAt(morning, session);
   return {
     session,
     reason: chosen ? { kind: 'chosen' } : reason,
-    instead: replaced && reason.kind !== 'unwell' ? sessionFor(morning, due) : null,
+    instead: replaced && reason.kind !== 'unwell' ? sessionFor(morning, full) : null,
     recommended: chosen ? sessionFor(morning, recommended) : session,
     movedFrom: waited ? (waitingOn(morning, outline.kind)?.from ?? null) : null,
     done: doneOf(morning, outline),
@@ -114,5 +108,6 @@ export function recommendationOf(morning: Morning): Recommendation {
 
 /** What the log keeps of a recommendation that was shown. */
 export function offerOf(morning: Morning, session: SessionOutline): Offer {
-  return { verdict: morning.day.verdict, session, gaveWay: gaveWayOf(morning, session) };
+  const gaveWay = runDoneEarly(morning) ? null : gaveWayOf(morning, session);
+  return { verdict: morning.day.verdict, session, gaveWay };
 }

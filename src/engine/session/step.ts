@@ -1,10 +1,12 @@
 /** The one shape of a session rule. `recommendation.ts` has them in their order. */
+import type { Effort } from '../load/efforts';
 import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import type { Caution } from './cautions';
 
 export type Reason =
   | { kind: 'verdict' | 'by-feel' | 'planned' | 'moved' }
+  | { kind: 'done-early'; effort: Effort }
   /** The plan gave way to a morning of that kind. */
   | { kind: 'steady' | 'easy' | 'rest' }
   | { kind: 'caution'; caution: Caution }

@@ -3,7 +3,8 @@ import { isRun } from '../load/efforts';
 import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
-import type { DayNumber } from '../support/calendar';
+import { illnessOn } from '../runner';
+import { daysFrom, type DayNumber } from '../support/calendar';
 import { isRecovery, showsStrain, spacesHardDays } from './caution-effects';
 import { runLimitOf } from './limits';
 import { isQualityOrLong, minutesOf, qualitySession } from './outline';
@@ -45,18 +46,17 @@ export function gaveWayOf(morning: Morning, session: SessionOutline): SessionOut
   return isQualityOrLong(own) && own.kind !== session.kind ? own : null;
 }
 
-/** Before that date the card has led with it, or the runner has done it anyway. */
+/** Before that date the card has led with one of its kind, or the runner has done it anyway. */
 function isSettled(
   { efforts, log, runner }: Morning,
   { outline, from }: Waiting,
   before: DayNumber,
 ): boolean {
-  const isItsOwn = (date: DayNumber): boolean =>
-    date > from && plannedOn(runner, date)?.kind === outline.kind;
   for (let date = from + 1; date < before; date++)
-    if (log.get(date)?.offered?.session.kind === outline.kind && !isItsOwn(date)) return true;
+    if (log.get(date)?.offered?.session.kind === outline.kind) return true;
   return efforts.some((effort) => {
-    if (effort.date < from || effort.date >= before || isItsOwn(effort.date)) return false;
+    if (effort.date < from || effort.date >= before) return false;
+    if (effort.raceSized) return true;
     if (outline.kind !== 'long') return effort.kind === 'quality';
     const planned = plannedOn(runner, effort.date);
     const overEasyMin = planned?.kind === 'easy' ? minutesOf(planned) + 1 : 0;
@@ -73,7 +73,10 @@ export function waitingOn(
 ): Waiting | null {
   const { log, runner } = morning;
   if (movesNothing(morning)) return null;
-  for (let from = date - waitsDays[kind]; from < date; from++) {
+  let oldest: Waiting | null = null;
+  for (let from = date - 1; from >= date - waitsDays[kind]; from--) {
+    // What waited before an illness is not made up after it.
+    if (illnessOn(runner.illnesses, from)) break;
     if (log.get(from)?.offered?.gaveWay?.kind !== kind) continue;
     // The plan may have been set, changed or switched off since.
     const planned = plannedOn(runner, from);
@@ -82,9 +85,13 @@ export function waitingOn(
       from,
       planned: planned !== null,
     };
-    if (waiting.outline.kind === kind && !isSettled(morning, waiting, date)) return waiting;
+    if (waiting.outline.kind !== kind) continue;
+    if (isSettled(morning, waiting, date)) break;
+    // A later planned one takes the place of an earlier. The specification's is the same one each day.
+    if (planned) return waiting;
+    oldest = waiting;
   }
-  return null;
+  return oldest;
 }
 
 /** Null if this morning could take a long run that waits. */
@@ -94,20 +101,25 @@ export function longRunHeldBy({ day, cautions }: Morning): Reason | null {
   return day.verdict.tier === 'rest' ? { kind: 'rest' } : null;
 }
 
+function hasLongRunSoon({ day: { date }, runner }: Morning): boolean {
+  const soon = daysFrom(date + 1, date + RULES.session.doneEarly.days.long);
+  return soon.some((each) => plannedOn(runner, each)?.kind === 'long');
+}
+
 const CAN_LEAD: Record<WaitingKind, (morning: Morning) => boolean> = {
-  long: (morning) => longRunHeldBy(morning) === null,
+  long: (morning) => longRunHeldBy(morning) === null && !hasLongRunSoon(morning),
   quality: ({ day, runner, cautions }) =>
     day.verdict.tier === 'ready' &&
     cautions.length === 0 &&
     !isQualityOrLong(plannedOn(runner, day.date + 1)),
 };
 
-/** A session that waits takes the place of a planned easy run. */
+/** A planned session that waits takes the place of a planned easy run. */
 export const movedHere: Step = (morning) => {
   if (morning.planned?.kind !== 'easy') return null;
   for (const kind of WAITING_KINDS) {
     const waiting = CAN_LEAD[kind](morning) && waitingOn(morning, kind);
-    if (waiting) return [waiting.outline, { kind: 'moved' }];
+    if (waiting && waiting.planned) return [waiting.outline, { kind: 'moved' }];
   }
   return null;
 };

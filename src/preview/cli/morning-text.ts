@@ -9,7 +9,7 @@ import { fullDate } from '@/wording/format';
 import { loadStatus, roomText } from '@/wording/load-text';
 import { missingText } from '@/wording/missing-text';
 import { whyText } from '@/wording/reason-text';
-import { doneText, otherCautions } from '@/wording/recommendation-text';
+import { recordedText, otherCautions } from '@/wording/recommendation-text';
 import {
   blockLabels,
   feelText,
@@ -37,7 +37,7 @@ function sessionLines(guidance: Guidance): Line[] {
     roomText(guidance),
     `Move: ${moveText(guidance)}`,
     `Keep: ${keepText(guidance)}`,
-    doneText(guidance),
+    recordedText(guidance),
   ];
   return [
     `Suggested, as a starting point: ${sessionTitle(session)} (${sessionTags(session).join(', ')})`,
