@@ -142,6 +142,7 @@ export const RULES = {
     highestEasyZone: 2,
     timesLongestRun: 1.2,
     shortestRunMin: 15,
+    daysInARow: { most: 2, upToDaysAWeek: 3 },
     shortenedLongShare: 2 / 3,
     longRunsApartDays: 5,
     doneShare: 0.6,

@@ -30,6 +30,10 @@ export function causeText(reason: Reason, morning: Morning): string {
     }
     case 'load':
       return 'Your week is near the top of its range';
+    case 'hard-tomorrow':
+      return 'Your plan has a hard day tomorrow';
+    case 'days-in-a-row':
+      return 'You have run two days in a row';
     case 'tired':
       return 'You feel tired or sore';
     case 'unwell':
@@ -88,6 +92,9 @@ function reasonText(guidance: Guidance): string {
       if (guidance.day.verdict.tier === 'rest')
         return 'You feel good after a poor night, so keep it short.';
       return `${kind === 'long' ? 'Shortened' : 'Eased'}, as not every signal is back to normal.`;
+    case 'days-in-a-row':
+      return `${cause}, which is plenty.`;
+    case 'hard-tomorrow':
     case 'done-early':
     case 'rest':
       return `${cause}.`;

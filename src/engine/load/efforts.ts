@@ -124,3 +124,8 @@ export function effortsOf(days: readonly Day[], log: Log): Effort[] {
 export function isRun({ activity, minutes }: Pick<Effort, 'activity' | 'minutes'>): boolean {
   return activity === 'run' && minutes >= RULE.runMin;
 }
+
+/** One that says how far the runner is used to going. */
+export function isTrainingRun(effort: Effort): boolean {
+  return isRun(effort) && !effort.raceSized;
+}

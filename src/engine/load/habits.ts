@@ -1,19 +1,21 @@
 /** What this runner's runs are usually like. */
+import type { Day } from '../day';
 import type { Morning } from '../morning';
-import { runningMinutes, workoutLoad } from '../readings/workouts';
+import { isRunDay, runningMinutes, workoutLoad } from '../readings/workouts';
 import { RULES } from '../rules';
 import { mondayOf, WEEK_DAYS } from '../support/calendar';
 import { groupBy } from '../support/collections';
 import { exact, median, roundTo, sum } from '../support/stats';
-import { isRun, type Effort } from './efforts';
+import { isRun, isTrainingRun, type Effort } from './efforts';
 
 const { habits: RULE, session: SESSION, load: LOAD } = RULES;
 
 /** The part that one more run can change, which the forecast works out again for each day. */
 export interface RecentRunning {
   weeklyMin: number;
+  runDaysAWeek: number;
   recentRuns: number;
-  /** 0 without a run. */
+  /** Races do not count. 0 without another run. */
   longestRunMin: number;
 }
 
@@ -34,7 +36,7 @@ export function standsOutAsLong(minutes: number, others: readonly number[]): boo
 
 /** The median of each week's longest run, in the weeks where that stood out. Races do not count. */
 function usualLongRun(runs: readonly Effort[]): number | null {
-  const training = runs.filter(({ raceSized }) => !raceSized);
+  const training = runs.filter(isTrainingRun);
   const longRuns = Array.from(groupBy(training, ({ date }) => mondayOf(date)).values()).flatMap(
     (week) => {
       const [longest = 0, ...others] = minutesOf(week).sort((a, b) => b - a);
@@ -58,6 +60,8 @@ function easyMinute(recentRuns: readonly Effort[]): Habits['easyMinute'] {
   return { load: median(loads) ?? LOAD.estimatedIntensity.run, runs: loads.length };
 }
 
+export const hasKnownWorkouts = (day: Day): boolean => day.known && !day.workoutsHidden;
+
 type Training = Pick<Morning, 'day' | 'past' | 'efforts'>;
 
 function runsWithin({ day, efforts }: Training, days: number): Effort[] {
@@ -66,11 +70,14 @@ function runsWithin({ day, efforts }: Training, days: number): Effort[] {
 
 export function recentRunning(training: Training): RecentRunning {
   const runs = runsWithin(training, RULE.recentDays);
-  const days = training.past.slice(0, RULE.recentDays);
+  // An unknown day is not a zero. Under a week is not scaled up, since it may be all of that week.
+  const days = training.past.slice(0, RULE.recentDays).filter(hasKnownWorkouts);
+  const weeks = Math.max(1, days.length / WEEK_DAYS);
   return {
-    weeklyMin: exact((sum(days.map(runningMinutes)) * WEEK_DAYS) / RULE.recentDays),
+    weeklyMin: exact(sum(days.map(runningMinutes)) / weeks),
+    runDaysAWeek: Math.round(days.filter(isRunDay).length / weeks),
     recentRuns: runs.length,
-    longestRunMin: Math.max(0, ...minutesOf(runs)),
+    longestRunMin: Math.max(0, ...minutesOf(runs.filter(isTrainingRun))),
   };
 }
 

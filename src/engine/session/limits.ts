@@ -2,9 +2,19 @@
 import { spareLoad } from '../load/outlook';
 import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
+import { isRunDay } from '../readings/workouts';
 import { RULES } from '../rules';
 import { exact, floorTo } from '../support/stats';
-import { asEasy, easyRun, isRunning, minutesOf, restSession, SHORT_WALK } from './outline';
+import {
+  asEasy,
+  easyRun,
+  isQualityOrLong,
+  isRunning,
+  minutesOf,
+  restSession,
+  SHORT_WALK,
+} from './outline';
+import { plannedOn } from './plan';
 import { lengthOf, sessionFor, sessionLoad } from './session';
 import type { Step } from './step';
 
@@ -17,20 +27,27 @@ function noRun({ day: { verdict } }: Morning): SessionOutline {
 
 /** The longest run that is a safe step up from one of this length. */
 export function stepUpFrom(minutes: number): number {
-  return exact(minutes * RULE.timesLongestRun);
+  return floorTo(Math.max(minutes * RULE.timesLongestRun, minutes + RULE.stepMin), RULE.stepMin);
 }
 
 /** Infinity when there are too few runs to tell. */
-export function runLimitOf({ habits }: Morning): number {
-  return habits.recentRuns < RULES.habits.needsRuns ? Infinity : stepUpFrom(habits.longestRunMin);
+export function runLimitOf({ habits, planned }: Morning): number {
+  const limit = stepUpFrom(habits.longestRunMin);
+  const floored = Math.max(limit, RULE.easy.shortMin);
+  if (planned) return habits.recentRuns < RULES.habits.needsRuns ? Infinity : floored;
+  return habits.longestRunMin > 0 ? limit : Infinity;
 }
 
-export const longestRun: Step = (morning, outline) => {
-  const limit = runLimitOf(morning);
-  if (morning.planned || !isRunning(outline) || lengthOf(morning, outline) <= limit) return null;
-  const run = asEasy(outline, floorTo(limit, RULE.stepMin));
-  return [limit < RULE.shortestRunMin ? noRun(morning) : run, { kind: 'longest-run' }];
-};
+export const longestRun: Step = (morning, outline) =>
+  isRunning(outline)
+    ? [atMost(morning, outline, runLimitOf(morning)), { kind: 'longest-run' }]
+    : null;
+
+/** A planned run keeps its kind. The specification's quality session has one length, so it turns easy. */
+export function atMost(morning: Morning, run: SessionOutline, minutes: number): SessionOutline {
+  if (!('minutes' in run) || lengthOf(morning, run) <= minutes) return run;
+  return morning.planned ? { ...run, minutes } : asEasy(run, minutes);
+}
 
 /** The test for whether a session keeps tomorrow's 7 days from going above the range. */
 export function fitsLoadRange(morning: Morning): (outline: SessionOutline) => boolean {
@@ -53,6 +70,23 @@ export function easyRunInRange(morning: Morning, mostMin: number): SessionOutlin
 /** The runner's own plan is never cut to fit the range. */
 export const loadRange: Step = (morning, outline) => {
   if (morning.planned || !isRunning(outline) || fitsLoadRange(morning)(outline)) return null;
-  const mostMin = Math.min(minutesOf(outline), lengthOf(morning, outline));
-  return [easyRunInRange(morning, mostMin) ?? noRun(morning), { kind: 'load' }];
+  return [
+    easyRunInRange(morning, Math.min(minutesOf(outline), runLimitOf(morning))) ?? noRun(morning),
+    { kind: 'load' },
+  ];
 };
+
+export const daysInARow: Step = (morning, outline) => {
+  const { planned, habits, past } = morning;
+  const { most, upToDaysAWeek } = RULE.daysInARow;
+  const tooMany = habits.runDaysAWeek <= upToDaysAWeek && past.slice(0, most).every(isRunDay);
+  return !planned && isRunning(outline) && tooMany
+    ? [noRun(morning), { kind: 'days-in-a-row' }]
+    : null;
+};
+
+/** The specification's quality session must not spoil one of the runner's own. */
+export const dayBeforeHard: Step = ({ day, runner, planned }, outline) =>
+  !planned && outline.kind === 'quality' && isQualityOrLong(plannedOn(runner, day.date + 1))
+    ? [asEasy(outline), { kind: 'hard-tomorrow' }]
+    : null;

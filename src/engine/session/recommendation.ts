@@ -7,7 +7,7 @@ import type { DayNumber, Instant } from '../support/calendar';
 import { cautionStep } from './caution-effects';
 import { adjustmentOf, checkIn } from './check-in';
 import { doneEarly, doneOf, runDoneEarly } from './done';
-import { loadRange, longestRun } from './limits';
+import { dayBeforeHard, daysInARow, loadRange, longestRun } from './limits';
 import { demandOf, easyRun, isQualityOrLong, sameOutline, specifiedOutline } from './outline';
 import { sessionFor, type Session } from './session';
 import type { Change, Reason, Step } from './step';
@@ -54,8 +54,10 @@ function dueSession(morning: Morning): Change {
 const stepsFor = ({ cautions }: Morning): Step[] => [
   thisMorning,
   ...cautions.map(cautionStep),
+  dayBeforeHard,
   longestRun,
   loadRange,
+  daysInARow,
 ];
 
 /** The session after every step, with the reason of the step that changed it most. */

@@ -10,7 +10,7 @@ export type Reason =
   /** The plan gave way to a morning of that kind. */
   | { kind: 'steady' | 'easy' | 'rest' }
   | { kind: 'caution'; caution: Caution }
-  | { kind: 'longest-run' | 'load' }
+  | { kind: 'hard-tomorrow' | 'longest-run' | 'load' | 'days-in-a-row' }
   | { kind: 'unwell' | 'tired' | 'chosen' };
 
 export type Change = [outline: SessionOutline, reason: Reason];
