@@ -2,7 +2,7 @@
 import type { Day, Verdict } from './day';
 import type { Activity } from './readings/samples';
 import { isRunDay } from './readings/workouts';
-import type { QualityStyle } from './runner';
+import { AILMENTS, isAilment, type Ailment, type QualityStyle } from './runner';
 import type { DayNumber, Instant, Span } from './support/calendar';
 
 /** A session before it is laid out in blocks. Quality without minutes takes its own length. */
@@ -13,7 +13,7 @@ export type SessionOutline =
 
 export type SessionKind = SessionOutline['kind'];
 
-export const FEELINGS = ['good', 'tired', 'unwell'] as const;
+export const FEELINGS = ['good', 'tired', ...AILMENTS] as const;
 export type Feeling = (typeof FEELINGS)[number];
 
 export const EFFORT_MARKS = ['easy', 'hard', 'race'] as const;
@@ -42,8 +42,8 @@ export interface SentWorkout {
 
 export interface LogEntry {
   date: DayNumber;
-  /** Unwell outlasts the day, so it is the runner's and not the entry's. */
-  feeling: Exclude<Feeling, 'unwell'> | null;
+  /** An ailment outlasts the day, so it is the runner's and not the entry's. */
+  feeling: Exclude<Feeling, Ailment> | null;
   adjusted: SessionOutline | null;
   /** Kept apart, so that taking Tired back returns to the earlier adjustment. */
   adjustedWhenTired: SessionOutline | null;
@@ -77,7 +77,7 @@ export function entryOf(log: Log, date: DayNumber): LogEntry {
 }
 
 export function withFeeling(entry: LogEntry, feeling: Feeling | null): LogEntry {
-  return { ...entry, feeling: feeling === 'unwell' ? null : feeling, adjustedWhenTired: null };
+  return { ...entry, feeling: isAilment(feeling) ? null : feeling, adjustedWhenTired: null };
 }
 
 /** Null returns to the recommended session. */

@@ -4,7 +4,7 @@ import { effortsOf, type Effort } from './load/efforts';
 import { habitsOf, type Habits } from './load/habits';
 import { atMaximum } from './load/intensity';
 import { entryOf, type Feeling, type Log, type LogEntry, type SessionOutline } from './log';
-import { illnessOn, type Runner } from './runner';
+import { ailmentOn, type Runner } from './runner';
 import { cautionsOf, type Caution } from './session/cautions';
 import { plannedOn } from './session/plan';
 import type { DayNumber } from './support/calendar';
@@ -34,7 +34,7 @@ export function morningFrom(
 ): Morning {
   const { day, log, runner } = given;
   const entry = entryOf(log, day.date);
-  const feeling = illnessOn(runner.illnesses, day.date) ? 'unwell' : entry.feeling;
+  const feeling = ailmentOn(runner, day.date) ?? entry.feeling;
   const morning: Morning = {
     ...given,
     entry,

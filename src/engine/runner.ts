@@ -1,4 +1,5 @@
 /** What the app knows about the runner, beyond Health's samples and the daily log. */
+import type { Feeling } from './log';
 import type { DayNumber } from './support/calendar';
 
 export const QUALITY_STYLES = ['intervals', 'tempo'] as const;
@@ -22,7 +23,15 @@ export interface Race {
   distance: (typeof RACE_DISTANCES)[number];
 }
 
-export interface Illness {
+/** The feelings that last until the runner clears them. */
+export const AILMENTS = ['unwell', 'injured'] as const;
+export type Ailment = (typeof AILMENTS)[number];
+
+export const isAilment = (feeling: Feeling | null): feeling is Ailment =>
+  feeling === 'unwell' || feeling === 'injured';
+
+/** Of illness or injury. */
+export interface Spell {
   from: DayNumber;
   /** The first day of feeling better; null until the runner says so. */
   until: DayNumber | null;
@@ -39,8 +48,8 @@ export interface Runner {
   plans: Readonly<Record<DayNumber, PlannedDay>>;
   /** Oldest first, as are the two below. Only the last can still lie ahead. */
   races: readonly Race[];
-  illnesses: readonly Illness[];
-  injuries: readonly Illness[];
+  illnesses: readonly Spell[];
+  injuries: readonly Spell[];
 }
 
 export const NEW_RUNNER: Runner = {
@@ -55,20 +64,51 @@ export const NEW_RUNNER: Runner = {
   injuries: [],
 };
 
-export function illnessOn(illnesses: readonly Illness[], date: DayNumber): Illness | null {
-  return illnesses.find(({ from, until }) => from <= date && date < (until ?? Infinity)) ?? null;
+export type Ailments = Pick<Runner, 'illnesses' | 'injuries'>;
+
+export function spellOn(spells: readonly Spell[], date: DayNumber): Spell | null {
+  return spells.find(({ from, until }) => from <= date && date < (until ?? Infinity)) ?? null;
+}
+
+/** Illness comes first, since it rules out more. */
+export function ailmentOn({ illnesses, injuries }: Ailments, date: DayNumber): Ailment | null {
+  return spellOn(illnesses, date) ? 'unwell' : spellOn(injuries, date) ? 'injured' : null;
 }
 
 /** Saying either twice, or taking it back on the same day, leaves no trace. */
-export function withUnwell(
-  illnesses: readonly Illness[],
-  date: DayNumber,
-  unwell: boolean,
-): readonly Illness[] {
-  if (unwell === (illnessOn(illnesses, date) !== null)) return illnesses;
-  const earlier = illnesses.filter(({ from }) => from < date);
+function withSpell(spells: readonly Spell[], date: DayNumber, holds: boolean): readonly Spell[] {
+  if (holds === (spellOn(spells, date) !== null)) return spells;
+  const earlier = spells.filter(({ from }) => from < date);
   const latest = earlier[earlier.length - 1];
   if (!latest || (latest.until ?? Infinity) < date)
-    return unwell ? [...earlier, { from: date, until: null }] : earlier;
-  return [...earlier.slice(0, -1), { from: latest.from, until: unwell ? null : date }];
+    return holds ? [...earlier, { from: date, until: null }] : earlier;
+  return [...earlier.slice(0, -1), { from: latest.from, until: holds ? null : date }];
+}
+
+export const SPELLS_OF = { unwell: 'illnesses', injured: 'injuries' } as const;
+
+export function withAilment<T extends Ailments>(
+  runner: T,
+  ailment: Ailment,
+  date: DayNumber,
+  holds: boolean,
+): T {
+  const key = SPELLS_OF[ailment];
+  return { ...runner, [key]: withSpell(runner[key], date, holds) };
+}
+
+/** Unwell and Injured each begin their own spell. Good and Tired end both. */
+export function afterFeeling<T extends Ailments>(runner: T, date: DayNumber, feeling: Feeling): T {
+  if (isAilment(feeling)) return withAilment(runner, feeling, date, true);
+  return AILMENTS.reduce((told, ailment) => withAilment(told, ailment, date, false), runner);
+}
+
+/** The date can go back, over the date line or with the clock. What the runner last said still holds. */
+export function asOfToday<T extends Ailments>(runner: T, today: DayNumber): T {
+  const held = (spells: readonly Spell[]): Spell[] =>
+    spells.map(({ from, until }) => {
+      const ahead = Math.max(0, (until ?? from) - today);
+      return { from: from - ahead, until: until && until - ahead };
+    });
+  return { ...runner, illnesses: held(runner.illnesses), injuries: held(runner.injuries) };
 }

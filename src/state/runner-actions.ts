@@ -9,21 +9,44 @@ import {
   type Feeling,
   type SessionOutline,
 } from '@/engine/log';
-import { withUnwell, type TrainingWeek } from '@/engine/runner';
+import {
+  afterFeeling,
+  asOfToday,
+  isAilment,
+  withAilment,
+  type Ailment,
+  type TrainingWeek,
+} from '@/engine/runner';
+import type { RunnerRecord } from '@/storage/runner-schema';
 import { changeEntry } from './change-entry';
 import type { Context } from './connection';
 import { selectGuidance } from './selectors';
 
-/** Anything but Unwell clears Unwell, null included. */
+function changeRunner(
+  { get, write }: Context,
+  change: (runner: RunnerRecord) => RunnerRecord,
+): Promise<boolean> {
+  return write((writer) => writer.save({ runner: change(get().runner) }));
+}
+
+/** Null takes Good or Tired back. */
 export function checkIn({ get, write }: Context, feeling: Feeling | null): Promise<boolean> {
   const { today } = get();
   return write((writer) => {
     const { log, runner } = get();
     return writer.save({
       entries: [withFeeling(entryOf(log, today), feeling)],
-      runner: { ...runner, illnesses: withUnwell(runner.illnesses, today, feeling === 'unwell') },
+      runner: isAilment(feeling) ? afterFeeling(asOfToday(runner, today), today, feeling) : runner,
     });
   });
+}
+
+/** Ends that one alone: a cold can pass while an injury lasts. */
+export function recover(context: Context, ailment: Ailment): Promise<boolean> {
+  const { today } = context.get();
+  return changeRunner(context, (runner) =>
+    withAilment(asOfToday(runner, today), ailment, today, false),
+  );
 }
 
 /** Null returns to the recommended session. */

@@ -1,6 +1,7 @@
 /** Each reason for a session, in words. */
 import type { Guidance } from '@/engine/guidance';
 import type { Morning } from '@/engine/morning';
+import { spellOn } from '@/engine/runner';
 import type { Reason } from '@/engine/session/step';
 import { FACTORS, hasNormalSignals, statusOf } from '@/engine/verdict/verdict';
 import { cautionText } from './caution-text';
@@ -37,7 +38,8 @@ export function causeText(reason: Reason, morning: Morning): string {
     case 'tired':
       return 'You feel tired or sore';
     case 'unwell':
-      return 'You are unwell';
+    case 'injured':
+      return `You are ${reason.kind}`;
     case 'verdict':
     case 'by-feel':
     case 'planned':
@@ -71,6 +73,11 @@ function plannedWhy({ day, feeling, recommendation: { session } }: Guidance): st
       : 'No run in your plan.';
   if (feeling === 'good' && tier !== 'ready') return 'You feel good, so as planned.';
   return score === null ? 'As planned, and by feel.' : 'As planned.';
+}
+
+function injuredWhy({ day, runner }: Guidance): string {
+  const firstDay = spellOn(runner.injuries, day.date)?.from === day.date;
+  return `Walk or do another sport, if that does not hurt.${firstDay ? ' Pain that lasts is a matter for a professional.' : ''}`;
 }
 
 function reasonText(guidance: Guidance): string {
@@ -108,6 +115,8 @@ function reasonText(guidance: Guidance): string {
         : 'Your load range has no room for a run.';
     case 'unwell':
       return 'Rest until you feel better, whatever the score. See a clinician for fever, chest pain or breathlessness.';
+    case 'injured':
+      return injuredWhy(guidance);
     case 'tired':
       return instead ? 'Eased, as you feel tired or sore.' : `${cause}, so keep it gentle.`;
     case 'chosen':

@@ -2,6 +2,7 @@
 import type { Guidance } from '@/engine/guidance';
 import { isRun } from '@/engine/load/efforts';
 import type { Feeling } from '@/engine/log';
+import { isAilment } from '@/engine/runner';
 import { isRecovery } from '@/engine/session/caution-effects';
 import { recordedFor } from '@/engine/session/done';
 import { isRunning } from '@/engine/session/outline';
@@ -16,6 +17,7 @@ export const FEELING_LABEL: Record<Feeling, string> = {
   good: 'Good',
   tired: 'Tired or sore',
   unwell: 'Unwell',
+  injured: 'Injured',
 };
 
 /** For a notification or a widget, where there is nothing to tap. */
@@ -57,7 +59,7 @@ export function otherCautions({
   recommendation,
 }: Guidance): Guidance['cautions'] {
   const { session, instead, reason, done } = recommendation;
-  if (feeling === 'unwell') return [];
+  if (isAilment(feeling)) return [];
   if (done.length > 0) return cautions.filter(isRecovery);
   if (reason.kind === 'caution') return cautions.filter((caution) => caution !== reason.caution);
   if ((instead ?? session).outline.kind === 'quality' && reason.kind !== 'rest') return cautions;

@@ -2,6 +2,7 @@
 import { isOfferFixed, type SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
+import { isAilment } from '../runner';
 import { doneOf } from './done';
 import { asEasy, LEVEL, minutesAt, OFF, sameOutline } from './outline';
 import { lengthOf } from './session';
@@ -43,7 +44,7 @@ function isTiredBefore(morning: Morning, session: SessionOutline): boolean {
 
 export const checkIn: Step = (morning, outline) => {
   const { feeling, entry } = morning;
-  if (feeling === 'unwell') return [OFF, { kind: feeling }];
+  if (isAilment(feeling)) return [OFF, { kind: feeling }];
   if (!isTiredBefore(morning, entry.adjusted ?? outline)) return null;
   return [
     gentler(morning, stepDown(morning, outline), entry.adjusted ?? outline),
@@ -57,6 +58,7 @@ export function adjustmentOf(morning: Morning, recommended: SessionOutline): Ses
   const tired = entry.adjusted ? isTiredBefore(morning, entry.adjusted) : feeling === 'tired';
   const chosen = tired ? entry.adjustedWhenTired : entry.adjusted;
   if (!chosen || feeling === 'unwell') return null;
+  if (feeling === 'injured' && LEVEL[chosen.kind] > LEVEL.walk) return null;
   const sized = (outline: SessionOutline): SessionOutline =>
     outline.kind === 'quality' ? { ...outline, minutes: lengthOf(morning, outline) } : outline;
   return sameOutline(sized(chosen), sized(recommended)) ? null : chosen;

@@ -1,6 +1,7 @@
 /** The Move and Keep lines, read from the forecast. */
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
+import { isAilment } from '../runner';
 import { WEEK_DAYS, type DayNumber } from '../support/calendar';
 import { present } from '../support/collections';
 import { hasNormalSignals } from '../verdict/verdict';
@@ -116,7 +117,7 @@ function nextPlanned(forecast: Forecast): DayAhead | undefined {
 export function keepOf(morning: Morning, recommendation: Recommendation, forecast: Forecast): Keep {
   const { day, habits, feeling, cautions } = morning;
   const [{ morning: tomorrow }] = forecast;
-  if (feeling === 'unwell') return { kind: 'resting' };
+  if (isAilment(feeling)) return { kind: 'resting' };
   const lastDays = tomorrow.cautions
     .filter(isRecovery)
     .map((each) => ('lastDay' in each ? each.lastDay : Infinity));

@@ -3,6 +3,7 @@ import type { Effort } from '../load/efforts';
 import type { Offer, SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
+import { isAilment } from '../runner';
 import type { DayNumber, Instant } from '../support/calendar';
 import { cautionStep } from './caution-effects';
 import { adjustmentOf, checkIn } from './check-in';
@@ -99,7 +100,7 @@ export function recommendationOf(morning: Morning): Recommendation {
   return {
     session,
     reason: chosen ? { kind: 'chosen' } : reason,
-    instead: replaced && reason.kind !== 'unwell' ? sessionFor(morning, full) : null,
+    instead: replaced && !isAilment(morning.feeling) ? sessionFor(morning, full) : null,
     recommended: chosen ? sessionFor(morning, recommended) : session,
     movedFrom: waited ? (waitingOn(morning, outline.kind)?.from ?? null) : null,
     done: doneOf(morning, outline),

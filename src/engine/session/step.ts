@@ -11,7 +11,7 @@ export type Reason =
   | { kind: 'steady' | 'easy' | 'rest' }
   | { kind: 'caution'; caution: Caution }
   | { kind: 'hard-tomorrow' | 'longest-run' | 'load' | 'days-in-a-row' }
-  | { kind: 'unwell' | 'tired' | 'chosen' };
+  | { kind: 'unwell' | 'injured' | 'tired' | 'chosen' };
 
 export type Change = [outline: SessionOutline, reason: Reason];
 

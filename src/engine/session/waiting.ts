@@ -3,7 +3,7 @@ import { isRun } from '../load/efforts';
 import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
-import { illnessOn } from '../runner';
+import { ailmentOn, isAilment } from '../runner';
 import { daysFrom, type DayNumber } from '../support/calendar';
 import { isRecovery, showsStrain, spacesHardDays } from './caution-effects';
 import { runLimitOf } from './limits';
@@ -25,7 +25,7 @@ export interface Waiting {
 }
 
 export function movesNothing({ feeling, cautions }: Morning): boolean {
-  return feeling === 'unwell' || cautions.some(isRecovery);
+  return isAilment(feeling) || cautions.some(isRecovery);
 }
 
 export function isQualityTooLong(morning: Morning): boolean {
@@ -75,8 +75,8 @@ export function waitingOn(
   if (movesNothing(morning)) return null;
   let oldest: Waiting | null = null;
   for (let from = date - 1; from >= date - waitsDays[kind]; from--) {
-    // What waited before an illness is not made up after it.
-    if (illnessOn(runner.illnesses, from)) break;
+    // What waited before an illness or an injury is not made up after it.
+    if (ailmentOn(runner, from)) break;
     if (log.get(from)?.offered?.gaveWay?.kind !== kind) continue;
     // The plan may have been set, changed or switched off since.
     const planned = plannedOn(runner, from);

@@ -4,6 +4,7 @@ import type { Guidance } from '../guidance';
 import { isRun } from '../load/efforts';
 import type { SessionKind } from '../log';
 import { RULES } from '../rules';
+import { isAilment } from '../runner';
 import { plannedOn } from '../session/plan';
 import { sessionFor, type Session } from '../session/session';
 import { daysFrom, mondayOf, WEEK_DAYS, type DayNumber } from '../support/calendar';
@@ -45,7 +46,7 @@ function sessionOn(guidance: Guidance, date: DayNumber): Training | null {
     return gaveWay ? trainingOf(sessionFor(guidance, planned), 'gave-way') : null;
   }
   // The app writes no plan, and nobody knows yet when an illness ends.
-  if (date > day.date && (!planned || feeling === 'unwell')) return null;
+  if (date > day.date && (!planned || isAilment(feeling))) return null;
   const { session, movedFrom } = (forecast[date - day.date - 1] ?? guidance).recommendation;
   return trainingOf(session, planned && movedFrom !== null ? 'moved' : 'planned');
 }

@@ -13,7 +13,7 @@ import {
 } from 'valibot';
 
 import { emptyEntry, FEELINGS, withFeeling, type Log, type LogEntry } from '@/engine/log';
-import { NEW_RUNNER, withUnwell, type Runner } from '@/engine/runner';
+import { afterFeeling, NEW_RUNNER, type Runner } from '@/engine/runner';
 import { parseDate, type DayNumber } from '@/engine/support/calendar';
 import { MaxHrSchema, WeekSchema } from '@/storage/runner-schema';
 
@@ -68,11 +68,11 @@ export async function readRunnerFile(path: string): Promise<{ runner: Runner; lo
 
   const { week = null, maxHr = null, feelings } = parsed.output;
   const log = new Map<DayNumber, LogEntry>();
-  let { illnesses } = NEW_RUNNER;
+  let runner: Runner = { ...NEW_RUNNER, week, maxHr };
   for (const [text, feeling] of Object.entries(feelings ?? {}).sort()) {
     const date = parseDate(text) ?? 0;
     log.set(date, withFeeling(emptyEntry(date), feeling));
-    illnesses = withUnwell(illnesses, date, feeling === 'unwell');
+    runner = afterFeeling(runner, date, feeling);
   }
-  return { runner: { ...NEW_RUNNER, week, maxHr, illnesses }, log };
+  return { runner, log };
 }
