@@ -1,12 +1,14 @@
-import { dayOf, type Day, type Past } from './day';
+import { dayOf, daysEnding, type Day, type Past } from './day';
 import { pastOf, type Records } from './history';
 import { effortsOf, type Effort } from './load/efforts';
 import { habitsOf, type Habits } from './load/habits';
 import { atMaximum } from './load/intensity';
 import { entryOf, type Feeling, type Log, type LogEntry, type SessionOutline } from './log';
+import { TIME_OFF_DAYS } from './rules';
 import { ailmentOn, type Runner } from './runner';
 import { cautionsOf, type Caution } from './session/cautions';
 import { plannedOn } from './session/plan';
+import { comebacksOf, timeOffOf, type Comeback, type TimeOff } from './session/time-off';
 import type { DayNumber } from './support/calendar';
 
 /** The one input of the session's rules: a day, with everything behind it. */
@@ -21,16 +23,19 @@ export interface Morning {
   /** Today's, newest first. They never change today's session. */
   recorded: Effort[];
   habits: Habits;
+  timeOff: TimeOff[];
   entry: LogEntry;
   feeling: Feeling | null;
   /** Null without a plan for the date. */
   planned: SessionOutline | null;
+  /** The first is the one that the session follows. */
+  comebacks: Comeback[];
   cautions: Caution[];
 }
 
 /** Adds what follows from the rest, for a real morning and a forecast one alike. */
 export function morningFrom(
-  given: Omit<Morning, 'entry' | 'feeling' | 'planned' | 'cautions'>,
+  given: Omit<Morning, 'entry' | 'feeling' | 'planned' | 'comebacks' | 'cautions'>,
 ): Morning {
   const { day, log, runner } = given;
   const entry = entryOf(log, day.date);
@@ -40,6 +45,7 @@ export function morningFrom(
     entry,
     feeling,
     planned: plannedOn(runner, day.date),
+    comebacks: comebacksOf(given),
     cautions: [],
   };
   return Object.assign(morning, { cautions: cautionsOf(morning) });
@@ -58,5 +64,6 @@ export function morningOf({ history, log, runner }: Records, date: DayNumber): M
     efforts,
     recorded: all.filter((effort) => effort.date === date),
     habits: habitsOf({ day, past, efforts }),
+    timeOff: timeOffOf(daysEnding(history, date, TIME_OFF_DAYS + 1).reverse(), runner),
   });
 }

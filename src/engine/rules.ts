@@ -142,6 +142,7 @@ export const RULES = {
     highestEasyZone: 2,
     timesLongestRun: 1.2,
     shortestRunMin: 15,
+    leastScaledMin: 20,
     daysInARow: { most: 2, upToDaysAWeek: 3 },
     shortenedLongShare: 2 / 3,
     longRunsApartDays: 5,
@@ -150,7 +151,6 @@ export const RULES = {
     waitsDays: { quality: 6, long: 2 },
   },
   caution: {
-    afterUnwellDays: [2, 7],
     afterRace: {
       minutesADay: 20,
       days: [3, 14],
@@ -163,14 +163,19 @@ export const RULES = {
     restingOverMedianBpm: 8,
     hrvTimesMedian: 2,
     medianNeeds: 14,
-    breakDays: 11,
     habitDays: 28,
     habitRuns: 4,
-    runsBack: 3,
     lowWeekShare: 0.8,
     restVerdicts: { count: 3, of: 4 },
     recentDays: 6,
     recentQuality: 2,
+  },
+  timeOff: {
+    breakDays: 11,
+    breakShare: 0.25,
+    /** A return lasts as long as the time off, within these. */
+    returnDays: { break: [2, 42], injury: [2, 42], illness: [2, 7] },
+    halves: { first: { share: 0.5, unplannedMin: 30 }, second: { share: 0.75, unplannedMin: 45 } },
   },
   trainingWeek: {
     learnedFromWeeks: 8,
@@ -188,3 +193,6 @@ export const RULES = {
 
 /** How many earlier days one morning reads. */
 export const LOOK_BACK_DAYS = 88;
+
+/** The longest return, the time off behind it, and the usual running before that. */
+export const TIME_OFF_DAYS = 2 * RULES.timeOff.returnDays.break[1] + RULES.caution.habitDays;

@@ -2,8 +2,11 @@ import { isRun, type Effort } from '@/engine/load/efforts';
 import type { Morning } from '@/engine/morning';
 import { RULES } from '@/engine/rules';
 import type { BodySign, Caution } from '@/engine/session/cautions';
+import type { Comeback } from '@/engine/session/time-off';
+import { WEEK_DAYS } from '@/engine/support/calendar';
+import { baselineDays, hrvLike } from '@/engine/verdict/baseline';
 import type { CoSignal } from '@/engine/verdict/verdict';
-import { capitalised, count, duration, listOf, ms, onDay, weekday, whole } from './format';
+import { capitalised, dayAndMonth, duration, listOf, ms, onDay, weekday, whole } from './format';
 import { effortName } from './workout-text';
 
 export interface CautionText {
@@ -39,19 +42,20 @@ function effortText(effort: Effort, today: number): string {
   return `Your ${effortName(effort)} ${on} was hard`;
 }
 
-function breakText(daysSinceRun: number, runsBack: number, { recorded }: Morning): CautionText {
-  const done = runsBack + Number(recorded.some(isRun));
-  const left = RULES.caution.runsBack - done;
-  return {
-    short:
-      done === 0
-        ? `Your last run was ${daysSinceRun} days ago`
-        : `You are ${count(done, 'run')} back from ${daysSinceRun - 1} days off`,
-    why:
-      left === 0
-        ? 'Build from here.'
-        : `Start with ${count(left, done === 0 ? 'short, easy run' : 'more short, easy run')}.`,
-  };
+export function comebackText({ day, days, half }: Comeback, { planned }: Morning): CautionText {
+  const length = planned
+    ? { first: 'Half length', second: 'Three-quarter length' }[half]
+    : `At most ${RULES.timeOff.halves[half].unplannedMin} min`;
+  return { short: `Day ${day} of ${days} back`, why: `${length} for now.` };
+}
+
+/** "this week", unless a gap in the readings has left older nights in the average. */
+function baselineNightsText({ day, past }: Morning): string {
+  const nights = baselineDays(past, hrvLike(day), RULES.hrv.baselineNights).map(({ date }) => date);
+  const [first, last] = [Math.min(...nights), Math.max(...nights)];
+  return day.date - first <= WEEK_DAYS
+    ? 'this week'
+    : `from ${dayAndMonth(first)} to ${dayAndMonth(last)}`;
 }
 
 export function cautionText(caution: Caution, morning: Morning): CautionText {
@@ -74,13 +78,19 @@ export function cautionText(caution: Caution, morning: Morning): CautionText {
     case 'hard-yesterday':
       return { short: effortText(caution.effort, today), why: 'HRV does not see tired legs.' };
     case 'back-from-break':
-      return breakText(caution.daysSinceRun, caution.runsBack, morning);
+      return comebackText(caution.comeback, morning);
+    case 'after-injury': {
+      const text = comebackText(caution.comeback, morning);
+      return today <= caution.noRunThrough
+        ? { ...text, why: 'Run every other day for now.' }
+        : text;
+    }
     case 'low-week':
       return {
         short: caution.hrv
-          ? `Your HRV has averaged ${ms(caution.hrv.week)} this week, against a usual ${ms(caution.hrv.usual)}`
+          ? `Your HRV averaged ${ms(caution.hrv.week)} ${baselineNightsText(morning)}, against a usual ${ms(caution.hrv.usual)}`
           : `${caution.restDays} of your last ${RULES.caution.restVerdicts.of} verdicts were Rest`,
-        why: 'Today is measured against a low week.',
+        why: 'Today is measured against low nights.',
       };
     case 'enough-quality':
       return {

@@ -4,7 +4,7 @@ import type { Morning } from '@/engine/morning';
 import { spellOn } from '@/engine/runner';
 import type { Reason } from '@/engine/session/step';
 import { FACTORS, hasNormalSignals, statusOf } from '@/engine/verdict/verdict';
-import { cautionText } from './caution-text';
+import { cautionText, comebackText } from './caution-text';
 import { dayBy, duration, onDay } from './format';
 import { sessionPhrase } from './session-text';
 
@@ -21,6 +21,8 @@ export function causeText(reason: Reason, morning: Morning): string {
       return 'Not every signal is back to normal';
     case 'rest':
       return 'Your body is still recovering';
+    case 'coming-back':
+      return comebackText(reason.comeback, morning).short;
     case 'caution':
       return cautionText(reason.caution, morning).short;
     case 'longest-run': {
@@ -105,6 +107,8 @@ function reasonText(guidance: Guidance): string {
     case 'done-early':
     case 'rest':
       return `${cause}.`;
+    case 'coming-back':
+      return `${cause}. ${comebackText(reason.comeback, guidance).why}`;
     case 'caution':
       return `${cause}. ${cautionText(reason.caution, guidance).why}`;
     case 'longest-run':

@@ -1,8 +1,7 @@
 /** What one night's HRV cannot see: the reasons to think twice about a quality session. */
-import type { Day, Past } from '../day';
+import type { Past } from '../day';
 import type { Effort } from '../load/efforts';
 import type { Morning } from '../morning';
-import { isRunDay } from '../readings/workouts';
 import { RULES } from '../rules';
 import { DAY, type DayNumber } from '../support/calendar';
 import { present } from '../support/collections';
@@ -10,6 +9,7 @@ import { clamp, exact, median } from '../support/stats';
 import { localDay } from '../support/time-zones';
 import { baselineValues, hrvLike, restingLike } from '../verdict/baseline';
 import { costsOf, type CoSignal } from '../verdict/verdict';
+import type { Comeback } from './time-off';
 
 const { caution: RULE } = RULES;
 
@@ -29,21 +29,30 @@ export type Caution =
       noRunThrough: DayNumber;
       effort: Effort;
     }
+  | { kind: 'after-injury'; comeback: Comeback; noRunThrough: DayNumber }
   | { kind: 'body-signal'; signs: BodySign[] }
   | { kind: 'hard-yesterday'; effort: Effort }
-  | { kind: 'back-from-break'; daysSinceRun: number; runsBack: number }
+  | { kind: 'back-from-break'; comeback: Comeback }
   | { kind: 'low-week'; hrv: { week: number; usual: number } | null; restDays: number }
   | { kind: 'enough-quality'; efforts: Effort[] };
 
-function afterUnwell({ day, runner, feeling }: Morning): Caution | null {
-  if (feeling === 'unwell') return null;
-  const lastDays = runner.illnesses.map(({ from, until }) =>
-    until !== null && until <= day.date
-      ? until - 1 + clamp(until - from, ...RULE.afterUnwellDays)
-      : 0,
-  );
-  const lastDay = Math.max(0, ...lastDays);
-  return lastDay >= day.date ? { kind: 'after-unwell', lastDay } : null;
+function afterUnwell(morning: Morning): Caution | null {
+  const left = morning.comebacks
+    .filter(({ cause }) => cause === 'illness')
+    .map(({ day, days }) => days - day);
+  if (morning.feeling === 'unwell' || left.length === 0) return null;
+  return { kind: 'after-unwell', lastDay: morning.day.date + Math.max(...left) };
+}
+
+function firstHalfAfter(cause: Comeback['cause'], { comebacks }: Morning): Comeback | undefined {
+  return comebacks.find((each) => each.cause === cause && each.half === 'first');
+}
+
+/** No run follows a day with one. */
+function afterInjury(morning: Morning): Caution | null {
+  const comeback = morning.feeling === 'injured' ? null : firstHalfAfter('injury', morning);
+  const noRunThrough = (morning.day.lastRun?.date ?? 0) + 1;
+  return comeback ? { kind: 'after-injury', comeback, noRunThrough } : null;
 }
 
 /** An ultra can end on a later date than the one that it counts on. */
@@ -99,16 +108,9 @@ function hardYesterday({ day, efforts }: Morning): Caution | null {
   return effort ? { kind: 'hard-yesterday', effort } : null;
 }
 
-function backFromBreak({ day, past }: Morning): Caution | null {
-  if (day.workoutsHidden) return null;
-  const breakBefore = ({ date, lastRun }: Day): number =>
-    lastRun?.regular && date - lastRun.date >= RULE.breakDays ? date - lastRun.date : 0;
-  const mornings = [day, ...past.filter(isRunDay).slice(0, RULE.runsBack - 1)];
-  const runsBack = mornings.findIndex(breakBefore);
-  const firstBack = mornings[runsBack];
-  return firstBack
-    ? { kind: 'back-from-break', daysSinceRun: breakBefore(firstBack), runsBack }
-    : null;
+function backFromBreak(morning: Morning): Caution | null {
+  const comeback = firstHalfAfter('break', morning);
+  return comeback ? { kind: 'back-from-break', comeback } : null;
 }
 
 function restDaysIn(past: Past): number {
@@ -145,6 +147,7 @@ function enoughQuality({ day, efforts }: Morning): Caution | null {
 
 const CAUTIONS = [
   afterUnwell,
+  afterInjury,
   afterRace,
   bodySignal,
   hardYesterday,

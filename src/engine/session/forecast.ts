@@ -13,6 +13,7 @@ import { DAY, endOfNextWeek, WEEK_DAYS, type DayNumber } from '../support/calend
 import { usualWeek } from '../verdict/baseline';
 import { offerOf, recommendationOf, type Recommendation } from './recommendation';
 import { sessionLoad, type Session } from './session';
+import { timeOffOn } from './time-off';
 
 export interface DayAhead {
   morning: Morning;
@@ -68,7 +69,8 @@ function dayAfter({ morning, recommendation }: DayAhead, log: Map<DayNumber, Log
     verdict: GOOD_NIGHT,
   });
   const habits = { ...morning.habits, ...recentRunning({ day, past, efforts }) };
-  const next = morningFrom({ day, past, runner, log, efforts, recorded: [], habits });
+  const timeOff = timeOffOn(day, past, runner, morning.timeOff);
+  const next = morningFrom({ day, past, runner, log, efforts, recorded: [], habits, timeOff });
   return { morning: next, recommendation: recommendationOf(next) };
 }
 

@@ -31,9 +31,10 @@ export function stepUpFrom(minutes: number): number {
 }
 
 /** Infinity when there are too few runs to tell. */
-export function runLimitOf({ habits, planned }: Morning): number {
+export function runLimitOf({ habits, planned, comebacks }: Morning): number {
   const limit = stepUpFrom(habits.longestRunMin);
   const floored = Math.max(limit, RULE.easy.shortMin);
+  if (comebacks.length > 0) return floored;
   if (planned) return habits.recentRuns < RULES.habits.needsRuns ? Infinity : floored;
   return habits.longestRunMin > 0 ? limit : Infinity;
 }

@@ -7,6 +7,7 @@ import { isAilment } from '../runner';
 import type { DayNumber, Instant } from '../support/calendar';
 import { cautionStep } from './caution-effects';
 import { adjustmentOf, checkIn } from './check-in';
+import { comingBack } from './coming-back';
 import { doneEarly, doneOf, runDoneEarly } from './done';
 import { dayBeforeHard, daysInARow, loadRange, longestRun } from './limits';
 import { demandOf, easyRun, isQualityOrLong, sameOutline, specifiedOutline } from './outline';
@@ -54,6 +55,7 @@ function dueSession(morning: Morning): Change {
 /** In order. Each can only make the session shorter or easier. */
 const stepsFor = ({ cautions }: Morning): Step[] => [
   thisMorning,
+  comingBack,
   ...cautions.map(cautionStep),
   dayBeforeHard,
   longestRun,

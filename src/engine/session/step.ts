@@ -3,12 +3,14 @@ import type { Effort } from '../load/efforts';
 import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import type { Caution } from './cautions';
+import type { Comeback } from './time-off';
 
 export type Reason =
   | { kind: 'verdict' | 'by-feel' | 'planned' | 'moved' }
   | { kind: 'done-early'; effort: Effort }
   /** The plan gave way to a morning of that kind. */
   | { kind: 'steady' | 'easy' | 'rest' }
+  | { kind: 'coming-back'; comeback: Comeback }
   | { kind: 'caution'; caution: Caution }
   | { kind: 'hard-tomorrow' | 'longest-run' | 'load' | 'days-in-a-row' }
   | { kind: 'unwell' | 'injured' | 'tired' | 'chosen' };

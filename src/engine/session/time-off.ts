@@ -1,0 +1,111 @@
+/** Breaks, injuries and illnesses, and the graded return that follows each. */
+import type { Day, Past } from '../day';
+import { hasKnownWorkouts } from '../load/habits';
+import type { Morning } from '../morning';
+import { isRunDay, runningMinutes } from '../readings/workouts';
+import { RULES } from '../rules';
+import { spellOn, type Runner } from '../runner';
+import type { DayNumber } from '../support/calendar';
+import { clamp, exact } from '../support/stats';
+
+const { timeOff: RULE } = RULES;
+
+export interface TimeOff {
+  cause: 'break' | 'injury' | 'illness';
+  from: DayNumber;
+  /** The first day of the return; null while the time off lasts. */
+  backOn: DayNumber | null;
+}
+
+export interface Comeback extends TimeOff {
+  /** From 1. Until the first run back, each day is the first. */
+  day: number;
+  days: number;
+  half: 'first' | 'second';
+}
+
+function comebackOn(off: TimeOff, date: DayNumber): Comeback {
+  const backOn = off.backOn ?? date;
+  const [least, most] = RULE.returnDays[off.cause];
+  const [day, days] = [date - backOn + 1, clamp(backOn - off.from, least, most)];
+  return { ...off, day, days, half: day <= Math.ceil(days / 2) ? 'first' : 'second' };
+}
+
+const isUnderWay = ({ day, days }: Comeback): boolean => day >= 1 && day <= days;
+
+/** The last days hold a small share of the running that was usual before them. */
+function hasBarelyRun(past: Past): boolean {
+  let [recentMin, usualMin, usualDays, usualRuns] = [0, 0, 0, 0];
+  for (let ago = 0; ago < RULE.breakDays + RULES.caution.habitDays; ago++) {
+    const day = past[ago];
+    if (!day || !hasKnownWorkouts(day)) break;
+    const minutes = runningMinutes(day);
+    if (ago < RULE.breakDays) {
+      recentMin += minutes;
+    } else {
+      usualMin += minutes;
+      usualDays++;
+      if (minutes >= RULES.effort.runMin) usualRuns++;
+    }
+  }
+  return (
+    usualRuns >= RULES.caution.habitRuns &&
+    recentMin < exact((usualMin / usualDays) * RULE.breakDays * RULE.breakShare)
+  );
+}
+
+/** The first day of a break that has begun by this morning; Infinity if none has. */
+function breakFrom({ date, lastRun }: Day, past: Past, returning: boolean): DayNumber {
+  const stopped = lastRun?.regular && date - lastRun.date > RULE.breakDays;
+  // A return has little running by design, so during one only a full stop counts.
+  const slowed = !returning && hasBarelyRun(past);
+  return Math.min(stopped ? lastRun.date + 1 : Infinity, slowed ? date - RULE.breakDays : Infinity);
+}
+
+/** From yesterday morning's breaks and injuries to this morning's: those that last, or whose return does. */
+export function timeOffOn(
+  day: Day,
+  past: Past,
+  { injuries }: Runner,
+  before: readonly TimeOff[],
+): TimeOff[] {
+  const { date, lastRun } = day;
+  // With no run ever in Health, or workouts hidden, the first run back would never be seen.
+  const ranYesterday = lastRun === null || lastRun.date === date - 1;
+  const isBack = ranYesterday && !spellOn(injuries, date - 1);
+  const all = before
+    .map((off) => (off.backOn === null && isBack ? { ...off, backOn: date - 1 } : off))
+    .filter((off) => isUnderWay(comebackOn(off, date)));
+  const returns = all.filter(({ backOn }) => backOn !== null);
+  const lasting = all.find(({ backOn }) => backOn === null);
+
+  const injury = spellOn(injuries, date);
+  if (injury)
+    return [...returns, { cause: 'injury', from: lasting?.from ?? injury.from, backOn: null }];
+  const from = lasting || day.workoutsHidden ? Infinity : breakFrom(day, past, returns.length > 0);
+  return from === Infinity ? all : [...returns, { cause: 'break', from, backOn: null }];
+}
+
+/** Takes days newest first, from today. */
+export function timeOffOf(days: readonly Day[], runner: Runner): TimeOff[] {
+  return days.reduceRight<TimeOff[]>(
+    (before, day, index) => timeOffOn(day, days.slice(index + 1), runner, before),
+    [],
+  );
+}
+
+/** An illness ends when the runner says so, not with a run. */
+function illnessReturns({ day: { date }, runner }: Pick<Morning, 'day' | 'runner'>): Comeback[] {
+  return runner.illnesses
+    .filter(({ until }) => until !== null)
+    .map(({ from, until }) => comebackOn({ cause: 'illness', from, backOn: until }, date))
+    .filter(isUnderWay);
+}
+
+/** Every return under way, the one that asks for most care first. */
+export function comebacksOf(morning: Pick<Morning, 'day' | 'runner' | 'timeOff'>): Comeback[] {
+  return morning.timeOff
+    .map((off) => comebackOn(off, morning.day.date))
+    .concat(illnessReturns(morning))
+    .sort((a, b) => Number(b.half === 'first') - Number(a.half === 'first') || b.days - a.days);
+}
