@@ -9,7 +9,7 @@ import type { DayNumber, Instant, Span } from './support/calendar';
 export type SessionOutline =
   | { kind: 'quality'; style: QualityStyle; minutes: number | null }
   | { kind: 'easy' | 'long' | 'walk'; minutes: number }
-  | { kind: 'off' | 'other' };
+  | { kind: 'off' | 'other' | 'race' };
 
 export type SessionKind = SessionOutline['kind'];
 

@@ -54,7 +54,7 @@ export function morningFrom(
 export function morningOf({ history, log, runner }: Records, date: DayNumber): Morning {
   const day = dayOf(history, date);
   const past = atMaximum(pastOf(history, date), day.heartRange.max);
-  const all = effortsOf([day, ...past], log);
+  const all = effortsOf([day, ...past], log, runner.races);
   const efforts = all.filter((effort) => effort.date < date);
   return morningFrom({
     day,

@@ -177,6 +177,19 @@ export const RULES = {
     returnDays: { break: [2, 42], injury: [2, 42], illness: [2, 7] },
     halves: { first: { share: 0.5, unplannedMin: 30 }, second: { share: 0.75, unplannedMin: 45 } },
   },
+  race: {
+    taperDays: { '5k': 3, '10k': 3, half: 7, marathon: 14, ultra: 14 },
+    /** The first row that the days to go reach. A null `longShare` makes the long run an easy one. */
+    taper: [
+      { fromDays: 7, share: 0.75, longShare: 2 / 3, quality: true, mostMin: Infinity },
+      { fromDays: 4, share: 0.5, longShare: null, quality: true, mostMin: Infinity },
+      { fromDays: 2, share: 0.5, longShare: null, quality: false, mostMin: Infinity },
+      { fromDays: 1, share: 0.5, longShare: null, quality: false, mostMin: 20 },
+    ],
+    /** What the forecast takes a race for, until it is run. */
+    usualMin: { '5k': 25, '10k': 55, half: 120, marathon: 240, ultra: 420 },
+    usualReserve: 0.8,
+  },
   trainingWeek: {
     learnedFromWeeks: 8,
     needsWeeks: 4,

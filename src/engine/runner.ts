@@ -64,6 +64,11 @@ export const NEW_RUNNER: Runner = {
   injuries: [],
 };
 
+/** On that date or after it. One that has passed is kept only to know its run for a race. */
+export function nextRace({ races }: Pick<Runner, 'races'>, date: DayNumber): Race | null {
+  return races.find((race) => race.date >= date) ?? null;
+}
+
 export type Ailments = Pick<Runner, 'illnesses' | 'injuries'>;
 
 export function spellOn(spells: readonly Spell[], date: DayNumber): Spell | null {

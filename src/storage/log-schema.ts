@@ -24,7 +24,7 @@ const outline = variant('kind', [
     minutes: nullable(number()),
   }),
   object({ kind: timedKind, minutes: number() }),
-  object({ kind: picklist(['off', 'other']) }),
+  object({ kind: picklist(['off', 'other', 'race']) }),
 ]);
 
 export const LogEntrySchema: GenericSchema<unknown, LogEntry> = object({

@@ -6,6 +6,7 @@ import type { Reason } from '@/engine/session/step';
 import { FACTORS, hasNormalSignals, statusOf } from '@/engine/verdict/verdict';
 import { cautionText, comebackText } from './caution-text';
 import { dayBy, duration, onDay } from './format';
+import { countdownText } from './race-text';
 import { sessionPhrase } from './session-text';
 
 /** The fact behind a reason, as a clause that a sentence can go on from. */
@@ -13,6 +14,8 @@ export function causeText(reason: Reason, morning: Morning): string {
   switch (reason.kind) {
     case 'done-early':
       return `You did your ${morning.planned?.kind === 'long' ? 'long run' : 'quality session'} ${onDay(reason.effort.date, morning.day.date)}`;
+    case 'taper':
+      return countdownText(reason.race, morning.day.date);
     case 'steady':
       return morning.day.verdict.score === null
         ? 'There is no verdict'
@@ -68,6 +71,10 @@ function verdictWhy({ day, recommendation: { movedFrom } }: Guidance): string {
 
 function plannedWhy({ day, feeling, recommendation: { session } }: Guidance): string {
   const { tier, score } = day.verdict;
+  if (session.outline.kind === 'race')
+    return tier === 'ready' || score === null
+      ? 'Trust your training, and enjoy it.'
+      : 'A poor night before a race is common. Trust your training.';
   if (session.outline.kind === 'off') return 'A day off in your plan.';
   if (session.outline.kind === 'other')
     return tier === 'rest'
@@ -95,6 +102,8 @@ function reasonText(guidance: Guidance): string {
       return plannedWhy(guidance);
     case 'moved':
       return '';
+    case 'taper':
+      return `${cause}, so ease off.`;
     case 'steady':
       return 'Quality waits for a Ready morning.';
     case 'easy':

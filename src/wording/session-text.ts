@@ -12,6 +12,7 @@ import {
 import { duration, withArticle } from './format';
 
 export const KIND_NAME: Record<SessionKind, string> = {
+  race: 'Race',
   quality: 'Quality',
   long: 'Long run',
   easy: 'Easy run',
@@ -20,7 +21,7 @@ export const KIND_NAME: Record<SessionKind, string> = {
   off: 'Day off',
 };
 
-const PHRASE = { off: 'a day off', other: 'another sport' };
+const PHRASE = { off: 'a day off', other: 'another sport', race: 'your race' };
 
 /** From this zone on, a run is not called easy at all. */
 const HARD_ZONE = 4;
@@ -53,7 +54,7 @@ export function sessionPhrase(session: Session): string {
   return withArticle(`${lengthText(outline.minutes)} ${sessionTitle(session).toLowerCase()}`);
 }
 
-const TAG = { off: 'No training', other: 'No running' };
+const TAG = { off: 'No training', other: 'No running', race: 'Your own pace' };
 
 export function sessionTags({ outline, durationMin, blocks: [, main] }: Session): string[] {
   if (!('minutes' in outline)) return [TAG[outline.kind]];
@@ -100,6 +101,7 @@ export function feelText(session: Session): string | null {
       return 'Conversational throughout. Walking counts too.';
     case 'walk':
       return 'Unhurried. Stop if you feel worse.';
+    case 'race':
     case 'other':
     case 'off':
       return null;

@@ -3,6 +3,7 @@ import type { FactorKind } from '@/engine/verdict/verdict';
 import type { IconName } from '../ui/Icon';
 
 export const SESSION_ICON: Record<SessionKind, IconName> = {
+  race: 'flag',
   quality: 'flash',
   long: 'trail-sign',
   easy: 'leaf',

@@ -3,7 +3,7 @@ import type { Day, Workout } from '../day';
 import type { EffortMark, Log, LogEntry } from '../log';
 import type { Activity } from '../readings/samples';
 import { RULES } from '../rules';
-import type { RunKind } from '../runner';
+import type { Race, RunKind } from '../runner';
 import { MINUTE, type DayNumber, type Span } from '../support/calendar';
 import { present } from '../support/collections';
 import { exact, percentile, sum } from '../support/stats';
@@ -90,7 +90,7 @@ function isQualityRun(size: Size, day: Day, entry: LogEntry | undefined, brisk: 
 }
 
 /** Takes days newest first, from today, and gives their efforts in the same order. */
-export function effortsOf(days: readonly Day[], log: Log): Effort[] {
+export function effortsOf(days: readonly Day[], log: Log, races: readonly Race[] = []): Effort[] {
   const today = days[0]?.date ?? 0;
   const all = joinWorkouts(days.slice().reverse()).map((joined) =>
     Object.assign(joined, sizeOf(joined.workouts)),
@@ -100,11 +100,17 @@ export function effortsOf(days: readonly Day[], log: Log): Effort[] {
       (each) => isRun(each) && each.date < today && today - each.date <= RULES.habits.days,
     ),
   );
+  const raced = races.map(
+    ({ date }) =>
+      all
+        .filter((each) => each.date === date && isRun(each))
+        .sort((a, b) => b.minutes - a.minutes)[0],
+  );
   return all.reverse().map((joined) => {
     const { day, date, activity, start, end, workouts, minutes, reserve } = joined;
     const size = { minutes, reserve };
     const entry = log.get(date);
-    const mark = markOn(joined, all, log);
+    const mark = markOn(joined, all, log) ?? (raced.includes(joined) ? 'race' : null);
     const run = activity === 'run';
     const long = (run && minutes >= RULE.longRunMin) || reaches(size, RULE.long);
     // A race between a warm-up and a cool-down is still a race, so each part is judged alone too.

@@ -5,10 +5,12 @@
 import { unknownDay, type Day, type Verdict, type Workout } from '../day';
 import type { Effort } from '../load/efforts';
 import { recentRunning } from '../load/habits';
+import { intensityAt } from '../load/intensity';
 import { isOfferFixed, type LogEntry } from '../log';
 import { morningFrom, type Morning } from '../morning';
 import { isRunDay, totalLoad } from '../readings/workouts';
 import { RULES } from '../rules';
+import { nextRace } from '../runner';
 import { DAY, endOfNextWeek, WEEK_DAYS, type DayNumber } from '../support/calendar';
 import { usualWeek } from '../verdict/baseline';
 import { offerOf, recommendationOf, type Recommendation } from './recommendation';
@@ -26,8 +28,10 @@ export type Forecast = [DayAhead, ...DayAhead[]];
 const GOOD_NIGHT: Verdict = { tier: 'ready', score: RULES.score.readyFrom };
 
 /** The session as Health would have it afterwards; null if it has no minutes. */
-function effortOf({ day: { date }, habits }: Morning, session: Session): Effort | null {
-  const { outline, durationMin: minutes } = session;
+function effortOf({ day: { date }, habits, runner }: Morning, session: Session): Effort | null {
+  const { outline } = session;
+  const race = outline.kind === 'race' ? nextRace(runner, date) : null;
+  const minutes = race ? RULES.race.usualMin[race.distance] : session.durationMin;
   if (minutes === null) return null;
   const workout: Workout = {
     // Its hour is unknown, so it has no span that could run into another date.
@@ -39,12 +43,19 @@ function effortOf({ day: { date }, habits }: Morning, session: Session): Effort 
     averageHr: null,
     hardestHr: null,
     reserve: null,
-    intensity: sessionLoad(session, habits) / minutes,
+    intensity: race ? intensityAt(RULES.race.usualReserve) : sessionLoad(session, habits) / minutes,
     copiesDropped: 0,
   };
   const long = workout.activity === 'run' && minutes >= RULES.effort.longRunMin;
   const kind = long ? 'long' : outline.kind === 'quality' ? 'quality' : 'easy';
-  return { ...workout, date, workouts: [workout], kind, mark: null, raceSized: false };
+  return {
+    ...workout,
+    date,
+    workouts: [workout],
+    kind,
+    mark: race && 'race',
+    raceSized: race !== null,
+  };
 }
 
 /** Efforts and habits are carried forward, not worked out again. `log` gains the day's offer. */

@@ -18,6 +18,7 @@ export const LEVEL: Record<SessionKind, number> = {
   easy: 2,
   long: 2,
   quality: 3,
+  race: 3,
 };
 
 export const easyRun = (minutes: number): SessionOutline => ({ kind: 'easy', minutes });

@@ -13,6 +13,7 @@ import { dayBeforeHard, daysInARow, loadRange, longestRun } from './limits';
 import { demandOf, easyRun, isQualityOrLong, sameOutline, specifiedOutline } from './outline';
 import { sessionFor, type Session } from './session';
 import type { Change, Reason, Step } from './step';
+import { taper } from './taper';
 import { goodCounts, thisMorning } from './this-morning';
 import { gaveWayOf, movedHere, waitingOn } from './waiting';
 
@@ -54,6 +55,7 @@ function dueSession(morning: Morning): Change {
 
 /** In order. Each can only make the session shorter or easier. */
 const stepsFor = ({ cautions }: Morning): Step[] => [
+  taper,
   thisMorning,
   comingBack,
   ...cautions.map(cautionStep),

@@ -2,12 +2,14 @@
 import type { Effort } from '../load/efforts';
 import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
+import type { Race } from '../runner';
 import type { Caution } from './cautions';
 import type { Comeback } from './time-off';
 
 export type Reason =
   | { kind: 'verdict' | 'by-feel' | 'planned' | 'moved' }
   | { kind: 'done-early'; effort: Effort }
+  | { kind: 'taper'; race: Race }
   /** The plan gave way to a morning of that kind. */
   | { kind: 'steady' | 'easy' | 'rest' }
   | { kind: 'coming-back'; comeback: Comeback }

@@ -11,6 +11,7 @@ import { isQualityOrLong, minutesOf, qualitySession } from './outline';
 import { plannedOn } from './plan';
 import { lengthOf } from './session';
 import type { Reason, Step } from './step';
+import { taperFor } from './taper';
 
 const { waitsDays, shortenedLongShare } = RULES.session;
 
@@ -24,8 +25,14 @@ export interface Waiting {
   planned: boolean;
 }
 
-export function movesNothing({ feeling, cautions }: Morning): boolean {
-  return isAilment(feeling) || cautions.some(isRecovery);
+export function movesNothing(morning: Morning): boolean {
+  const { feeling, cautions, comebacks } = morning;
+  return (
+    isAilment(feeling) ||
+    cautions.some(isRecovery) ||
+    comebacks.length > 0 ||
+    taperFor(morning) !== null
+  );
 }
 
 export function isQualityTooLong(morning: Morning): boolean {
