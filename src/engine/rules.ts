@@ -114,7 +114,8 @@ export const RULES = {
     leftRecordingOverMin: 120,
     /** The hardest `minutes` of a run, after its first `afterMin`, at this reserve and this far above the median run. */
     repeats: { afterMin: 10, minutes: 9, reserve: 0.8, above: 0.15 },
-    briskRun: { minutes: 20, reserve: 0.7, percentile: 0.25, above: 0.08, needsRuns: 8 },
+    briskRun: { minutes: 20, reserve: 0.7, percentile: 0.25, above: 0.08, aboveMedian: 0.04 },
+    medianRun: { needsRuns: 8, reserve: [0.6, 0.68] },
   },
   habits: { days: 56, needsRuns: 4, recentDays: 28, longRunNeedsWeeks: 2 },
   session: {

@@ -42,12 +42,16 @@ export function intensityAt(reserve: number): number {
   return reserve * LOAD.banister.scale * Math.exp(LOAD.banister.exponent * reserve);
 }
 
-export function withIntensity(workout: RecordedWorkout, { resting, max }: HeartRange): Workout {
+/** A heart rate's share of the reserve; null without either. */
+export function reserveAt(bpm: number | null, { resting, max }: HeartRange): number | null {
+  return bpm === null || max <= resting
+    ? null
+    : exact(clamp((bpm - resting) / (max - resting), 0, 1));
+}
+
+export function withIntensity(workout: RecordedWorkout, heartRange: HeartRange): Workout {
   const { averageHr, activity, recordedMin } = workout;
-  const reserve =
-    averageHr === null || max <= resting
-      ? null
-      : exact(clamp((averageHr - resting) / (max - resting), 0, 1));
+  const reserve = reserveAt(averageHr, heartRange);
   // People forget to stop the watch, so only a working heart vouches for a very long workout.
   const vouched = reserve !== null && reserve >= LOAD.realWorkReserve;
   return {

@@ -1,5 +1,5 @@
 /** What this morning makes of a session that the runner picks in Adjust. */
-import { isRun } from '../load/efforts';
+import { isTrainingRun } from '../load/efforts';
 import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
@@ -23,7 +23,9 @@ function otherLongRunOf({ day: { date }, efforts, runner, habits }: Morning): Da
   const longMin = Math.max(leastMin, (habits.easyRunMin ?? 0) * timesOthers);
   const done = efforts.find(
     (each) =>
-      date - each.date <= RULES.session.longRunsApartDays && isRun(each) && each.minutes >= longMin,
+      date - each.date <= RULES.session.longRunsApartDays &&
+      isTrainingRun(each) &&
+      each.minutes >= longMin,
   );
   const rest = daysFrom(date + 1, mondayOf(date) + WEEK_DAYS - 1);
   return done?.date ?? rest.find((each) => plannedOn(runner, each)?.kind === 'long') ?? null;

@@ -1,5 +1,5 @@
 /** Whether a session has been run already: a day or two early, or today. */
-import { isRun, type Effort } from '../load/efforts';
+import { isRun, isTrainingRun, type Effort } from '../load/efforts';
 import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
@@ -35,7 +35,7 @@ export function runDoneEarly(morning: Morning): Effort | undefined {
   return efforts.find(
     (effort) =>
       day.date - effort.date <= RULE.days[planned.kind] &&
-      isRun(effort) &&
+      isTrainingRun(effort) &&
       standsFor(morning, effort, planned) &&
       !wasMoved(morning, effort, planned.kind),
   );

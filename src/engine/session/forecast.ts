@@ -55,6 +55,7 @@ function effortOf({ day: { date }, habits, runner }: Morning, session: Session):
     kind,
     mark: race && 'race',
     raceSized: race !== null,
+    ground: 'asked',
   };
 }
 

@@ -1,5 +1,5 @@
 /** The quality session and the long run that gave way. One of each waits at most. */
-import { isRun } from '../load/efforts';
+import { isTrainingRun } from '../load/efforts';
 import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
@@ -68,7 +68,7 @@ function isSettled(
     const planned = plannedOn(runner, effort.date);
     const overEasyMin = planned?.kind === 'easy' ? minutesOf(planned) + 1 : 0;
     const enough = Math.max(outline.minutes * shortenedLongShare, overEasyMin);
-    return isRun(effort) && effort.minutes >= Math.min(enough, outline.minutes);
+    return isTrainingRun(effort) && effort.minutes >= Math.min(enough, outline.minutes);
   });
 }
 
