@@ -3,6 +3,7 @@ import type { HeartRange, Past, RecordedWorkout, Workout } from '../day';
 import { RULES } from '../rules';
 import type { Runner } from '../runner';
 import { yearOf, type DayNumber } from '../support/calendar';
+import { present } from '../support/collections';
 import { clamp, exact, median } from '../support/stats';
 
 const { load: LOAD } = RULES;
@@ -14,7 +15,26 @@ function estimatedMax(date: DayNumber, birthYear: number | null): Omit<HeartRang
     : { max: base - perYear * (yearOf(date) - birthYear), basis: 'age' };
 }
 
-function maxOn(date: DayNumber, past: Past, runner: Runner): Omit<HeartRange, 'resting'> {
+/** A watch that locks on to cadence reads far too high, so the runner's usual runs must stay believable. */
+function highestBelievable(past: Past, resting: number): number {
+  const { needsRuns, reserve } = RULES.effort.medianRun;
+  const rates = past
+    .slice(0, RULES.habits.days)
+    .flatMap(({ workouts }) => workouts)
+    .filter(({ activity, minutes }) => activity === 'run' && minutes >= RULES.effort.runMin)
+    .map(({ averageHr }) => averageHr)
+    .filter(present);
+  return rates.length < needsRuns
+    ? Infinity
+    : resting + ((median(rates) ?? 0) - resting) / reserve[0];
+}
+
+function maxOn(
+  date: DayNumber,
+  past: Past,
+  runner: Runner,
+  resting: number,
+): Omit<HeartRange, 'resting'> {
   if (runner.maxHr !== null) return { max: runner.maxHr, basis: 'own' };
   const { workoutMin, workoutShare, valid } = LOAD.maxHr;
   const estimate = estimatedMax(date, runner.birthYear);
@@ -24,9 +44,9 @@ function maxOn(date: DayNumber, past: Past, runner: Runner): Omit<HeartRange, 'r
       if (averageHr !== null && averageHr > highest && recordedMin >= workoutMin)
         highest = averageHr;
   }
-  return highest > estimate.max
-    ? { max: Math.min(highest / workoutShare, valid[1]), basis: 'workout' }
-    : estimate;
+  if (highest <= estimate.max) return estimate;
+  const max = Math.min(highest / workoutShare, valid[1], highestBelievable(past, resting));
+  return max > estimate.max ? { max, basis: 'workout' } : estimate;
 }
 
 export function heartRangeOn(date: DayNumber, past: Past, runner: Runner): HeartRange {
@@ -34,7 +54,8 @@ export function heartRangeOn(date: DayNumber, past: Past, runner: Runner): Heart
   for (const { restingHr } of past.slice(0, LOAD.restingDays)) {
     if (restingHr) rates.push(restingHr.value);
   }
-  return { resting: median(rates) ?? LOAD.defaultRestingBpm, ...maxOn(date, past, runner) };
+  const resting = median(rates) ?? LOAD.defaultRestingBpm;
+  return { resting, ...maxOn(date, past, runner, resting) };
 }
 
 /** Banister's training impulse a minute. */
