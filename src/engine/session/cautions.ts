@@ -88,7 +88,8 @@ function longerMedian(values: readonly number[]): number | null {
 function bodySignal({ day, past }: Morning): Caution | null {
   const { hrv, restingHr, sleep } = day;
   const usualResting = restingHr && longerMedian(baselineValues(past, restingLike(day), Infinity));
-  const usualHrv = hrv && longerMedian(baselineValues(past, hrvLike(day), Infinity));
+  const usualHrv =
+    hrv && (longerMedian(baselineValues(past, hrvLike(day), Infinity)) ?? day.baseline.hrvMean);
   const overBpm = restingHr && usualResting !== null ? exact(restingHr.value - usualResting) : 0;
   const costs = costsOf(day);
 
