@@ -4,6 +4,7 @@ import { RULES } from '@/engine/rules';
 import type { Moved } from '@/engine/session/days-ahead';
 import type { Session } from '@/engine/session/session';
 import { capitalised, dayBy, duration } from './format';
+import { raceName } from './race-text';
 import { causeText } from './reason-text';
 import { KIND_NAME, lengthText, sessionTitle } from './session-text';
 
@@ -54,20 +55,21 @@ export function keepText({ day, feeling, keep }: Guidance): string {
   switch (keep.kind) {
     case 'resting':
       return feeling === 'unwell' ? 'Fluids, food and sleep.' : 'Your usual bedtime.';
-    case 'short-runs': {
-      const until =
-        keep.lastDay === null
-          ? `until ${RULES.caution.runsBack} are done`
-          : `through ${dayBy(keep.lastDay, day.date)}`;
-      return `Runs easy and at most ${RULES.session.easy.longMin} min, ${until}.`;
-    }
+    case 'building':
+      return 'Runs short, and build gradually.';
+    case 'race':
+      return `Fresh legs for your ${raceName(keep.race)}, ${dayBy(keep.race.date, day.date)}.`;
+    case 'no-runs':
+      return `Walking only, through ${dayBy(keep.lastDay, day.date)}.`;
+    case 'short-runs':
+      return `Runs easy and at most ${RULES.session.easy.longMin} min, through ${dayBy(keep.lastDay, day.date)}.`;
     case 'planned': {
       const whose = capitalised(dayBy(keep.date, day.date));
       const proviso = keep.ifRecovered ? ', if you have recovered' : '';
       return `${whose}’s ${nameOf(keep.session)}, ${lengthText(keep.session.durationMin ?? 0)}${proviso}.`;
     }
     case 'long-run':
-      return `Your long run, about ${duration(keep.minutes)}.`;
+      return `Your long run, about ${duration(keep.minutes)}.${keep.fitsToday ? ' It fits today.' : ''}`;
     case 'easy-runs':
       return keep.minutes === null
         ? 'Your other runs easy.'

@@ -18,7 +18,12 @@ export interface ChoiceReview {
   aboveRange: boolean;
 }
 
-function otherLongRunOf({ day: { date }, efforts, runner, habits }: Morning): DayNumber | null {
+export function otherLongRunOf({
+  day: { date },
+  efforts,
+  runner,
+  habits,
+}: Morning): DayNumber | null {
   const { leastMin, timesOthers } = RULES.trainingWeek.longRun;
   const longMin = Math.max(leastMin, (habits.easyRunMin ?? 0) * timesOthers);
   const done = efforts.find(

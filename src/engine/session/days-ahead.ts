@@ -2,17 +2,20 @@
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
 import { isAilment } from '../runner';
+import type { Race } from '../runner';
 import { WEEK_DAYS, type DayNumber } from '../support/calendar';
 import { present } from '../support/collections';
 import { hasNormalSignals } from '../verdict/verdict';
 import { isRecovery, showsStrain } from './caution-effects';
+import { otherLongRunOf } from './choice';
 import type { DayAhead, Forecast } from './forecast';
-import { stepUpFrom } from './limits';
+import { fitsLoadRange, stepUpFrom } from './limits';
 import { qualitySession } from './outline';
 import type { Recommendation } from './recommendation';
 import { hasNoWarningSigns, usualLongRunOf } from './room';
 import { sessionFor, type Session } from './session';
 import type { Reason } from './step';
+import { taperFor } from './taper';
 import {
   isQualityTooLong,
   longRunHeldBy,
@@ -41,11 +44,11 @@ export type Move =
   | { kind: 'nothing'; nextQuality: DayNumber | null };
 
 export type Keep =
-  | { kind: 'resting' }
-  /** `lastDay` is null after a break, which ends with runs and not with days. */
-  | { kind: 'short-runs'; lastDay: DayNumber | null }
+  | { kind: 'resting' | 'building' }
+  | { kind: 'race'; race: Race }
+  | { kind: 'no-runs' | 'short-runs'; lastDay: DayNumber }
   | { kind: 'planned'; session: Session; date: DayNumber; ifRecovered: boolean }
-  | { kind: 'long-run'; minutes: number }
+  | { kind: 'long-run'; minutes: number; fitsToday: boolean }
   | { kind: 'easy-runs'; minutes: number | null };
 
 const kindOn = ({ recommendation }: DayAhead): string => recommendation.session.outline.kind;
@@ -118,14 +121,15 @@ export function keepOf(morning: Morning, recommendation: Recommendation, forecas
   const { day, habits, feeling, cautions } = morning;
   const [{ morning: tomorrow }] = forecast;
   if (isAilment(feeling)) return { kind: 'resting' };
-  const lastDays = tomorrow.cautions
-    .filter(isRecovery)
-    .map((each) => ('lastDay' in each ? each.lastDay : Infinity));
-  if (lastDays.length > 0)
-    return {
-      kind: 'short-runs',
-      lastDay: lastDays.includes(Infinity) ? null : Math.max(...lastDays),
-    };
+  const race = taperFor(tomorrow);
+  if (race) return { kind: 'race', race };
+  const [recovery] = tomorrow.cautions
+    .filter((caution) => 'lastDay' in caution)
+    .sort((a, b) => b.lastDay - a.lastDay);
+  if (recovery)
+    return 'noRunThrough' in recovery && recovery.noRunThrough > day.date
+      ? { kind: 'no-runs', lastDay: recovery.noRunThrough }
+      : { kind: 'short-runs', lastDay: recovery.lastDay };
 
   const strained = cautions.some(showsStrain) || day.verdict.tier === 'rest';
   const next = nextPlanned(forecast);
@@ -137,13 +141,14 @@ export function keepOf(morning: Morning, recommendation: Recommendation, forecas
       ifRecovered: strained || !hasNormalSignals(day),
     };
   if (strained) return { kind: 'resting' };
+  if (morning.comebacks.length > 0) return { kind: 'building' };
 
   const minutes = usualLongRunOf(morning);
-  const ranLong = tomorrow.efforts.some(
-    (each) =>
-      day.date - each.date < WEEK_DAYS / 2 && each.minutes >= RULES.trainingWeek.longRun.leastMin,
-  );
-  return minutes !== null && !ranLong && hasNoWarningSigns(morning)
-    ? { kind: 'long-run', minutes }
-    : { kind: 'easy-runs', minutes: habits.easyRunMin };
+  if (minutes === null || otherLongRunOf(tomorrow) !== null || !hasNoWarningSigns(morning))
+    return { kind: 'easy-runs', minutes: habits.easyRunMin };
+  const fitsToday =
+    !morning.planned &&
+    allowsMore(morning, recommendation) &&
+    fitsLoadRange(morning)({ kind: 'long', minutes });
+  return { kind: 'long-run', minutes, fitsToday };
 }
