@@ -190,10 +190,15 @@ export const RULES = {
     /** What the forecast takes a race for, until it is run. */
     usualMin: { '5k': 25, '10k': 55, half: 120, marathon: 240, ultra: 420 },
     usualReserve: 0.8,
+    mostYearsAhead: 2,
   },
   trainingWeek: {
     learnedFromWeeks: 8,
     needsWeeks: 4,
+    rightShare: 0.8,
+    timesMeanWeek: 1.2,
+    mostQualityDays: 2,
+    update: { share: 0.2, afterDays: 28 },
     longRun: { leastMin: 75, timesOthers: 1.3 },
     validMin: [10, 360],
     /** What a run starts at when it is set by hand. */

@@ -13,6 +13,8 @@ export type RunKind = (typeof RUN_KINDS)[number];
 /** `other` is another sport. */
 export type PlannedDay = { kind: 'off' | 'other' } | { kind: RunKind; minutes: number };
 
+export const plannedMinutes = (day: PlannedDay): number => ('minutes' in day ? day.minutes : 0);
+
 /** Seven days, from Monday. */
 export type TrainingWeek = readonly PlannedDay[];
 

@@ -21,6 +21,7 @@ import {
 import { RULES } from '@/engine/rules';
 import { RACE_DISTANCES, RUN_KINDS, type Runner } from '@/engine/runner';
 import { WEEK_DAYS } from '@/engine/support/calendar';
+import type { WeekAnswer } from '@/engine/week/learned-week';
 
 function wholeNumber([least, most]: readonly [number, number]): GenericSchema<number> {
   const message = `a whole number from ${least} to ${most}`;
@@ -45,10 +46,8 @@ export const WeekSchema = pipe(array(PlannedDaySchema, SEVEN_DAYS), length(WEEK_
 const spells = array(object({ from: number(), until: nullable(number()) }));
 
 /** The preferences are among the settings. */
-export interface RunnerRecord extends Omit<Runner, 'qualityPref' | 'easyZone'> {
-  /** The learned week is proposed once. */
-  weekProposed: boolean;
-  /** The week as it was when it was switched off. */
+export interface RunnerRecord extends Omit<Runner, 'qualityPref' | 'easyZone'>, WeekAnswer {
+  /** The week as it was when it was switched off, or replaced by a learned one. */
   pausedWeek: Runner['week'];
 }
 
@@ -61,6 +60,7 @@ export const RunnerSchema: GenericSchema<unknown, RunnerRecord> = object({
   illnesses: spells,
   injuries: optional(spells, []),
   weekProposed: boolean(),
+  weekAnsweredOn: optional(nullable(number()), null),
   pausedWeek: nullable(WeekSchema),
 });
 
@@ -73,5 +73,6 @@ export const EMPTY_RUNNER: RunnerRecord = {
   illnesses: [],
   injuries: [],
   weekProposed: false,
+  weekAnsweredOn: null,
   pausedWeek: null,
 };

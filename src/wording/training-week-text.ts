@@ -1,5 +1,5 @@
 /** The runner's own week, and this week's days. */
-import type { PlannedDay, TrainingWeek } from '@/engine/runner';
+import { plannedMinutes, type PlannedDay, type TrainingWeek } from '@/engine/runner';
 import { mondayOf } from '@/engine/support/calendar';
 import { sum } from '@/engine/support/stats';
 import type { Training } from '@/engine/week/this-week';
@@ -31,7 +31,7 @@ export function trainingText({ kind, minutes, state }: Training): string {
 }
 
 export function weekTotal(week: TrainingWeek): string {
-  const runs = week.flatMap((day) => ('minutes' in day ? [day.minutes] : []));
+  const runs = week.map(plannedMinutes).filter(Boolean);
   return runs.length === 0
     ? 'No runs'
     : `${count(runs.length, 'run')}, ${duration(sum(runs))} in all`;
