@@ -13,6 +13,7 @@ import {
   picklist,
   pipe,
   record,
+  strictObject,
   string,
   variant,
   type GenericSchema,
@@ -35,8 +36,8 @@ const SEVEN_DAYS = `a list of ${WEEK_DAYS} days, from Monday`;
 export const PlannedDaySchema = variant(
   'kind',
   [
-    object({ kind: picklist(['off', 'other']) }),
-    object({ kind: picklist(RUN_KINDS), minutes: wholeNumber(RULES.trainingWeek.validMin) }),
+    strictObject({ kind: picklist(['off', 'other']) }),
+    strictObject({ kind: picklist(RUN_KINDS), minutes: wholeNumber(RULES.trainingWeek.validMin) }),
   ],
   'off, easy, quality, long or other',
 );

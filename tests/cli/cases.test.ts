@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { existsSync, readdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import expected from '../fixtures/cases/expected.json';
@@ -15,17 +15,27 @@ test('every case has an answer', () => {
   ).toEqual(files.sort());
 });
 
+/** An answer is a value, with at most one decimal, or a condition. */
+function check(value: any, answer: any) {
+  if (answer?.atMost) expect(value ?? NaN).toBeLessThanOrEqual(answer.atMost);
+  else if (answer?.oneOf) expect(answer.oneOf).toContain(value);
+  else if (answer?.has) expect(value).toContain(answer.has);
+  else if (answer?.lacks) expect(value).not.toContain(answer.lacks);
+  else expect(value).toEqual(typeof answer === 'number' ? expect.closeTo(answer, 1) : answer);
+}
+
 test.each(Object.entries(expected))('%s', (name, { tz, date, expect: answers }) => {
   const file = join(CASES, `${name}.xml`);
-  const { status, stdout, stderr } = replay([file, '--tz', tz, '--date', date, '--json']);
+  const runner = join(CASES, `${name}.runner.json`);
+  const told = existsSync(runner) ? ['--runner', runner] : [];
+  const { status, stdout, stderr } = replay([file, ...told, '--tz', tz, '--date', date, '--json']);
   expect({ status, stderr }).toEqual({ status: 0, stderr: '' });
 
   const days = JSON.parse(stdout);
   expect(days).toMatchObject([{ date }]);
-  // The answers give at most one decimal.
   for (const [path, answer] of Object.entries(answers))
-    expect(days[0]).toHaveProperty(
-      path,
-      typeof answer === 'number' ? expect.closeTo(answer, 1) : answer,
+    check(
+      path.split('.').reduce((value, key) => value[key], days[0]),
+      answer,
     );
 });

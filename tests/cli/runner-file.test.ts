@@ -8,7 +8,10 @@ const { folder, replay } = builtCommand();
 
 function run(content: unknown, name = 'ready') {
   const file = join(folder, 'runner.json');
-  writeFileSync(file, typeof content === 'string' ? content : JSON.stringify(content));
+  writeFileSync(
+    file,
+    typeof content === 'string' || Buffer.isBuffer(content) ? content : JSON.stringify(content),
+  );
   return replay([
     join(CASES, `${name}.xml`),
     '--tz',
@@ -59,6 +62,21 @@ test('a byte-order mark, Windows line ends and nulls change nothing', () => {
   expect(dayWith('\uFEFF{\r\n"week": null, "maxHr": null\r\n}\r\n')).toEqual(dayWith({}));
 });
 
+test('a word counts in any case, and with spaces around it', () => {
+  const planned = (kind: string) =>
+    dayWith({ plans: { '2026-06-17': { kind, minutes: 40 } } }).recommended;
+  expect([planned('Easy'), planned(' easy ')]).toEqual(
+    Array(2).fill({ kind: 'easy', durationMin: 40, why: 'As planned.' }),
+  );
+});
+
+test.each([
+  [{ plans: { '2026-06-17': { kind: 'other' } } }, 'other'],
+  [{ race: { date: '2026-06-17', distance: '10K' } }, 'race'],
+])('%j leads with %s, which has no length', (content, kind) =>
+  expect(dayWith(content).recommended).toMatchObject({ kind, durationMin: null }),
+);
+
 test.each([
   ['{ "week": ', /is not JSON/],
   ['[]', /must hold an object/],
@@ -68,13 +86,21 @@ test.each([
   [{ week: weekFrom('off off') }, /"week": it must be a list of 7 days/],
   [
     { week: weekFrom('off tempo-40 off off off off off') },
-    /"week\.1\.kind": it must be off, easy, quality or long/,
+    /"week\.1\.kind": it must be off, easy, quality, long or other/,
   ],
   [{ week: weekFrom('off easy off off off off off') }, /lacks "week\.1\.minutes"/],
   [{ week: weekFrom('off easy-900 off off off off off') }, /"week\.1\.minutes".*10 to 360/],
   [{ feelings: ['good'] }, /"feelings"/],
   [{ feelings: { '2026-02-30': 'good' } }, /"feelings\.2026-02-30".*YYYY-MM-DD/],
-  [{ feelings: { '2026-06-15': 'meh' } }, /"feelings\.2026-06-15".*good, tired or unwell/],
+  [{ feelings: { '2026-06-15': 'meh' } }, /"feelings\.2026-06-15".*good, tired, unwell or injured/],
+  [
+    { plans: { '2026-06-17': { kind: 'easy', minutes: 40, pace: 5 } } },
+    /unknown key, "plans\.2026-06-17\.pace"/,
+  ],
+  [{ plans: { Wednesday: { kind: 'off' } } }, /"plans\.Wednesday".*YYYY-MM-DD/],
+  [{ race: { date: '2026-07-12', distance: 'mile' } }, /"race\.distance".*5k, 10k/],
+  [{ race: { distance: 'half' } }, /lacks "race\.date"/],
+  [Buffer.from('\uFEFF{}', 'utf16le'), /is not UTF-8/],
   [' '.repeat(1_000_001), /larger than/],
 ])('bad file %#: the message names the cause', (content, cause) => {
   expect(run(content)).toMatchObject({

@@ -53,7 +53,11 @@ export async function readSmallFile(path: string, mostBytes: number): Promise<st
   const { handle, size } = await openFile(path);
   try {
     if (size > mostBytes) throw refusal(path, `is larger than ${mostBytes} bytes`);
-    return new TextDecoder().decode(await handle.readFile());
+    return new TextDecoder('utf-8', { fatal: true }).decode(await handle.readFile());
+  } catch (error) {
+    throw error instanceof TypeError
+      ? refusal(path, 'is not UTF-8. Save it again as UTF-8')
+      : error;
   } finally {
     await handle.close();
   }
