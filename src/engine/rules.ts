@@ -196,6 +196,7 @@ export const RULES = {
     learnedFromWeeks: 8,
     needsWeeks: 4,
     rightShare: 0.8,
+    latestWeeks: 2,
     timesMeanWeek: 1.2,
     mostQualityDays: 2,
     update: { share: 0.2, afterDays: 28 },

@@ -88,9 +88,14 @@ export function learnedWeek({ day, past, efforts }: Morning): TrainingWeek | nul
   const runDays = WEEKDAYS.map((weekday) => usualDay(weekday, runs))
     .sort((a, b) => b.dates - a.dates)
     .slice(0, Math.round(median(counts) ?? 0));
-  const asPlanned = sum(runDays.map(({ dates }) => dates));
-  const wrongDays = runDays.length * mondays.length - asPlanned + (runDates.length - asPlanned);
-  if (exact(1 - wrongDays / (mondays.length * WEEK_DAYS)) < RULE.rightShare) return null;
+  const isRightOn = (date: DayNumber): boolean =>
+    runDates.includes(date) === runDays.some(({ weekday }) => weekday === weekdayOf(date));
+  const holdsIn = (weeks: readonly DayNumber[]): boolean => {
+    const dates = weeks.flatMap((monday) => daysFrom(monday, monday + WEEK_DAYS - 1));
+    return exact(dates.filter(isRightOn).length / dates.length) >= RULE.rightShare;
+  };
+  // In the latest weeks too, or a habit that has just ended would still be proposed.
+  if (!holdsIn(mondays) || !holdsIn(mondays.slice(0, RULE.latestWeeks))) return null;
   return weekOf(
     runDays,
     (sum(runs.map(({ minutes }) => minutes)) / mondays.length) * RULE.timesMeanWeek,
