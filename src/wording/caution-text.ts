@@ -37,7 +37,7 @@ function signText(sign: BodySign): string {
 
 function effortText(effort: Effort, today: number): string {
   const on = onDay(effort.date, today);
-  if (effort.mark === 'race') return `You raced ${on}`;
+  if (effort.mark === 'race' || effort.ground === 'race-date') return `You raced ${on}`;
   if (isRun(effort) && effort.kind === 'long') return `You ran ${duration(effort.minutes)} ${on}`;
   return `Your ${effortName(effort)} ${on} was hard`;
 }

@@ -5,6 +5,7 @@ import type { Habits } from '@/engine/load/habits';
 import type { EffortMark } from '@/engine/log';
 import type { Activity } from '@/engine/readings/samples';
 import { workoutLoad } from '@/engine/readings/workouts';
+import { RULES } from '@/engine/rules';
 import { roundWhole } from '@/engine/support/stats';
 import { count, decimal, duration, percent, placesFor, shown, whole } from './format';
 
@@ -39,6 +40,35 @@ export const MAX_HR_BASIS: Record<HeartRange['basis'], string> = {
 /** How the effort counts now, marked or not. */
 export function countsAs({ kind, raceSized }: Effort): EffortMark {
   return raceSized ? 'race' : kind === 'easy' ? 'easy' : 'hard';
+}
+
+/** Why it counts as it does, with the figure. */
+export function groundText(effort: Effort): string {
+  const { ground, kind, raceSized, minutes, workouts } = effort;
+  const highest = (rate: 'averageHr' | 'hardestHr'): number =>
+    Math.max(...workouts.map((each) => each[rate] ?? 0));
+  const average = `${whole(highest('averageHr'))} bpm`;
+  const time = duration(minutes);
+  switch (ground) {
+    case 'mark':
+      return `You marked it ${MARK_LABEL[countsAs(effort)]}`;
+    case 'race-date':
+      return `${time} on the day of your race`;
+    case 'length':
+      return `${time} is long, at any pace`;
+    case 'left-recording':
+      return `${average} over ${time}: it looks left recording`;
+    case 'repeats':
+      return `${RULES.effort.repeats.minutes} min of it were at ${whole(highest('hardestHr'))} bpm or more`;
+    case 'brisk':
+      return `${average} is above your easy running`;
+    case 'asked':
+      return `${effort.reserve === null ? time : average} on a day that showed quality`;
+    case 'average':
+      if (effort.reserve === null)
+        return `${time}${raceSized ? ' is race-sized' : ''}, with no heart rate to go by`;
+      return `${average}${workouts.length > 1 ? ' at most' : ` for ${time}`} is ${raceSized ? 'race effort' : kind === 'easy' ? 'easy' : 'hard'} for you`;
+  }
 }
 
 /** "2 h 05 run" */

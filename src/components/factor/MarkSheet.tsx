@@ -5,7 +5,7 @@ import type { Effort } from '@/engine/load/efforts';
 import { EFFORT_MARKS } from '@/engine/log';
 import { advisor, useGuidance } from '@/state/instance';
 import { shortDate } from '@/wording/format';
-import { countsAs, effortName, MARK_LABEL } from '@/wording/workout-text';
+import { countsAs, effortName, groundText, MARK_LABEL } from '@/wording/workout-text';
 import { saved } from '../shell/save';
 import { AppText } from '../ui/AppText';
 import { layout } from '../ui/layout';
@@ -30,7 +30,10 @@ function Marks({ starts }: { starts: number[] }): ReactElement {
           const name = `${shortDate(effort.date)}: ${effortName(effort)}`;
           return (
             <View key={effort.start} style={layout.stackSm}>
-              <AppText variant="strong">{name}</AppText>
+              <View>
+                <AppText variant="strong">{name}</AppText>
+                <AppText>{groundText(effort)}</AppText>
+              </View>
               <RadioGroup
                 name={name}
                 testID="mark"

@@ -70,8 +70,17 @@ export function effortsOf(days: readonly Day[], log: Log, races: readonly Race[]
   return all.reverse().map((joined) => {
     const { day, date, activity, start, end, workouts } = joined;
     const { minutes, reserve } = scaledSize(joined, pulse);
-    const mark = markOn(joined, all, log) ?? (raced.includes(joined) ? 'race' : null);
-    const subject = { activity, workouts, minutes, reserve, mark, day, entry: log.get(date) };
+    const mark = markOn(joined, all, log);
+    const subject = {
+      activity,
+      workouts,
+      minutes,
+      reserve,
+      mark,
+      day,
+      entry: log.get(date),
+      raced: raced.includes(joined),
+    };
     const { kind, raceSized, ground } = hardnessOf(subject, pulse);
     return {
       date,

@@ -40,7 +40,8 @@ export interface Hardness {
   kind: RunKind;
   raceSized: boolean;
   /** `asked`: the card showed quality that day. `brisk`: well above the runner's easy runs. */
-  ground: 'mark' | 'length' | 'average' | 'repeats' | 'brisk' | 'asked' | 'left-recording';
+  ground:
+    'mark' | 'race-date' | 'length' | 'average' | 'repeats' | 'brisk' | 'asked' | 'left-recording';
 }
 
 /** What is judged. Its own `reserve` is scaled already; those of its workouts are not. */
@@ -50,6 +51,8 @@ interface Subject extends Size {
   day: Day;
   entry: LogEntry | undefined;
   mark: EffortMark | null;
+  /** It is the longest run on the date of the runner's race. */
+  raced: boolean;
 }
 
 function reaches(
@@ -104,6 +107,7 @@ export function hardnessOf(subject: Subject, pulse: UsualPulse): Hardness {
   });
 
   if (mark && mark !== 'easy') return hard('mark', mark === 'race');
+  if (!mark && subject.raced) return hard('race-date', true);
   if (run && minutes > RULE.leftRecordingOverMin && (reserve ?? 1) < RULES.load.realWorkReserve)
     return easy('left-recording');
   if (mark) return easy('mark');

@@ -53,9 +53,9 @@ function effortOf({ day: { date }, habits, runner }: Morning, session: Session):
     date,
     workouts: [workout],
     kind,
-    mark: race && 'race',
+    mark: null,
     raceSized: race !== null,
-    ground: 'asked',
+    ground: race ? 'race-date' : 'asked',
   };
 }
 
