@@ -51,6 +51,16 @@ export const tierTone = {
   no_data: tone.grey,
 } as const;
 
+export const sessionTone = {
+  race: tone.green,
+  quality: tone.green,
+  long: tone.green,
+  easy: tone.amber,
+  walk: tone.violet,
+  other: tone.violet,
+  off: tone.violet,
+} as const;
+
 export const statusTone = {
   ok: tone.green,
   warn: tone.amber,
@@ -73,6 +83,7 @@ export const radii = { sm: 6, md: 12, lg: 20, pill: 999 } as const;
 export const size = {
   touch: 44,
   button: 52,
+  dayCircle: 34,
   ring: 156,
   ringStroke: 12,
   tabBar: 72,

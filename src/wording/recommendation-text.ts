@@ -1,24 +1,27 @@
 /** The lines around the card's reason. */
 import type { Guidance } from '@/engine/guidance';
 import { isRun } from '@/engine/load/efforts';
-import type { Feeling } from '@/engine/log';
-import { isAilment } from '@/engine/runner';
+import { isAilment, spellOn, SPELLS_OF, type Ailment } from '@/engine/runner';
 import { isRecovery } from '@/engine/session/caution-effects';
 import { recordedFor } from '@/engine/session/done';
 import { isRunning } from '@/engine/session/outline';
 import { sum } from '@/engine/support/stats';
-import { cautionText } from './caution-text';
+import { cautionText, comebackText } from './caution-text';
 import { capitalised, count, duration, withArticle } from './format';
 import { whyText } from './reason-text';
 import { sessionPhrase } from './session-text';
 import { effortName } from './workout-text';
 
-export const FEELING_LABEL: Record<Feeling, string> = {
-  good: 'Good',
-  tired: 'Tired or sore',
-  unwell: 'Unwell',
-  injured: 'Injured',
+export const RECOVERED_LABEL: Record<Ailment, string> = {
+  unwell: 'I’m better',
+  injured: 'I can run again',
 };
+
+/** "Injured, day 5" */
+export function ailmentText(ailment: Ailment, { day: { date }, runner }: Guidance): string {
+  const from = spellOn(runner[SPELLS_OF[ailment]], date)?.from ?? date;
+  return `${capitalised(ailment)}, day ${date - from + 1}`;
+}
 
 /** For a notification or a widget, where there is nothing to tap. */
 export function shortNote(guidance: Guidance): string {
@@ -27,7 +30,11 @@ export function shortNote(guidance: Guidance): string {
     case 'caution':
       return `${cautionText(reason.caution, guidance).short}.`;
     case 'steady':
-      return 'Quality as planned if you feel good.';
+      return guidance.ifGood ? 'Quality as planned if you feel good.' : whyText(guidance);
+    case 'verdict':
+      return guidance.day.verdict.tier === 'ready' ? 'You are recovered.' : whyText(guidance);
+    case 'injured':
+      return 'No running while you are injured.';
     case 'unwell':
       return 'Rest until you feel better.';
     case 'tired':
@@ -53,11 +60,10 @@ export function recordedText(guidance: Guidance): string | null {
 }
 
 /** The cautions that bear on today, less the one that the line of why carries. */
-export function otherCautions({
-  cautions,
-  feeling,
-  recommendation,
-}: Guidance): Guidance['cautions'] {
+export function otherCautions(guidance: Guidance): Guidance['cautions'] {
+  const { feeling, recommendation } = guidance;
+  // A return has a line of its own.
+  const cautions = guidance.cautions.filter((caution) => !('comeback' in caution));
   const { session, instead, reason, done } = recommendation;
   if (isAilment(feeling)) return [];
   if (done.length > 0) return cautions.filter(isRecovery);
@@ -67,5 +73,19 @@ export function otherCautions({
 }
 
 export function ifGoodText({ ifGood }: Guidance): string | null {
-  return ifGood && `Tap Good for ${sessionPhrase(ifGood)}`;
+  return ifGood && `Tap Good for ${sessionPhrase(ifGood)}.`;
+}
+
+/** Where the runner is in a return, unless the line of why says so. */
+export function comebackLine(guidance: Guidance): string | null {
+  const {
+    comebacks: [comeback],
+    feeling,
+    recommendation: { reason, done },
+  } = guidance;
+  const said =
+    'comeback' in (reason.kind === 'caution' ? reason.caution : reason) && done.length === 0;
+  if (!comeback || said || isAilment(feeling)) return null;
+  const { short, why } = comebackText(comeback, guidance);
+  return `${short}. ${why}`;
 }

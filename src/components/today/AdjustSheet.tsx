@@ -4,7 +4,7 @@ import type { Guidance } from '@/engine/guidance';
 import type { SessionKind, SessionOutline } from '@/engine/log';
 import { RULES } from '@/engine/rules';
 import type { QualityStyle } from '@/engine/runner';
-import { qualitySession, sameOutline } from '@/engine/session/outline';
+import { isRunning, qualitySession, sameOutline } from '@/engine/session/outline';
 import { usualLongRunOf } from '@/engine/session/room';
 import { lengthOf, specifiedSession } from '@/engine/session/session';
 import { waitingOn } from '@/engine/session/waiting';
@@ -48,9 +48,11 @@ function kindsFor(guidance: Guidance): KindOption<Kind>[] {
     { kind: 'long', minutes: usualLongRunOf(guidance) ?? usualMin.long },
     { kind: 'easy', minutes: habits.easyRunMin ?? usualMin.easy },
     { kind: 'walk', minutes: RULES.session.walk.longMin },
+    { kind: 'other' },
     { kind: 'off' },
   ];
-  return usual.map((each) => {
+  const allowed = usual.filter((each) => guidance.feeling !== 'injured' || !isRunning(each));
+  return allowed.map((each) => {
     const value = kindOf(each);
     const outline = todays.find((own) => own && kindOf(own) === value) ?? each;
     return {

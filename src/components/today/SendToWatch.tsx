@@ -60,6 +60,11 @@ export function SendToWatch({ recommendation }: { recommendation: Recommendation
           onPress={run('send', send)}
         />
       )}
+      {session.outline.kind === 'quality' && done.length === 0 && (
+        <Note testID="no-send" icon="watch">
+          Not sent: zone alerts lag behind hard efforts.
+        </Note>
+      )}
       {sentToWatchAt !== null && <platform.SentDetails />}
       {staleOnWatch && (
         <>

@@ -4,90 +4,24 @@ import { StyleSheet, View } from 'react-native';
 import type { Guidance } from '@/engine/guidance';
 import { isAboveEasy } from '@/engine/session/session';
 import { statusOf } from '@/engine/verdict/verdict';
-import { advisor } from '@/state/instance';
-import { palette, space, statusTone, tierTone, tone } from '@/theme';
+import { palette, sessionTone, space, statusTone, tone } from '@/theme';
 import { keepText, moveText } from '@/wording/days-ahead-text';
 import { goesAbove, loadStatus } from '@/wording/load-text';
-import { whyText } from '@/wording/reason-text';
-import { recordedText } from '@/wording/recommendation-text';
-import { feelText, lengthText, sessionPhrase, sessionTitle } from '@/wording/session-text';
+import { comebackLine } from '@/wording/recommendation-text';
+import { feelText, lengthText, sessionTitle } from '@/wording/session-text';
 import { AppText, useLargeText } from '../ui/AppText';
-import { Button } from '../ui/Button';
 import { Card, SectionTitle } from '../ui/Card';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
-import { Note } from '../ui/Note';
 import { TextLink } from '../ui/TextLink';
 import { openAdjust } from './AdjustSheet';
-import { CautionLine, OtherCautions } from './Cautions';
+import { OtherCautions } from './Cautions';
 import { SendToWatch } from './SendToWatch';
 import { SessionBlocks } from './SessionBlocks';
+import { SessionReason } from './SessionReason';
 
 interface Props {
   guidance: Guidance;
-}
-
-function Why({ guidance }: Props): ReactElement {
-  const { reason } = guidance.recommendation;
-  const done = recordedText(guidance);
-  if (done && reason.kind !== 'unwell')
-    return (
-      <Note testID="session-ran" icon="checkmark-circle" tone={tone.green}>
-        {done}
-      </Note>
-    );
-  if (reason.kind === 'caution')
-    return <CautionLine caution={reason.caution} guidance={guidance} />;
-  const byRunner = ['unwell', 'tired', 'chosen'].includes(reason.kind);
-  return (
-    <AppText testID={byRunner ? 'session-changed' : 'session-why'}>{whyText(guidance)}</AppText>
-  );
-}
-
-/** The way to the session that gave way, or back from the runner's own choice. */
-function Alternative({ guidance }: Props): ReactElement | null {
-  const { reason, instead, session, recommended, done } = guidance.recommendation;
-  if (reason.kind === 'unwell')
-    return (
-      <Button
-        testID="feel-better"
-        icon="sunny"
-        label="I’m better"
-        onPress={() => advisor.checkIn(null)}
-      />
-    );
-  if (reason.kind === 'chosen') {
-    const cautioned =
-      session.outline.kind === 'quality' &&
-      guidance.cautions.length > 0 &&
-      recommended.outline.kind === 'easy';
-    return (
-      <TextLink
-        testID={cautioned ? 'run-easy' : 'undo-adjust'}
-        icon="arrow-undo"
-        label={cautioned ? 'Run easy instead' : 'Back to the suggestion'}
-        onPress={() => advisor.adjust(null)}
-      />
-    );
-  }
-  if (!instead || done.length > 0) return null;
-  const { outline } = instead;
-  const label = `Instead of ${sessionPhrase(instead)}`;
-  if (reason.kind === 'tired')
-    return (
-      <AppText testID="session-instead" color={palette.textMuted}>
-        {label}
-      </AppText>
-    );
-  return (
-    <TextLink
-      testID={outline.kind === 'quality' ? 'keep-quality' : 'keep-planned'}
-      icon="swap-horizontal"
-      label={label}
-      accessibilityHint="Switches to that session"
-      onPress={() => advisor.adjust(outline)}
-    />
-  );
 }
 
 function LoadStatus({ guidance }: Props): ReactElement {
@@ -116,14 +50,17 @@ function Aside({ name, text }: { name: 'Move' | 'Keep'; text: string }): ReactEl
 export function SessionCard({ guidance }: Props): ReactElement {
   const { day, recommendation } = guidance;
   const { session, done } = recommendation;
-  const { fill } = tierTone[day.verdict.tier];
+  const { fill } = sessionTone[session.outline.kind];
+  const comeback = comebackLine(guidance);
   const feel = done.length === 0 && feelText(session);
   return (
     <Card testID="session-card" style={{ borderColor: fill }}>
       <View>
         <View style={layout.spaceBetween}>
           <SectionTitle>A starting point</SectionTitle>
-          <TextLink testID="adjust" icon="options" label="Adjust" onPress={openAdjust} />
+          {guidance.feeling !== 'unwell' && (
+            <TextLink testID="adjust" icon="options" label="Adjust" onPress={openAdjust} />
+          )}
         </View>
         <View style={[layout.spaceBetween, styles.title]}>
           <AppText testID="session-title" variant="display" maxScale={1.5} style={layout.shrink}>
@@ -136,11 +73,15 @@ export function SessionCard({ guidance }: Props): ReactElement {
           )}
         </View>
       </View>
-      <Why guidance={guidance} />
-      <Alternative guidance={guidance} />
+      <SessionReason guidance={guidance} />
       <SessionBlocks session={session} heartRange={day.heartRange} fill={fill} />
       <SendToWatch recommendation={recommendation} />
       <LoadStatus guidance={guidance} />
+      {comeback && (
+        <AppText testID="comeback" color={tone.amber.color}>
+          {comeback}
+        </AppText>
+      )}
       <OtherCautions guidance={guidance} />
       <View style={[layout.divided, styles.foot]}>
         <Aside name="Move" text={moveText(guidance)} />

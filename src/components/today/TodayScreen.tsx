@@ -48,7 +48,7 @@ function Morning(): ReactElement {
   return (
     <>
       <Hero guidance={guidance} />
-      <CheckIn feeling={guidance.feeling} />
+      <CheckIn guidance={guidance} />
       <SessionCard guidance={guidance} />
       {deferred?.day.known && <Evidence guidance={deferred} />}
     </>

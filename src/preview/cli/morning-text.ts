@@ -9,7 +9,12 @@ import { fullDate } from '@/wording/format';
 import { loadStatus, roomText } from '@/wording/load-text';
 import { missingText } from '@/wording/missing-text';
 import { whyText } from '@/wording/reason-text';
-import { recordedText, otherCautions } from '@/wording/recommendation-text';
+import {
+  comebackLine,
+  ifGoodText,
+  otherCautions,
+  recordedText,
+} from '@/wording/recommendation-text';
 import {
   blockLabels,
   feelText,
@@ -26,6 +31,8 @@ function sessionLines(guidance: Guidance): Line[] {
   const lines = [
     whyText(guidance),
     instead && `Instead of ${sessionPhrase(instead)}.`,
+    ifGoodText(guidance),
+    comebackLine(guidance),
     ...otherCautions(guidance).map(
       (caution) => `Caution: ${cautionText(caution, guidance).short}.`,
     ),
