@@ -4,11 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import type { Guidance } from '@/engine/guidance';
 import { scoreChange } from '@/engine/verdict/verdict';
 import { useApp } from '@/state/instance';
-import { palette, space, tierTone, tone } from '@/theme';
+import { palette, space, tierTone } from '@/theme';
+import { joiningWords } from '@/wording/joining-text';
 import { missingText } from '@/wording/missing-text';
 import { changeText, headlineOf, NO_SCORE, noteOf } from '@/wording/verdict-text';
 import { layout } from '../ui/layout';
-import { Note } from '../ui/Note';
 import { useLargeText, useScaledWidth, AppText } from '../ui/AppText';
 import { Ring } from './Ring';
 import { WhyThisScore } from './WhyThisScore';
@@ -17,11 +17,13 @@ interface FrameProps {
   ring: ReactNode;
   label: string;
   color: string;
+  /** Straight under the label, which it goes on from. */
+  sequel?: string | null;
   aside?: string | null;
   children?: ReactNode;
 }
 
-function RingAndLabel({ ring, label, color, aside, children }: FrameProps): ReactElement {
+function RingAndLabel({ ring, label, color, sequel, aside, children }: FrameProps): ReactElement {
   const stacked = useLargeText();
   const narrow = useScaledWidth() < 360;
   return (
@@ -37,6 +39,11 @@ function RingAndLabel({ ring, label, color, aside, children }: FrameProps): Reac
         >
           {label}
         </AppText>
+        {sequel ? (
+          <AppText testID="verdict-sequel" variant="strong">
+            {sequel}
+          </AppText>
+        ) : null}
         {aside ? (
           <AppText testID="verdict-change" color={palette.textMuted}>
             {aside}
@@ -74,6 +81,7 @@ export function Hero({ guidance }: { guidance: Guidance }): ReactElement {
         ring={<Ring testID="verdict-ring" face={ring} fill={fill} />}
         label={label}
         color={color}
+        sequel={cause?.title ?? joiningWords(guidance)}
         aside={change === null ? null : changeText(change)}
       >
         {day.verdict.score !== null && <WhyThisScore />}
@@ -87,12 +95,8 @@ export function Hero({ guidance }: { guidance: Guidance }): ReactElement {
             {note.text}
           </AppText>
         )}
+        {cause && <AppText testID="no-verdict">{cause.text}</AppText>}
       </View>
-      {cause && (
-        <Note testID="no-verdict" icon="watch" tone={tone.grey} title={cause.title}>
-          {cause.text}
-        </Note>
-      )}
     </View>
   );
 }

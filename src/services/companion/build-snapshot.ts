@@ -2,6 +2,7 @@ import { isoDate } from '@/engine/support/calendar';
 import type { Guidance } from '@/engine/guidance';
 import type { Session } from '@/engine/session/session';
 import { instantAt, type TimeZone } from '@/engine/support/time-zones';
+import { joiningWords } from '@/wording/joining-text';
 import type { WatchWorkout } from '../watch/watch';
 import { shortNote } from '@/wording/recommendation-text';
 import { sessionTags, sessionTitle } from '@/wording/session-text';
@@ -41,7 +42,7 @@ export function buildSnapshot(guidance: Guidance, zone: TimeZone): Snapshot {
     session: {
       title: sessionTitle(recommendation.session),
       detail: sessionTags(recommendation.session).join(' · '),
-      note: shortNote(guidance),
+      note: joiningWords(guidance) ?? shortNote(guidance),
     },
     sentWorkout: recommendation.sentToWatchAt ? watchWorkoutOf(recommendation.session) : null,
   };
