@@ -3,6 +3,8 @@ import type { Day, Past } from '@/engine/day';
 import type { Guidance } from '@/engine/guidance';
 import { hasRatio, usualWeekProgress } from '@/engine/load/outlook';
 import { RULES } from '@/engine/rules';
+import { isAilment } from '@/engine/runner';
+import { taperFor } from '@/engine/session/taper';
 import { sum } from '@/engine/support/stats';
 import { usualWeekSums } from '@/engine/verdict/baseline';
 import { balancedRange, loadPosition, statusOf } from '@/engine/verdict/verdict';
@@ -26,22 +28,26 @@ export function loadFigures(load: number, usual: number | null): LoadFigures {
   if (usual === null) return { load: decimal(load, 0), usual: null, range: null, ratio: null };
   const position = loadPosition(load, usual);
   const range = balancedRange(usual);
-  const ratioPlaces = placesFor(
-    (each) => loadPosition(shown(load / usual, each) * usual, usual) === position,
-    2,
-  );
+  // Just outside the range, the ratio is rounded away from it, so that it never reads as its edge.
+  const ratioOf = (value: number, of: number): number => {
+    const ratio = shown(value / of, 2);
+    if (position === 'inside') return ratio;
+    return position === 'below'
+      ? Math.min(ratio, balanced[0] - 0.01)
+      : Math.max(ratio, balanced[1] + 0.01);
+  };
   const places = placesFor((each) => {
     const [low = 0, high = 0] = range.map((edge) => shown(edge, each));
     const value = shown(load, each);
     return hasRatio(usual)
-      ? shown(value / shown(usual, each), ratioPlaces) === shown(load / usual, ratioPlaces)
+      ? ratioOf(value, shown(usual, each)) === ratioOf(load, usual)
       : (value > high ? 'above' : value < low ? 'below' : 'inside') === position;
   });
   return {
     load: decimal(load, places),
     usual: decimal(usual, places),
     range: range.map((edge) => decimal(edge, places)).join('–'),
-    ratio: hasRatio(usual) ? `${shown(load / usual, ratioPlaces).toFixed(ratioPlaces)}×` : null,
+    ratio: hasRatio(usual) ? `${ratioOf(load, usual).toFixed(2)}×` : null,
   };
 }
 
@@ -57,7 +63,21 @@ export interface LoadStory {
   sentence: string;
 }
 
-export function loadStory({ day, past, load }: Guidance): LoadStory {
+/** What makes a load under the range the right one, if anything does. */
+export function lightOnPurpose(guidance: Guidance): string | null {
+  const { day, feeling, comebacks, efforts } = guidance;
+  if (statusOf('load', day) !== 'warn') return null;
+  if (isAilment(feeling)) return `while ${feeling}`;
+  if (taperFor(guidance)) return 'in a taper';
+  // The days of recovery stay in the 7 for a week after they end.
+  const sinceDays = RULES.caution.afterRace.days[1] + WEEK_DAYS;
+  if (efforts.some(({ raceSized, date }) => raceSized && day.date - date <= sinceDays))
+    return 'after a race';
+  return comebacks.length > 0 ? 'in a return' : null;
+}
+
+export function loadStory(guidance: Guidance): LoadStory {
+  const { day, past, load } = guidance;
   const usual = day.baseline.usualWeekLoad;
   if (day.workoutsHidden) {
     return {
@@ -89,7 +109,11 @@ export function loadStory({ day, past, load }: Guidance): LoadStory {
   const running = runningMin === 0 ? 'No running' : `${duration(runningMin)} running`;
   const usually =
     Math.round(usualRunningMin ?? 0) > 0 ? `; usually ${duration(usualRunningMin ?? 0)}` : '';
-  return { headline, sentence: `${running} in 7 days${usually}.` };
+  const sentence = `${running} in 7 days${usually}.`;
+  const cause = lightOnPurpose(guidance);
+  return cause
+    ? { headline: `Light, as expected ${cause}`, sentence: `${sentence} Less is right ${cause}.` }
+    : { headline, sentence };
 }
 
 /** Null when there is nothing to forecast against. */
@@ -117,9 +141,9 @@ export function loadStatus(guidance: Guidance): string {
   const words = day.workoutsHidden
     ? 'unknown, as Health stopped sharing workouts'
     : headline.toLowerCase();
-  const now = ratio ? `Load ${ratio}, ${words}` : `Load: ${words}`;
-  if (!goesAbove(guidance)) return now;
-  return `${now}; ${statusOf('load', day) === 'bad' ? 'still' : 'this goes'} above your range tomorrow`;
+  if (!goesAbove(guidance)) return ratio ? `Load ${ratio}, ${words}` : `Load: ${words}`;
+  const above = `${statusOf('load', day) === 'bad' ? 'still ' : ''}above range tomorrow`;
+  return ratio ? `Load ${ratio} now, ${above}` : `Load: building up, ${above}`;
 }
 
 export function forecastName({ load: { tomorrow } }: Guidance): string {

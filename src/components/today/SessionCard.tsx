@@ -6,7 +6,7 @@ import { isAboveEasy } from '@/engine/session/session';
 import { statusOf } from '@/engine/verdict/verdict';
 import { palette, sessionTone, space, statusTone, tone } from '@/theme';
 import { keepText, moveText } from '@/wording/days-ahead-text';
-import { goesAbove, loadStatus } from '@/wording/load-text';
+import { goesAbove, lightOnPurpose, loadStatus } from '@/wording/load-text';
 import { comebackLine } from '@/wording/recommendation-text';
 import { feelText, lengthText, sessionTitle } from '@/wording/session-text';
 import { AppText, useLargeText } from '../ui/AppText';
@@ -25,7 +25,7 @@ interface Props {
 }
 
 function LoadStatus({ guidance }: Props): ReactElement {
-  const status = statusOf('load', guidance.day);
+  const status = lightOnPurpose(guidance) ? 'ok' : statusOf('load', guidance.day);
   const { color } = statusTone[goesAbove(guidance) && status !== 'bad' ? 'warn' : status];
   return (
     <View testID="load-status" accessible style={styles.load}>
