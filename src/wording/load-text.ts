@@ -5,6 +5,7 @@ import { hasRatio, usualWeekProgress } from '@/engine/load/outlook';
 import { RULES } from '@/engine/rules';
 import { isAilment } from '@/engine/runner';
 import { taperFor } from '@/engine/session/taper';
+import { WEEK_DAYS } from '@/engine/support/calendar';
 import { sum } from '@/engine/support/stats';
 import { usualWeekSums } from '@/engine/verdict/baseline';
 import { balancedRange, loadPosition, statusOf } from '@/engine/verdict/verdict';

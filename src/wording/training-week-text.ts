@@ -1,18 +1,29 @@
 /** The runner's own week, and this week's days. */
+import type { Guidance } from '@/engine/guidance';
+import type { SessionKind } from '@/engine/log';
 import { plannedMinutes, type PlannedDay, type TrainingWeek } from '@/engine/runner';
-import { mondayOf } from '@/engine/support/calendar';
+import { sameOutline } from '@/engine/session/outline';
+import { mondayOf, type DayNumber } from '@/engine/support/calendar';
 import { sum } from '@/engine/support/stats';
 import type { Training } from '@/engine/week/this-week';
-import { count, duration, weekday } from './format';
-import { KIND_NAME } from './session-text';
+import { count, dayBy, duration, weekday } from './format';
+import { causeText } from './reason-text';
+import { KIND_NAME, lengthText, sessionPhrase } from './session-text';
 
-export const PLANNED_LABEL: Record<PlannedDay['kind'], string> = {
-  off: 'Off',
-  easy: 'Easy',
+export const KIND_WORD: Record<SessionKind, string> = {
+  race: 'Race',
   quality: 'Quality',
   long: 'Long',
+  easy: 'Easy',
+  walk: 'Walk',
   other: 'Other',
+  off: 'Off',
 };
+
+/** For a narrow cell: "45m", "1h50". */
+export function shortLength(minutes: number): string {
+  return lengthText(Math.round(minutes)).replace('min', 'm').replace(/ /g, '');
+}
 
 /** Monday is 0. */
 export const weekdayName = (index: number): string => weekday(mondayOf(0) + index);
@@ -25,9 +36,8 @@ const STATE_TEXT: Record<Training['state'], string> = {
 };
 
 export function trainingText({ kind, minutes, state }: Training): string {
-  return kind === 'off'
-    ? 'day off'
-    : `${KIND_NAME[kind].toLowerCase()}, ${duration(minutes)}, ${STATE_TEXT[state]}`;
+  const name = KIND_NAME[kind].toLowerCase();
+  return minutes === 0 ? name : `${name}, ${duration(minutes)}, ${STATE_TEXT[state]}`;
 }
 
 export function weekTotal(week: TrainingWeek): string {
@@ -35,4 +45,30 @@ export function weekTotal(week: TrainingWeek): string {
   return runs.length === 0
     ? 'No runs'
     : `${count(runs.length, 'run')}, ${duration(sum(runs))} in all`;
+}
+
+function plannedDayText(day: PlannedDay): string {
+  return 'minutes' in day ? `${day.kind} ${lengthText(day.minutes)}` : day.kind;
+}
+
+/** A line for each weekday that differs. */
+export function weekChanges(own: TrainingWeek, proposed: TrainingWeek): string[] {
+  return proposed.flatMap((day, index) => {
+    const [before, after] = [plannedDayText(own[index] ?? day), plannedDayText(day)];
+    return before === after ? [] : `${weekdayName(index)}: ${after}, was ${before}`;
+  });
+}
+
+/** What the rules make of today or a coming day, when that is not simply its plan. */
+export function dayAheadText(guidance: Guidance, date: DayNumber): string | null {
+  const ahead = guidance.forecast[date - guidance.day.date - 1];
+  const morning = ahead?.morning ?? guidance;
+  const { session, reason, movedFrom } = (ahead ?? guidance).recommendation;
+  if (!morning.planned) return 'Nothing is planned, so the morning’s verdict picks the session.';
+  if (sameOutline(morning.planned, session.outline)) return null;
+  const what = `${ahead ? 'After a good night the card will say' : 'Today’s card says'} ${sessionPhrase(session)}`;
+  if (reason.kind === 'chosen') return `${what}, as you chose in Adjust.`;
+  return movedFrom === null
+    ? `${what}: “${causeText(reason, morning)}.”`
+    : `${what}, moved from ${dayBy(movedFrom, guidance.day.date)}.`;
 }

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { hasVerdict, type Day } from '@/engine/day';
-import { palette, radii, space, tierTone } from '@/theme';
+import { palette, radii, size, space, tierTone } from '@/theme';
 import { NO_VALUE, weekday, weekdayLetter } from '@/wording/format';
 import { TIER_WORD, verdictLine } from '@/wording/verdict-text';
 import { AppText } from '../ui/AppText';
@@ -12,15 +12,7 @@ export function spokenDay(day: Day): string {
 }
 
 /** A lettered circle in the tier's colour, with the tier in words under it. */
-export function DayCircle({
-  day,
-  marked,
-  ahead,
-}: {
-  day: Day;
-  marked: boolean;
-  ahead?: boolean;
-}): ReactElement {
+export function DayCircle({ day, marked }: { day: Day; marked: boolean }): ReactElement {
   const { tier } = day.verdict;
   const judged = hasVerdict(tier);
   const { fill, color, background } = tierTone[tier];
@@ -38,7 +30,7 @@ export function DayCircle({
         </AppText>
       </View>
       <AppText variant="small" maxScale={1}>
-        {judged ? TIER_WORD[tier] : ahead ? '' : NO_VALUE}
+        {judged ? TIER_WORD[tier] : NO_VALUE}
       </AppText>
     </View>
   );
@@ -47,8 +39,8 @@ export function DayCircle({
 const styles = StyleSheet.create({
   day: { flexGrow: 1, flexBasis: 0, alignItems: 'center', gap: space.xs, minHeight: 55 },
   circle: {
-    width: 34,
-    height: 34,
+    width: size.dayCircle,
+    height: size.dayCircle,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.pill,

@@ -1,53 +1,63 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Guidance } from '@/engine/guidance';
-import { learnedWeek } from '@/engine/week/learned-week';
-import { thisWeek } from '@/engine/week/this-week';
-import { useApp } from '@/state/instance';
+import { sameData } from '@/engine/support/collections';
+import { weekDays } from '@/engine/week/this-week';
 import { space } from '@/theme';
-import { weekday } from '@/wording/format';
-import { trainingText } from '@/wording/training-week-text';
-import { ChartFrame } from '../charts/ChartFrame';
-import { DayCircle, spokenDay } from '../charts/DayCircle';
-import { Card } from '../ui/Card';
+import { Card, SectionTitle } from '../ui/Card';
 import { layout } from '../ui/layout';
-import { TrainingLegend, TrainingRow } from './TrainingRow';
+import { TextLink } from '../ui/TextLink';
+import { openDay } from './DaySheet';
+import { undoChange, useUndo } from './plan-changes';
 import { WeekProposal } from './WeekProposal';
-
-const KINDS = ['easy', 'quality', 'long', 'walk'] as const;
+import { WEEK_ROW_WIDTH, WeekRow } from './WeekRow';
 
 export function WeekCard({ guidance }: { guidance: Guidance }): ReactElement {
-  const proposed = useApp((state) => state.runner.weekProposed);
-  const today = guidance.day.date;
-  const days = thisWeek(guidance);
-  const proposal = proposed ? null : learnedWeek(guidance);
-  const shown = [...days.map(({ training }) => training), ...(proposal ?? [])];
-  const kinds = KINDS.filter((kind) => shown.some((each) => each?.kind === kind));
-  const spoken = days.map(({ day, training }) =>
-    [day.date > today ? weekday(day.date) : spokenDay(day), training && trainingText(training)]
-      .filter(Boolean)
-      .join('; '),
-  );
+  const [next, setNext] = useState(false);
+  const { undo } = useUndo();
+  const narrow = useWindowDimensions().width < WEEK_ROW_WIDTH + 2 * space.lg;
   return (
-    <Card testID="week-card" title="This week" style={layout.stackSm}>
-      <ChartFrame spoken={spoken.join('. ')}>
-        <View style={styles.week}>
-          {days.map(({ day }) => (
-            <DayCircle
-              key={day.date}
-              day={day}
-              marked={day.date === today}
-              ahead={day.date > today}
-            />
-          ))}
-        </View>
-        <TrainingRow days={days.map(({ training }) => training)} />
-      </ChartFrame>
-      {kinds.length > 0 && <TrainingLegend kinds={kinds} />}
-      {proposal && <WeekProposal week={proposal} />}
+    <Card testID="week-card" style={narrow && styles.wide}>
+      <View style={[layout.spaceBetween, styles.links]}>
+        <SectionTitle>{next ? 'Next week' : 'This week'}</SectionTitle>
+        <TextLink
+          testID="other-week"
+          icon={next ? 'chevron-back' : 'chevron-forward'}
+          label={next ? 'This week' : 'Next week'}
+          onPress={() => setNext(!next)}
+        />
+      </View>
+      <WeekRow
+        testID="day"
+        days={weekDays(guidance, next ? 1 : 0)}
+        today={guidance.day.date}
+        onPressOf={(date) => () => openDay(date)}
+      />
+      <View style={[layout.spaceBetween, styles.links]}>
+        <TextLink
+          testID="usual-week"
+          icon="calendar"
+          label="Usual week and race"
+          onPress={() => router.push('/week')}
+        />
+        {undo && !sameData(undo.plans, guidance.runner.plans) && (
+          <TextLink
+            testID="undo-plan"
+            icon="arrow-undo"
+            label="Undo"
+            aria-label={undo.label}
+            onPress={() => undoChange(undo)}
+          />
+        )}
+      </View>
+      <WeekProposal guidance={guidance} />
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ week: { flexDirection: 'row', marginHorizontal: -space.sm } });
+const styles = StyleSheet.create({
+  wide: { marginHorizontal: -space.md },
+  links: { rowGap: space.xl },
+});

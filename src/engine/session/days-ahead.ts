@@ -12,7 +12,7 @@ import type { DayAhead, Forecast } from './forecast';
 import { fitsLoadRange, stepUpFrom } from './limits';
 import { qualitySession } from './outline';
 import type { Recommendation } from './recommendation';
-import { hasNoWarningSigns, usualLongRunOf } from './room';
+import { allowsMore, hasNoWarningSigns, usualLongRunOf } from './room';
 import { sessionFor, type Session } from './session';
 import type { Reason } from './step';
 import { taperFor } from './taper';

@@ -1,7 +1,6 @@
-/** Monday to Sunday of this week: what was run, what is planned, and what moved. */
-import { unknownDay, type Day } from '../day';
+/** Monday to Sunday of this week or the next: what was run, what is planned, and what moved. */
 import type { Guidance } from '../guidance';
-import { isRun } from '../load/efforts';
+import { isRun, type Effort } from '../load/efforts';
 import type { SessionKind } from '../log';
 import { RULES } from '../rules';
 import { isAilment } from '../runner';
@@ -18,7 +17,7 @@ export interface Training {
 }
 
 export interface WeekDay {
-  day: Day;
+  date: DayNumber;
   training: Training | null;
 }
 
@@ -28,34 +27,50 @@ const trainingOf = ({ outline, durationMin }: Session, state: Training['state'])
   state,
 });
 
-function runOn({ efforts, recorded, runner }: Guidance, date: DayNumber): Training | null {
-  const runs = [...recorded, ...efforts].filter((each) => each.date === date && isRun(each));
-  if (runs.length === 0) return null;
+/** A long run keeps its name when it was shortened. */
+function kindOf(runs: readonly Effort[], { log }: Guidance, date: DayNumber): SessionKind {
+  if (runs.some(({ raceSized }) => raceSized)) return 'race';
+  const led = log.get(date)?.offered?.session;
+  if (
+    led?.kind === 'long' &&
+    runs.some(({ minutes }) => minutes >= led.minutes * RULES.session.doneShare)
+  )
+    return 'long';
+  return runs.find(({ kind }) => kind !== 'easy')?.kind ?? 'easy';
+}
+
+function runOn(guidance: Guidance, date: DayNumber): Training | null {
+  const runs = [...guidance.recorded, ...guidance.efforts].filter(
+    (each) => each.date === date && isRun(each),
+  );
   const minutes = sum(runs.map((run) => run.minutes));
-  const asPlanned =
-    plannedOn(runner, date)?.kind === 'long' && minutes >= RULES.trainingWeek.longRun.leastMin;
-  const kind = runs.find((run) => run.kind !== 'easy')?.kind ?? (asPlanned ? 'long' : 'easy');
-  return { kind, minutes, state: 'run' };
+  return runs.length === 0 ? null : { kind: kindOf(runs, guidance, date), minutes, state: 'run' };
 }
 
-function sessionOn(guidance: Guidance, date: DayNumber): Training | null {
-  const { day, log, runner, feeling, forecast } = guidance;
-  const planned = plannedOn(runner, date);
-  if (date < day.date) {
-    const gaveWay = planned && log.get(date)?.offered?.gaveWay?.kind === planned.kind;
-    return gaveWay ? trainingOf(sessionFor(guidance, planned), 'gave-way') : null;
-  }
-  // The app writes no plan, and nobody knows yet when an illness ends.
-  if (date > day.date && (!planned || isAilment(feeling))) return null;
-  const { session, movedFrom } = (forecast[date - day.date - 1] ?? guidance).recommendation;
-  return trainingOf(session, planned && movedFrom !== null ? 'moved' : 'planned');
+function gaveWayOn(guidance: Guidance, date: DayNumber): Training | null {
+  const planned = plannedOn(guidance.runner, date);
+  const gaveWay = planned && guidance.log.get(date)?.offered?.gaveWay?.kind === planned.kind;
+  return gaveWay ? trainingOf(sessionFor(guidance, planned), 'gave-way') : null;
 }
 
-export function thisWeek(guidance: Guidance): WeekDay[] {
-  const { day: today, past } = guidance;
-  const monday = mondayOf(today.date);
+export function trainingOn(guidance: Guidance, date: DayNumber): Training | null {
+  const today = guidance.day.date;
+  if (date < today) return runOn(guidance, date) ?? gaveWayOn(guidance, date);
+  const ahead = guidance.forecast[date - today - 1];
+  const { planned, feeling } = ahead?.morning ?? guidance;
+  const { session, movedFrom, done } = (ahead ?? guidance).recommendation;
+  if (ahead && planned?.kind === 'race')
+    return trainingOf(sessionFor(guidance, planned), 'planned');
+  // The app writes no plan, and nobody knows yet when an illness or an injury ends.
+  if (ahead && (!planned || isAilment(feeling))) return null;
+  const run = done.length > 0 ? runOn(guidance, date) : null;
+  return run ?? trainingOf(session, planned && movedFrom !== null ? 'moved' : 'planned');
+}
+
+export function weekDays(guidance: Guidance, weeksAhead: 0 | 1 = 0): WeekDay[] {
+  const monday = mondayOf(guidance.day.date) + weeksAhead * WEEK_DAYS;
   return daysFrom(monday, monday + WEEK_DAYS - 1).map((date) => ({
-    day: date === today.date ? today : (past[today.date - date - 1] ?? unknownDay(date)),
-    training: runOn(guidance, date) ?? sessionOn(guidance, date),
+    date,
+    training: trainingOn(guidance, date),
   }));
 }

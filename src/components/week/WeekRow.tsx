@@ -1,0 +1,121 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
+import type { WeekDay } from '@/engine/week/this-week';
+import { palette, radii, sessionTone, size, space } from '@/theme';
+import { weekday, weekdayLetter } from '@/wording/format';
+import { KIND_WORD, shortLength, trainingText } from '@/wording/training-week-text';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
+
+/** A lettered circle, ticked once it is run, with the session in words under it. */
+function DayCell({ date, training, isToday }: WeekDay & { isToday: boolean }): ReactElement {
+  const { kind = 'off', state = 'planned', minutes = 0 } = training ?? {};
+  const tone = kind === 'off' || state === 'gave-way' ? null : sessionTone[kind];
+  const struck = state === 'gave-way' && styles.struck;
+  return (
+    <>
+      <View
+        style={[
+          styles.circle,
+          tone && { backgroundColor: tone.background },
+          isToday && styles.today,
+        ]}
+      >
+        <AppText variant="control" color={tone?.color ?? palette.textMuted} maxScale={1.2}>
+          {weekdayLetter(date)}
+        </AppText>
+        {state === 'run' && (
+          <View style={styles.tick}>
+            <Icon name="checkmark-circle" size={16} color={palette.text} />
+          </View>
+        )}
+      </View>
+      {training && (
+        <AppText
+          testID={`training-${state}`}
+          variant="tag"
+          color={tone ? palette.textSoft : palette.textMuted}
+          maxScale={1}
+          style={struck}
+        >
+          {KIND_WORD[kind]}
+        </AppText>
+      )}
+      {minutes > 0 && (
+        <AppText variant="small" maxScale={1} style={struck}>
+          {shortLength(minutes)}
+        </AppText>
+      )}
+      {state === 'moved' && (
+        <AppText variant="small" color={palette.textSoft} maxScale={1}>
+          moved
+        </AppText>
+      )}
+    </>
+  );
+}
+
+interface Props {
+  days: readonly WeekDay[];
+  /** Each day's test id is this and its weekday. */
+  testID: string;
+  today?: DayNumber;
+  /** Days without a handler cannot be tapped. */
+  onPressOf?(date: DayNumber): (() => void) | null;
+}
+
+export function WeekRow({ days, testID, today, onPressOf }: Props): ReactElement {
+  return (
+    <View style={styles.row}>
+      {days.map(({ date, training }) => {
+        const onPress = onPressOf?.(date);
+        const props = {
+          testID: `${testID}-${weekday(date).toLowerCase()}`,
+          'aria-label': `${date === today ? 'Today' : weekday(date)}: ${training ? trainingText(training) : 'nothing'}`,
+          children: <DayCell date={date} training={training} isToday={date === today} />,
+        };
+        return onPress ? (
+          <Touchable key={date} onPress={onPress} style={styles.day} {...props} />
+        ) : (
+          <View
+            key={date}
+            accessible
+            role="img"
+            style={[styles.day, onPressOf && styles.faded]}
+            {...props}
+          />
+        );
+      })}
+    </View>
+  );
+}
+
+/** Seven thumb-sized days need this much, so what holds the row gives up its margins on a small phone. */
+export const WEEK_ROW_WIDTH = WEEK_DAYS * size.touch;
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -space.md },
+  day: { flex: 1, alignItems: 'center', minWidth: size.touch },
+  faded: { opacity: 0.35 },
+  circle: {
+    width: size.dayCircle,
+    height: size.dayCircle,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: space.xs,
+    borderRadius: radii.pill,
+    backgroundColor: palette.raised,
+  },
+  today: { borderWidth: 2, borderColor: palette.text },
+  tick: {
+    position: 'absolute',
+    right: -5,
+    top: -3,
+    borderRadius: radii.pill,
+    backgroundColor: palette.card,
+  },
+  struck: { textDecorationLine: 'line-through' },
+});
