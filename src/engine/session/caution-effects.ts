@@ -22,7 +22,7 @@ const ANY = Infinity;
 const EFFECTS: Record<Caution['kind'], Effect> = {
   'after-unwell':    { plannedMin: LONG, unplannedMin: SHORT, longRun: 'easy',      is: 'recovery' },
   'after-race':      { plannedMin: LONG, unplannedMin: SHORT, longRun: 'easy',      is: 'recovery' },
-  'after-injury':    { plannedMin: ANY,  unplannedMin: SHORT, longRun: 'easy',      is: 'recovery' },
+  'after-injury':    { plannedMin: LONG, unplannedMin: SHORT, longRun: 'easy',      is: 'recovery' },
   'back-from-break': { plannedMin: ANY,  unplannedMin: SHORT, longRun: 'easy',      is: 'recovery' },
   'body-signal':     { plannedMin: LONG, unplannedMin: SHORT, longRun: 'shortened', is: 'strain' },
   'low-week':        { plannedMin: LONG, unplannedMin: SHORT, longRun: 'shortened', is: 'strain' },
