@@ -105,10 +105,9 @@ function reasonText(guidance: Guidance): string {
     case 'taper':
       return `${cause}, so ease off.`;
     case 'steady':
-      return 'Quality waits for a Ready morning.';
+      return `${cause}, so run easy.`;
     case 'easy':
-      if (guidance.day.verdict.tier === 'rest')
-        return 'You feel good after a poor night, so keep it short.';
+      if (guidance.day.verdict.tier === 'rest') return 'You feel good, but the night was poor.';
       return `${kind === 'long' ? 'Shortened' : 'Eased'}, as not every signal is back to normal.`;
     case 'days-in-a-row':
       return `${cause}, which is plenty.`;

@@ -10,7 +10,14 @@ import { adjustmentOf, checkIn } from './check-in';
 import { comingBack } from './coming-back';
 import { doneEarly, doneOf, runDoneEarly } from './done';
 import { dayBeforeHard, daysInARow, loadRange, longestRun } from './limits';
-import { demandOf, easyRun, isQualityOrLong, sameOutline, specifiedOutline } from './outline';
+import {
+  demandOf,
+  easyRun,
+  isQualityOrLong,
+  isRunning,
+  sameOutline,
+  specifiedOutline,
+} from './outline';
 import { sessionFor, type Session } from './session';
 import type { Change, Reason, Step } from './step';
 import { taper } from './taper';
@@ -70,7 +77,8 @@ export function throughSteps(morning: Morning, [due, firstReason]: Change): Chan
   let [outline, reason, mostEased] = [due, firstReason, 0];
   for (const step of stepsFor(morning)) {
     const [next, why] = step(morning, outline, due) ?? [outline, reason];
-    const eased = demandOf(outline) - demandOf(next);
+    // Taking the run away is a bigger change than any that shortens it.
+    const eased = isRunning(next) ? demandOf(outline) - demandOf(next) : Infinity;
     if (!sameOutline(next, outline) && eased >= mostEased) [reason, mostEased] = [why, eased];
     outline = next;
   }

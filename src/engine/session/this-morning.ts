@@ -43,7 +43,9 @@ function columnOf(morning: Morning): Column {
 
 export const thisMorning: Step = (morning, outline) => {
   const column = columnOf(morning);
-  if (!morning.planned || !isRunning(outline)) return null;
+  // A steady morning only holds quality back. A caution does that too, and is the better reason.
+  const leftToCaution = column === 'steady' && morning.cautions.length > 0;
+  if (!morning.planned || !isRunning(outline) || leftToCaution) return null;
   const answer = TABLE[outline.kind][column](outline, morning.day.verdict.score ?? 0);
   return [answer, column === 'ready' ? { kind: 'planned' } : { kind: column }];
 };
