@@ -31,12 +31,15 @@ export function stepUpFrom(minutes: number): number {
 }
 
 /** Infinity when there are too few runs to tell. */
-export function runLimitOf({ habits, planned, comebacks }: Morning): number {
-  const limit = stepUpFrom(habits.longestRunMin);
+export function runLimitOf({ day, habits, planned, comebacks }: Morning): number {
+  const { longestRunMin } = habits;
+  // Good can keep a planned run on a Rest day, but that is no day for a new longest one.
+  const resting = planned && day.verdict.tier === 'rest';
+  const limit = resting ? floorTo(longestRunMin, RULE.stepMin) : stepUpFrom(longestRunMin);
   const floored = Math.max(limit, RULE.easy.shortMin);
   if (comebacks.length > 0) return floored;
   if (planned) return habits.recentRuns < RULES.habits.needsRuns ? Infinity : floored;
-  return habits.longestRunMin > 0 ? limit : Infinity;
+  return longestRunMin > 0 ? limit : Infinity;
 }
 
 export const longestRun: Step = (morning, outline) =>
