@@ -4,6 +4,7 @@ import type { Guidance } from '@/engine/guidance';
 import { hasRatio, usualWeekProgress } from '@/engine/load/outlook';
 import { RULES } from '@/engine/rules';
 import { isAilment } from '@/engine/runner';
+import { isRunning } from '@/engine/session/outline';
 import { taperFor } from '@/engine/session/taper';
 import { WEEK_DAYS } from '@/engine/support/calendar';
 import { sum } from '@/engine/support/stats';
@@ -77,6 +78,14 @@ export function lightOnPurpose(guidance: Guidance): string | null {
   return comebacks.length > 0 ? 'in a return' : null;
 }
 
+/** The load is above a usual week that time off has lowered. */
+export function isRebuilding({ day, timeOff }: Guidance): boolean {
+  return (
+    statusOf('load', day) === 'bad' &&
+    timeOff.some(({ from, backOn }) => backOn !== null && backOn - from >= WEEK_DAYS)
+  );
+}
+
 export function loadStory(guidance: Guidance): LoadStory {
   const { day, past, load } = guidance;
   const usual = day.baseline.usualWeekLoad;
@@ -111,6 +120,11 @@ export function loadStory(guidance: Guidance): LoadStory {
   const usually =
     Math.round(usualRunningMin ?? 0) > 0 ? `; usually ${duration(usualRunningMin ?? 0)}` : '';
   const sentence = `${running} in 7 days${usually}.`;
+  if (isRebuilding(guidance))
+    return {
+      headline: 'Building back after time off',
+      sentence: `${sentence} That counts your time off.`,
+    };
   const cause = lightOnPurpose(guidance);
   return cause
     ? { headline: `Light, as expected ${cause}`, sentence: `${sentence} Less is right ${cause}.` }
@@ -125,11 +139,11 @@ export function tomorrowsLoad({ day, load: { tomorrow } }: Guidance): Guidance['
 /** Today's session is what would leave tomorrow's 7 days above the range. */
 export function goesAbove(guidance: Guidance): boolean {
   const forecast = tomorrowsLoad(guidance);
-  const walk = guidance.recommendation.session.outline.kind === 'walk';
   return (
     forecast !== null &&
     forecast.withSession &&
-    !walk &&
+    isRunning(guidance.recommendation.session.outline) &&
+    !isRebuilding(guidance) &&
     loadPosition(forecast.load, forecast.usual) === 'above'
   );
 }

@@ -68,14 +68,17 @@ function runsWithin({ day, efforts }: Training, days: number): Effort[] {
   return efforts.filter((each) => day.date - each.date <= days && isRun(each));
 }
 
+/** An unknown day is not a zero. Under a week is not scaled up, since it may hold all of that week. */
+function weekly({ past }: Training, days: number, amountOf: (day: Day) => number): number {
+  const known = past.slice(0, days).filter(hasKnownWorkouts);
+  return exact(sum(known.map(amountOf)) / Math.max(1, known.length / WEEK_DAYS));
+}
+
 export function recentRunning(training: Training): RecentRunning {
   const runs = runsWithin(training, RULE.recentDays);
-  // An unknown day is not a zero. Under a week is not scaled up, since it may be all of that week.
-  const days = training.past.slice(0, RULE.recentDays).filter(hasKnownWorkouts);
-  const weeks = Math.max(1, days.length / WEEK_DAYS);
   return {
-    weeklyMin: exact(sum(days.map(runningMinutes)) / weeks),
-    runDaysAWeek: Math.round(days.filter(isRunDay).length / weeks),
+    weeklyMin: weekly(training, RULE.recentDays, runningMinutes),
+    runDaysAWeek: Math.round(weekly(training, RULE.days, (day) => Number(isRunDay(day)))),
     recentRuns: runs.length,
     longestRunMin: Math.max(0, ...minutesOf(runs.filter(isTrainingRun))),
   };

@@ -33,10 +33,10 @@ export function hasRatio(usual: number | null): usual is number {
 }
 
 /** What today can add before tomorrow's 7 days go above the range; Infinity if that is unknown. */
-export function spareLoad({ day, past }: Morning): number {
+export function spareLoad({ day, past }: Morning, leastUsual: number): number {
   const usual = day.baseline.usualWeekLoad === null ? null : usualWeek([day].concat(past));
   return hasRatio(usual)
-    ? balancedRange(usual)[1] - totalLoad(past.slice(0, WEEK_DAYS - 1))
+    ? balancedRange(Math.max(usual, leastUsual))[1] - totalLoad(past.slice(0, WEEK_DAYS - 1))
     : Infinity;
 }
 

@@ -17,6 +17,7 @@ import {
 import { plannedOn } from './plan';
 import { lengthOf, sessionFor, sessionLoad } from './session';
 import type { Step } from './step';
+import { usualBeforeTimeOff } from './time-off';
 
 const { session: RULE } = RULES;
 
@@ -55,7 +56,7 @@ export function atMost(morning: Morning, run: SessionOutline, minutes: number): 
 
 /** The test for whether a session keeps tomorrow's 7 days from going above the range. */
 export function fitsLoadRange(morning: Morning): (outline: SessionOutline) => boolean {
-  const spare = spareLoad(morning);
+  const spare = spareLoad(morning, usualBeforeTimeOff(morning));
   return (outline) => exact(sessionLoad(sessionFor(morning, outline), morning.habits) - spare) <= 0;
 }
 

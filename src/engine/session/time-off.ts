@@ -10,11 +10,16 @@ import { clamp, exact } from '../support/stats';
 
 const { timeOff: RULE } = RULES;
 
+/** After the first run back. It covers the longest return, and all the days behind the usual week. */
+const REMEMBERED_DAYS = RULE.returnDays.break[1];
+
 export interface TimeOff {
   cause: 'break' | 'injury' | 'illness';
   from: DayNumber;
   /** The first day of the return; null while the time off lasts. */
   backOn: DayNumber | null;
+  /** The usual week's load before it. */
+  usualLoad?: number | null;
 }
 
 export interface Comeback extends TimeOff {
@@ -62,7 +67,7 @@ function breakFrom({ date, lastRun }: Day, past: Past, returning: boolean): DayN
   return Math.min(stopped ? lastRun.date + 1 : Infinity, slowed ? date - RULE.breakDays : Infinity);
 }
 
-/** From yesterday morning's breaks and injuries to this morning's: those that last, or whose return does. */
+/** From yesterday morning's breaks and injuries to this morning's. */
 export function timeOffOn(
   day: Day,
   past: Past,
@@ -75,15 +80,20 @@ export function timeOffOn(
   const isBack = ranYesterday && !spellOn(injuries, date - 1);
   const all = before
     .map((off) => (off.backOn === null && isBack ? { ...off, backOn: date - 1 } : off))
-    .filter((off) => isUnderWay(comebackOn(off, date)));
+    .filter(({ backOn }) => date - (backOn ?? date) < REMEMBERED_DAYS);
   const returns = all.filter(({ backOn }) => backOn !== null);
   const lasting = all.find(({ backOn }) => backOn === null);
 
+  const { usualWeekLoad: usualLoad } = day.baseline;
   const injury = spellOn(injuries, date);
   if (injury)
-    return [...returns, { cause: 'injury', from: lasting?.from ?? injury.from, backOn: null }];
-  const from = lasting || day.workoutsHidden ? Infinity : breakFrom(day, past, returns.length > 0);
-  return from === Infinity ? all : [...returns, { cause: 'break', from, backOn: null }];
+    return [
+      ...returns,
+      { from: injury.from, backOn: null, usualLoad, ...lasting, cause: 'injury' },
+    ];
+  const returning = returns.some((off) => isUnderWay(comebackOn(off, date)));
+  const from = lasting || day.workoutsHidden ? Infinity : breakFrom(day, past, returning);
+  return from === Infinity ? all : [...returns, { cause: 'break', from, backOn: null, usualLoad }];
 }
 
 /** Takes days newest first, from today. */
@@ -94,18 +104,29 @@ export function timeOffOf(days: readonly Day[], runner: Runner): TimeOff[] {
   );
 }
 
-/** An illness ends when the runner says so, not with a run. */
-function illnessReturns({ day: { date }, runner }: Pick<Morning, 'day' | 'runner'>): Comeback[] {
-  return runner.illnesses
+/** Every return under way, the one that asks for most care first. */
+export function comebacksOf({
+  day,
+  runner,
+  timeOff,
+}: Pick<Morning, 'day' | 'runner' | 'timeOff'>): Comeback[] {
+  // An illness ends when the runner says so, not with a run.
+  const illnesses = runner.illnesses
     .filter(({ until }) => until !== null)
-    .map(({ from, until }) => comebackOn({ cause: 'illness', from, backOn: until }, date))
-    .filter(isUnderWay);
+    .map(({ from, until }): TimeOff => ({ cause: 'illness', from, backOn: until }));
+  return [...timeOff, ...illnesses]
+    .map((off) => comebackOn(off, day.date))
+    .filter(isUnderWay)
+    .sort((a, b) => Number(b.half === 'first') - Number(a.half === 'first') || b.days - a.days);
 }
 
-/** Every return under way, the one that asks for most care first. */
-export function comebacksOf(morning: Pick<Morning, 'day' | 'runner' | 'timeOff'>): Comeback[] {
-  return morning.timeOff
-    .map((off) => comebackOn(off, morning.day.date))
-    .concat(illnessReturns(morning))
-    .sort((a, b) => Number(b.half === 'first') - Number(a.half === 'first') || b.days - a.days);
+/**
+ * Time off drags the usual week down, and a range around that would shrink the very return. So the
+ * week from before stands in for it, or none does after so long that it has been lost. 0 without any.
+ */
+export function usualBeforeTimeOff({ day, timeOff }: Morning): number {
+  const usuals = timeOff.map(({ from, backOn, usualLoad }) =>
+    (backOn ?? day.date) - from > RULE.returnDays.break[1] ? Infinity : (usualLoad ?? 0),
+  );
+  return Math.max(0, ...usuals);
 }
