@@ -5,8 +5,7 @@ import { isAilment } from '../runner';
 import type { Race } from '../runner';
 import { WEEK_DAYS, type DayNumber } from '../support/calendar';
 import { present } from '../support/collections';
-import { hasNormalSignals } from '../verdict/verdict';
-import { isRecovery, showsStrain } from './caution-effects';
+import { showsStrain } from './caution-effects';
 import { otherLongRunOf } from './choice';
 import type { DayAhead, Forecast } from './forecast';
 import { fitsLoadRange, stepUpFrom } from './limits';
@@ -108,10 +107,12 @@ export function moveOf(morning: Morning, { session }: Recommendation, forecast: 
 }
 
 /** The next planned session that the days before it leave standing, the biggest kind first. */
-function nextPlanned(forecast: Forecast): DayAhead | undefined {
+function nextPlanned({ comebacks }: Morning, forecast: Forecast): DayAhead | undefined {
   const own = forecast
     .slice(0, WEEK_DAYS - 1)
     .filter(({ morning, recommendation }) => morning.planned && recommendation.movedFrom === null);
+  // Early in a return, the next run is as far as anyone should look.
+  if (comebacks[0]?.half === 'first') return own.find((each) => kindOn(each) === 'easy');
   return ['long', 'quality', 'easy']
     .map((kind) => own.find((each) => kindOn(each) === kind))
     .find(present);
@@ -132,13 +133,13 @@ export function keepOf(morning: Morning, recommendation: Recommendation, forecas
       : { kind: 'short-runs', lastDay: recovery.lastDay };
 
   const strained = cautions.some(showsStrain) || day.verdict.tier === 'rest';
-  const next = nextPlanned(forecast);
+  const next = nextPlanned(morning, forecast);
   if (next)
     return {
       kind: 'planned',
       session: next.recommendation.session,
       date: next.morning.day.date,
-      ifRecovered: strained || !hasNormalSignals(day),
+      ifRecovered: strained || (day.verdict.score ?? Infinity) < RULES.session.steadyFromScore,
     };
   if (strained) return { kind: 'resting' };
   if (morning.comebacks.length > 0) return { kind: 'building' };
