@@ -85,12 +85,22 @@ function notYet(morning: Morning): Move {
   return { kind: 'not-yet', session, needsMin };
 }
 
-export function moveOf(morning: Morning, { session }: Recommendation, forecast: Forecast): Move {
+export function moveOf(
+  morning: Morning,
+  { session, done }: Recommendation,
+  forecast: Forecast,
+): Move {
   const { day, planned, cautions } = morning;
   const [{ morning: tomorrow }] = forecast;
   if (movesNothing(morning) || movesNothing(tomorrow)) return { kind: 'paused' };
 
-  const sessions = WAITING_KINDS.map((kind) => waitingOn(tomorrow, kind))
+  const lapsing =
+    longRunHeldBy(morning) && session.outline.kind !== 'long' && done.length === 0
+      ? waitingOn(morning, 'long')
+      : null;
+  const sessions = WAITING_KINDS.map(
+    (kind) => waitingOn(tomorrow, kind) ?? (kind === 'long' ? lapsing : null),
+  )
     .filter(present)
     .map((waiting) => landingOf(morning, waiting, forecast))
     // One that has nowhere to go is mentioned on the day that it gives way, and then let go.
