@@ -6,6 +6,7 @@ import { RULES } from '@/engine/rules';
 import { isAilment } from '@/engine/runner';
 import { isRunning } from '@/engine/session/outline';
 import { taperFor } from '@/engine/session/taper';
+import { isRebuilding } from '@/engine/session/time-off';
 import { WEEK_DAYS } from '@/engine/support/calendar';
 import { sum } from '@/engine/support/stats';
 import { usualWeekSums } from '@/engine/verdict/baseline';
@@ -76,14 +77,6 @@ export function lightOnPurpose(guidance: Guidance): string | null {
   if (efforts.some(({ raceSized, date }) => raceSized && day.date - date <= sinceDays))
     return 'after a race';
   return comebacks.length > 0 ? 'in a return' : null;
-}
-
-/** The load is above a usual week that time off has lowered. */
-export function isRebuilding({ day, timeOff }: Guidance): boolean {
-  return (
-    statusOf('load', day) === 'bad' &&
-    timeOff.some(({ from, backOn }) => backOn !== null && backOn - from >= WEEK_DAYS)
-  );
 }
 
 export function loadStory(guidance: Guidance): LoadStory {

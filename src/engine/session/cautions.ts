@@ -9,7 +9,7 @@ import { clamp, exact, median } from '../support/stats';
 import { localDay } from '../support/time-zones';
 import { baselineValues, hrvLike, restingLike } from '../verdict/baseline';
 import { costsOf, type CoSignal } from '../verdict/verdict';
-import type { Comeback } from './time-off';
+import { isRebuilding, type Comeback } from './time-off';
 
 const { caution: RULE } = RULES;
 
@@ -85,13 +85,15 @@ function longerMedian(values: readonly number[]): number | null {
   return values.length >= RULE.medianNeeds ? median(values) : null;
 }
 
-function bodySignal({ day, past }: Morning): Caution | null {
+function bodySignal(morning: Morning): Caution | null {
+  const { day, past } = morning;
   const { hrv, restingHr, sleep } = day;
   const usualResting = restingHr && longerMedian(baselineValues(past, restingLike(day), Infinity));
   const usualHrv =
     hrv && (longerMedian(baselineValues(past, hrvLike(day), Infinity)) ?? day.baseline.hrvMean);
   const overBpm = restingHr && usualResting !== null ? exact(restingHr.value - usualResting) : 0;
-  const costs = costsOf(day);
+  // Coming back always reads as a spike, which says nothing about the body.
+  const costs = costsOf(day).filter((signal) => signal !== 'load' || !isRebuilding(morning));
 
   const signs = new Map<string, BodySign>();
   for (const signal of costs)

@@ -5,8 +5,9 @@ import type { Morning } from '../morning';
 import { isRunDay, runningMinutes } from '../readings/workouts';
 import { RULES } from '../rules';
 import { spellOn, type Runner } from '../runner';
-import type { DayNumber } from '../support/calendar';
+import { WEEK_DAYS, type DayNumber } from '../support/calendar';
 import { clamp, exact } from '../support/stats';
+import { statusOf } from '../verdict/verdict';
 
 const { timeOff: RULE } = RULES;
 
@@ -129,4 +130,12 @@ export function usualBeforeTimeOff({ day, timeOff }: Morning): number {
     (backOn ?? day.date) - from > RULE.returnDays.break[1] ? Infinity : (usualLoad ?? 0),
   );
   return Math.max(0, ...usuals);
+}
+
+/** The load is above a usual week that a week or more of time off has lowered. */
+export function isRebuilding({ day, timeOff }: Morning): boolean {
+  return (
+    statusOf('load', day) === 'bad' &&
+    timeOff.some(({ from, backOn }) => backOn !== null && backOn - from >= WEEK_DAYS)
+  );
 }
