@@ -31,7 +31,9 @@ const TOWARD_PLAN: Record<Column, Column> = {
 /** One night's HRV is noisy, and the runner's word is evidence too. Two Rest nights are no noise. */
 export function goodCounts({ day, past, feeling, cautions }: Morning): boolean {
   const secondRest = day.verdict.tier === 'rest' && past[0]?.verdict.tier === 'rest';
-  return feeling === 'good' && cautions.length === 0 && !secondRest;
+  // Two quality days are an ordinary week for many, and bear on nothing but a third.
+  const cautioned = cautions.some(({ kind }) => kind !== 'enough-quality');
+  return feeling === 'good' && !cautioned && !secondRest;
 }
 
 function columnOf(morning: Morning): Column {
