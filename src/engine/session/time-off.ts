@@ -68,6 +68,18 @@ function breakFrom({ date, lastRun }: Day, past: Past, returning: boolean): DayN
   return Math.min(stopped ? lastRun.date + 1 : Infinity, slowed ? date - RULE.breakDays : Infinity);
 }
 
+function firstRunBack(
+  { backOn }: TimeOff,
+  { date, lastRun }: Day,
+  injuries: Runner['injuries'],
+): DayNumber | null {
+  // One holiday jog, with no other run in the week after it, began no return.
+  if (backOn !== null) return backOn === lastRun?.date && date - backOn > WEEK_DAYS ? null : backOn;
+  // With no run ever in Health, or workouts hidden, the first run back would never be seen.
+  const ranYesterday = lastRun === null || lastRun.date === date - 1;
+  return ranYesterday && !spellOn(injuries, date - 1) ? date - 1 : null;
+}
+
 /** From yesterday morning's breaks and injuries to this morning's. */
 export function timeOffOn(
   day: Day,
@@ -75,12 +87,9 @@ export function timeOffOn(
   { injuries }: Runner,
   before: readonly TimeOff[],
 ): TimeOff[] {
-  const { date, lastRun } = day;
-  // With no run ever in Health, or workouts hidden, the first run back would never be seen.
-  const ranYesterday = lastRun === null || lastRun.date === date - 1;
-  const isBack = ranYesterday && !spellOn(injuries, date - 1);
+  const { date } = day;
   const all = before
-    .map((off) => (off.backOn === null && isBack ? { ...off, backOn: date - 1 } : off))
+    .map((off) => ({ ...off, backOn: firstRunBack(off, day, injuries) }))
     .filter(({ backOn }) => date - (backOn ?? date) < REMEMBERED_DAYS);
   const returns = all.filter(({ backOn }) => backOn !== null);
   const lasting = all.find(({ backOn }) => backOn === null);
