@@ -1,5 +1,5 @@
 import { moveText } from '@/wording/days-ahead-text';
-import { whyText } from '@/wording/recommendation-text';
+import { whyText } from '@/wording/reason-text';
 import { diary, guide, type Entry } from '../support/diary';
 
 describe('Move', () => {
@@ -12,11 +12,11 @@ describe('Move', () => {
   const [READY, EASY] = [{ hrv: 70 }, { hrv: 50 }];
   const fromOf = (entries: any, choices = {}) => {
     const why = whyText(week({ ...entries, 0: READY }, choices));
-    return /^Moved from (\w+)/.exec(why)?.[1] ?? null;
+    return /^Moved from (?:last )?(\w+)/.exec(why)?.[1] ?? null;
   };
 
   test('a moved session comes back on the next Ready day, once', () => {
-    expect(fromOf({ [-1]: EASY })).toBe('Tuesday');
+    expect(fromOf({ [-1]: EASY })).toBe('yesterday');
     expect(fromOf({ [-3]: EASY, [-2]: EASY, [-1]: EASY })).toBe('Sunday');
     expect(fromOf({ [-3]: EASY, [-2]: READY })).toBeNull();
   });
@@ -39,9 +39,8 @@ describe('Move', () => {
       [-1]: { hrv: 65, sleep: 290, run: 43, reserve: 0.73 },
       0: READY,
     });
-    expect(guidance.recommendation).toMatchObject({
-      reason: { caution: { kind: 'hard-yesterday' } },
-      movedFrom: null,
+    expect(guidance).toMatchObject({
+      recommendation: { reason: { caution: { kind: 'hard-yesterday' } }, movedFrom: null },
       move: { kind: 'nothing' },
     });
   });
@@ -51,7 +50,8 @@ describe('Move', () => {
     expect(moveText(week({ 0: EASY }))).toBe(
       'The 6 × 1 min intervals, to tomorrow if you are Ready.',
     );
-    expect(moveText(week({ 0: { ...EASY, run: 100 } }))).toContain('to Friday');
+    // Tomorrow follows a hard day, and Friday would be this runner's third in a row.
+    expect(moveText(week({ 0: { ...EASY, run: 100 } }))).toContain('to Saturday');
     expect(moveText(week({ 0: EASY, [-3]: quality, [-1]: quality }))).toBe(
       'Nothing. Quality fits again from Sunday.',
     );
@@ -67,7 +67,11 @@ describe('Move', () => {
   test('after three Rest days it names the first day that they no longer caution', () => {
     const REST = { sleep: 400, rhr: 70, hrv: 45 };
     const samples = (today: number) =>
-      diary(-30, (offset) => (offset > today ? READY : offset > today - 3 && REST));
+      diary(-30, (offset) => ({
+        run: offset <= today - 3 ? 45 : 0,
+        reserve: 0.6,
+        ...(offset > today ? READY : offset > today - 3 && REST),
+      }));
     expect(moveText(guide(samples(0)))).toContain('to Saturday if you are Ready');
     const leads = [-1, -2, -3].map(
       (today) => guide(samples(today)).recommendation.session.outline.kind,

@@ -48,8 +48,11 @@ test('the first morning of the cold is a day off, and no morning of it promises 
 });
 
 test('during the break nothing is moved', () => {
-  for (const { recommendation } of morningsOn([FIRST_DAY_BACK - 3]))
-    expect(recommendation).toMatchObject({ move: { kind: 'paused' }, movedFrom: null });
+  for (const guidance of morningsOn([FIRST_DAY_BACK - 3]))
+    expect(guidance).toMatchObject({
+      move: { kind: 'paused' },
+      recommendation: { movedFrom: null },
+    });
 });
 
 test('no morning gives an order, blames, or speaks of injury', () => {

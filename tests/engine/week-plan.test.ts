@@ -1,12 +1,10 @@
 /** The runner's own week. Today is a Wednesday. */
-import { outlineKey } from '@/engine/session/outline';
-import { weekdayOf } from '@/engine/support/calendar';
-import { learnedWeek } from '@/engine/week/learned-week';
-import { thisWeek } from '@/engine/week/this-week';
+import { weekDays } from '@/engine/week/this-week';
 import { keepText, moveText } from '@/wording/days-ahead-text';
 import { loadStatus } from '@/wording/load-text';
-import { whyText } from '@/wording/recommendation-text';
-import { diary, guide, TODAY, weekFrom, type Entry } from '../support/diary';
+import { whyText } from '@/wording/reason-text';
+import { ifGoodText } from '@/wording/recommendation-text';
+import { diary, guide, sessionOf, weekFrom, type Entry } from '../support/diary';
 
 /** On a flat 50 ms, whose SD counts as 1. */
 const MORNINGS = {
@@ -22,8 +20,6 @@ function morning(week: string, entries: Record<number, Entry>, said = {}) {
   return guide(samples, said, { week: weekFrom(week) });
 }
 
-const nameOf = ({ recommendation: { session } }: any) =>
-  `${session.outline.kind} ${session.durationMin ?? ''}`.trim();
 const wednesday = (day: string) => `off off ${day} off off off off`;
 
 test.each([
@@ -36,23 +32,37 @@ test.each([
   'a planned %s on a Ready, steady, unsteady, Rest and verdictless morning',
   (planned, expected) => {
     expect(
-      Object.values(MORNINGS).map((today) => nameOf(morning(wednesday(planned), { 0: today }))),
+      Object.values(MORNINGS).map((today) => sessionOf(morning(wednesday(planned), { 0: today }))),
     ).toEqual(expected);
   },
 );
 
-test('Good confirms a planned quality session on a steady morning, and on no other', () => {
-  const good = (today: Entry, more = {}) =>
-    nameOf(morning(wednesday('quality-60'), { 0: today, ...more }, { 0: { feeling: 'good' } }));
-  expect([MORNINGS.steady, MORNINGS.none, MORNINGS.unsteady].map((today) => good(today))).toEqual([
-    'quality 60',
-    'quality 60',
-    'easy 30',
-  ]);
-  expect(good(MORNINGS.steady, { [-1]: { run: 100 } })).toBe('easy 60');
-  expect(whyText(morning(wednesday('quality-60'), {}))).toBe(
-    'Nothing is outside your normal range. Tap Good to confirm your quality session.',
+describe('Good', () => {
+  const good = (planned: string, today: Entry, more = {}) =>
+    sessionOf(morning(wednesday(planned), { 0: today, ...more }, { 0: { feeling: 'good' } }));
+
+  test.each([
+    ['easy-60', ['easy 60', 'easy 60', 'easy 60', 'easy 30', 'easy 60']],
+    ['quality-60', ['quality 60', 'quality 60', 'easy 60', 'easy 30', 'quality 60']],
+    ['long-120', ['long 120', 'long 120', 'long 120', 'long 80', 'long 120']],
+  ])('moves each morning one column toward a planned %s', (planned, expected) =>
+    expect(Object.values(MORNINGS).map((today) => good(planned, today))).toEqual(expected),
   );
+
+  test('moves nothing under a caution, or on a second Rest day', () => {
+    expect(good('quality-60', MORNINGS.steady, { [-1]: { run: 100 } })).toBe('easy 60');
+    expect(good('long-120', MORNINGS.rest, { [-1]: { hrv: 49, sleep: 400 } })).toBe('walk 30');
+  });
+
+  test('is pointed out only when it would change the session', () => {
+    const hint = (planned: string, entries = {}) =>
+      ifGoodText(morning(wednesday(planned), entries));
+    expect([hint('quality-60'), hint('long-120', { 0: MORNINGS.rest })]).toEqual([
+      'Tap Good for 6 × 1 min intervals.',
+      'Tap Good for an 80 min long run.',
+    ]);
+    expect([hint('easy-60'), hint('quality-60', { [-1]: { run: 100 } })]).toEqual([null, null]);
+  });
 });
 
 test.each([
@@ -66,32 +76,47 @@ test.each([
 });
 
 test('a body signal shortens a long run, whatever the verdict', () => {
-  expect(nameOf(morning(wednesday('long-120'), { 0: { hrv: 60, sleep: 280 } }))).toBe('long 80');
+  expect(sessionOf(morning(wednesday('long-120'), { 0: { hrv: 60, sleep: 280 } }))).toBe('long 80');
 });
 
-test('after a race no run is over 45 min, the first two days are walks, and nothing moves', () => {
+test('after a race no run is over 45 min, the first three days are walks, and nothing moves', () => {
   const after = (days: number) =>
     morning(wednesday('long-120'), { [-days]: { run: 210, reserve: 0.8 } });
-  expect([2, 3].map((days) => nameOf(after(days)))).toEqual(['walk 20', 'easy 45']);
-  expect([moveText(after(3)), keepText(after(3))]).toEqual([
+  expect([3, 4].map((days) => sessionOf(after(days)))).toEqual(['walk 20', 'easy 45']);
+  expect([moveText(after(4)), keepText(after(4))]).toEqual([
     'Nothing needs making up.',
-    'Runs easy and at most 45 min, through Thu 25 Jun.',
+    'Runs easy and at most 45 min, through next Wednesday.',
   ]);
 });
 
-test('the specification’s session is always among the options', () => {
-  const { options, specified } = morning(wednesday('off'), { 0: MORNINGS.ready }).recommendation;
-  expect(options.map(({ outline }) => outlineKey(outline))).toContain(
-    outlineKey(specified!.outline),
-  );
+test('the plan is never cut to fit the range, and the card says when it goes above', () => {
+  const samples = diary(-45, (offset) => ({ hrv: 50, run: offset % 7 === -3 ? 120 : 0 }));
+  const guidance = guide(samples, {}, { week: weekFrom(wednesday('easy-60')) });
+  expect([sessionOf(guidance), loadStatus(guidance)]).toEqual([
+    'easy 60',
+    'Load 1.00× now, above range tomorrow',
+  ]);
 });
 
-test('the plan is never cut to fit the range, and the card says when it goes above', () => {
-  const samples = diary(-45, (offset) => ({ hrv: 50, run: offset < 0 ? 20 : 0 }));
-  const guidance = guide(samples, {}, { week: weekFrom(wednesday('long-120')) });
-  expect([nameOf(guidance), loadStatus(guidance)]).toEqual([
-    'long 120',
-    'Load 1.00×, balanced; this goes above your range tomorrow',
+test.each(['intervals', 'tempo'])('planned %s keep their length, however short', (qualityPref) => {
+  for (const minutes of [10, 15, 20, 25]) {
+    const told = { qualityPref, week: weekFrom(wednesday(`quality-${minutes}`)) };
+    const { session } = guide(diary(-7, { 0: { hrv: 60 } }), {}, told).recommendation;
+    expect(session.durationMin).toBe(minutes);
+    expect(Math.min(session.blocks[0]!.minutes, session.blocks[2]!.minutes)).toBeGreaterThanOrEqual(
+      2,
+    );
+  }
+});
+
+test('a day of another sport suggests no run, is never a day off, and takes no moved session', () => {
+  const on = (today: Entry) =>
+    morning('off long-120 other off off off off', { [-1]: MORNINGS.rest, 0: today });
+  expect(
+    [MORNINGS.ready, { hrv: 45 }].map(on).map((each) => [sessionOf(each), whyText(each)]),
+  ).toEqual([
+    ['other', 'No run in your plan.'],
+    ['other', 'Your body is still recovering, so keep it gentle.'],
   ]);
 });
 
@@ -100,9 +125,12 @@ describe('a quality session that gave way', () => {
 
   test('leads on a Ready, planned-easy day, and the week card shows both ends', () => {
     const guidance = morning(WEEK, { 0: MORNINGS.ready });
-    expect([nameOf(guidance), whyText(guidance)]).toEqual(['quality 50', 'Moved from Tuesday.']);
+    expect([sessionOf(guidance), whyText(guidance)]).toEqual([
+      'quality 50',
+      'Moved from yesterday.',
+    ]);
     expect(
-      thisWeek(guidance).map(({ training }) => training && `${training.kind} ${training.state}`),
+      weekDays(guidance).map(({ training }) => training && `${training.kind} ${training.state}`),
     ).toEqual([
       null,
       'quality gave-way',
@@ -116,9 +144,9 @@ describe('a quality session that gave way', () => {
 
   test('waits otherwise, and Move and Keep name real things', () => {
     const guidance = morning(WEEK, {});
-    expect([nameOf(guidance), moveText(guidance), keepText(guidance)]).toEqual([
+    expect([sessionOf(guidance), moveText(guidance), keepText(guidance)]).toEqual([
       'easy 40',
-      'Tuesday’s intervals, to tomorrow if you are Ready.',
+      'Yesterday’s intervals, to tomorrow if you are Ready.',
       'Sunday’s long run, 2 h 10.',
     ]);
   });
@@ -139,16 +167,32 @@ describe('a quality session that gave way', () => {
       { [-5]: { feeling: 'unwell' }, [-4]: { feeling: 'good' } },
     ],
   ])('does not lead when %s', (_, week, entries, said) =>
-    expect(nameOf(morning(week, { ...entries, 0: MORNINGS.ready }, said))).toBe('easy 40'),
+    expect(sessionOf(morning(week, { ...entries, 0: MORNINGS.ready }, said))).toBe('easy 40'),
   );
 
+  test('is told from its namesake in another week', () => {
+    expect(moveText(morning('off off off easy-40 off off quality-50', {}))).toMatch(
+      /^Last Sunday’s/,
+    );
+    expect(moveText(morning('easy-40 off quality-50 off off off off', {}))).toMatch(
+      /to next Monday/,
+    );
+  });
+
+  test('does not come back after an illness', () => {
+    const said = { [-4]: { feeling: 'unwell' }, [-3]: { feeling: 'good' } };
+    expect(
+      sessionOf(morning('off off easy-40 off quality-50 off off', { 0: MORNINGS.ready }, said)),
+    ).toBe('easy 40');
+  });
+
   test('waits six days', () => {
-    expect(nameOf(morning('off off easy-40 quality-50 off off off', { 0: MORNINGS.ready }))).toBe(
-      'easy 40',
-    );
-    expect(nameOf(morning('off off easy-40 off quality-50 off off', { 0: MORNINGS.ready }))).toBe(
-      'quality 50',
-    );
+    expect(
+      sessionOf(morning('off off easy-40 quality-50 off off off', { 0: MORNINGS.ready })),
+    ).toBe('easy 40');
+    expect(
+      sessionOf(morning('off off easy-40 off quality-50 off off', { 0: MORNINGS.ready })),
+    ).toBe('quality 50');
   });
 });
 
@@ -157,53 +201,46 @@ describe('a long run that gave way', () => {
     morning(week, { [-ago]: { hrv: 50, sleep: 400, rhr: 60 }, 0: today });
 
   test('leads on a planned-easy day for two days', () => {
-    expect(nameOf(after('long-120 off easy-40 off off off off', 2))).toBe('long 120');
-    expect(nameOf(after('off off easy-40 off off off long-120', 3))).toBe('easy 40');
+    expect(sessionOf(after('long-120 off easy-40 off off off off', 2))).toBe('long 120');
+    expect(sessionOf(after('off off easy-40 off off off long-120', 3))).toBe('easy 40');
   });
 
   test('is only offered on a planned day off', () => {
-    const guidance = after('off long-120 off off off off off', 1);
-    expect(nameOf(guidance)).toBe('off');
-    expect(guidance.recommendation.options.map(({ outline }) => outlineKey(outline))).toContain(
-      'long-120',
+    expect(sessionOf(after('off long-120 off off off off off', 1))).toBe('off');
+    expect(moveText(morning(wednesday('long-120'), { 0: MORNINGS.rest }))).toBe(
+      'Today’s long run, to tomorrow only if you want it.',
     );
+  });
+
+  test('says why when it is withheld', () => {
+    expect(
+      moveText(after('long-120 off easy-40 off off off off', 2, { hrv: 60, sleep: 280 })),
+    ).toBe('Nothing: Monday’s long run is let go. You slept 4 h 40.');
+  });
+
+  test('is still called moved and long when it is shortened', () => {
+    const runs = Object.fromEntries([-12, -10, -8, -6].map((offset) => [offset, { run: 60 }]));
+    const entries = { ...runs, [-1]: MORNINGS.rest, 0: { run: 70 } };
+    const guidance = morning('off long-120 easy-40 off off off off', entries);
+    expect([sessionOf(guidance), weekDays(guidance)[2].training?.kind]).toEqual([
+      'long 70',
+      'long',
+    ]);
+    expect(whyText(guidance)).toMatch(/^Moved from yesterday. Your longest recent run is 1 h/);
+  });
+
+  test('is never booked on the same day as moved intervals, and Keep promises none that it spoils', () => {
+    const both = morning('off quality-50 long-120 easy-40 off easy-40 off', { 0: MORNINGS.rest });
+    expect(moveText(both)).toBe(
+      'Today’s long run, to tomorrow unless it is a Rest day. Yesterday’s intervals, to Saturday if you are Ready.',
+    );
+    const spoilt = morning('off off long-120 easy-40 quality-50 off off', { 0: MORNINGS.rest });
+    expect(keepText(spoilt)).toBe('Friday’s easy run, 50 min, if you have recovered.');
   });
 
   test('does not lead on a Rest day', () => {
-    expect(nameOf(after('off long-120 easy-40 off off off off', 1, MORNINGS.rest))).toBe('walk 30');
-  });
-});
-
-describe('the learned week', () => {
-  const USUAL: Entry[] = [
-    {},
-    { run: 58, reserve: 0.82 },
-    { run: 44, reserve: 0.6 },
-    {},
-    { run: 41, reserve: 0.6 },
-    {},
-    { run: 112, reserve: 0.62 },
-  ];
-  const learn = (first: number, change: (offset: number) => Entry | false = () => false) =>
-    learnedWeek(
-      guide(diary(first, (offset) => change(offset) || USUAL[weekdayOf(TODAY + offset)])),
+    expect(sessionOf(after('off long-120 easy-40 off off off off', 1, MORNINGS.rest))).toBe(
+      'walk 30',
     );
-  const WEEK = weekFrom('off quality-60 easy-45 off easy-40 off long-110');
-
-  test('needs four whole weeks with a run', () => {
-    expect([learn(-23), learn(-30), learn(-80)]).toEqual([null, WEEK, WEEK]);
-  });
-
-  test('takes a day that had a run in half of the weeks', () => {
-    const mondays = (weeks: number) =>
-      learn(-80, (offset) => offset % 7 === -2 && offset >= -2 - 7 * weeks && { run: 30 })![0];
-    expect([mondays(3), mondays(4)]).toEqual([{ kind: 'off' }, { kind: 'easy', minutes: 30 }]);
-  });
-
-  test('has a long run only if it stands out', () => {
-    const sunday = (minutes: number, others: number) =>
-      learn(-80, (offset) => ({ run: offset % 7 === -3 ? minutes : others, reserve: 0.6 }))![6]
-        .kind;
-    expect([sunday(70, 30), sunday(75, 30), sunday(80, 65)]).toEqual(['easy', 'long', 'easy']);
   });
 });

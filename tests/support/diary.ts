@@ -4,7 +4,7 @@ import { guidanceFor } from '@/engine/guidance';
 import { emptyEntry, withFeeling, type Feeling, type LogEntry } from '@/engine/log';
 import { noSamples, type Samples } from '@/engine/readings/samples';
 import { judgeSamples, withEveryOffer } from '@/engine/replay';
-import { NEW_RUNNER, withUnwell } from '@/engine/runner';
+import { afterFeeling, NEW_RUNNER } from '@/engine/runner';
 import { instantAt } from '@/engine/support/time-zones';
 
 export const ZONE = 'Europe/London';
@@ -51,6 +51,8 @@ export interface Entry {
   run?: number;
   /** Its share of heart-rate reserve, with the diary's resting 50 and the default maximum 190. */
   reserve?: number;
+  /** The same for its hardest minutes. */
+  hardest?: number;
   activity?: string;
 }
 
@@ -73,6 +75,7 @@ export function diary(
       rhr = 50,
       run,
       reserve,
+      hardest,
       activity = 'run',
     } = entry;
     if (sleep !== null) samples.sleep.push(slept(at(offset, 7) - sleep * MINUTE, at(offset, 7)));
@@ -80,7 +83,9 @@ export function diary(
       samples.hrv.push(measured(at(offset, 5), hrv), measured(at(offset, 5.5), hrv));
     if (rhr !== null) samples.restingHr.push(measured(at(offset, 7), rhr));
     const averageHr = reserve === undefined ? null : 50 + 140 * reserve;
-    if (run) samples.workouts.push(trained(at(offset, 12), run, { averageHr, activity }));
+    const hardestHr = hardest === undefined ? {} : { hardestHr: 50 + 140 * hardest };
+    if (run)
+      samples.workouts.push(trained(at(offset, 12), run, { averageHr, activity, ...hardestHr }));
   }
   return samples;
 }
@@ -96,7 +101,7 @@ export type Said = Partial<Omit<LogEntry, 'feeling'>> & { feeling?: Feeling };
 /** A runner who opened the app every morning, with what they said on any day. */
 export function recordsOf(samples: Samples, said: Record<number, Said> = {}, told = {}, last = 0) {
   const log = new Map();
-  let { illnesses } = NEW_RUNNER;
+  let runner = { ...NEW_RUNNER, ...told };
   for (const offset of Object.keys(said)
     .map(Number)
     .sort((a, b) => a - b)) {
@@ -105,9 +110,8 @@ export function recordsOf(samples: Samples, said: Record<number, Said> = {}, tol
       ...withFeeling(emptyEntry(TODAY + offset), feeling ?? null),
       ...rest,
     });
-    if (feeling) illnesses = withUnwell(illnesses, TODAY + offset, feeling === 'unwell');
+    if (feeling) runner = afterFeeling(runner, TODAY + offset, feeling);
   }
-  const runner = { ...NEW_RUNNER, illnesses, ...told };
   return withEveryOffer(judgeSamples(samples, { zone: ZONE, through: TODAY + last, runner, log }));
 }
 
@@ -121,3 +125,13 @@ export const weekFrom = (days: string) =>
     const [kind, minutes] = day.split('-');
     return minutes ? { kind, minutes: Number(minutes) } : { kind };
   }) as any;
+
+/** Changes to single dates, by offset: `{ 0: 'long-110' }`. */
+export const plansFrom = (days: Record<number, string>) =>
+  Object.fromEntries(
+    Object.entries(days).map(([offset, day]) => [TODAY + Number(offset), weekFrom(day)[0]]),
+  );
+
+/** The recommended session, as "long 110" or "off". */
+export const sessionOf = ({ recommendation: { session } }: any) =>
+  `${session.outline.kind} ${session.durationMin ?? ''}`.trim();
