@@ -71,6 +71,8 @@ export interface NightReading {
   /** The reading that the runner called wrong. `hrv` is then null. */
   leftOutHrv: Hrv | null;
   hrvSources: Sources;
+  /** One device wrote both the night's sleep and the HRV that counts, so they sync together. */
+  hrvFromSleepSource: boolean;
   /** The newest Apple Watch SDNN sample up to this night's end. */
   lastWatchHrv: Instant | null;
   restingHr: RestingHr | null;
@@ -146,6 +148,7 @@ const UNKNOWN_DAY: Omit<Day, 'date'> = {
   hrv: null,
   leftOutHrv: null,
   hrvSources: { all: [], chosen: null },
+  hrvFromSleepSource: false,
   lastWatchHrv: null,
   restingHr: null,
   restingSources: { all: [], chosen: null },

@@ -56,6 +56,7 @@ function judge(
     hrv: leftOut ? null : hrv,
     leftOutHrv: leftOut ? hrv : null,
     hrvSources: readings.hrvSources,
+    hrvFromSleepSource: readings.hrvFromSleepSource,
     lastWatchHrv: readings.lastWatchHrv,
     restingHr: readings.restingHr,
     restingSources: readings.restingSources,

@@ -46,6 +46,7 @@ export const DaySchema: GenericSchema<unknown, Day> = object({
   hrv,
   leftOutHrv: hrv,
   hrvSources: sources,
+  hrvFromSleepSource: optional(boolean(), false),
   lastWatchHrv: unknownOrAmount,
   restingHr: nullable(object({ ...measurement, fromYesterday: boolean() })),
   restingSources: sources,

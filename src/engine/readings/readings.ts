@@ -39,10 +39,11 @@ function nightReading(
   keeps: Keeps,
 ): NightReading {
   const { date } = stored;
-  const night = keeps('sleep', stored.window) ? stored : samples.nights.get(date);
+  const readNight = samples.nights.get(date);
+  const night = keeps('sleep', stored.window) ? stored : readNight;
   const spans = night?.window?.spans ?? smallHours(date, zone);
 
-  let { hrvSources, lastWatchHrv, restingHr, restingSources } = stored;
+  let { hrvSources, hrvFromSleepSource, lastWatchHrv, restingHr, restingSources } = stored;
   let hrv = stored.hrv ?? stored.leftOutHrv;
   if (!keeps('hrv', hrv)) {
     const nightEnd = spans[spans.length - 1]?.end ?? 0;
@@ -51,7 +52,11 @@ function nightReading(
     // By day too: other apps write a different measure as SDNN, so any recent watch shuts them out.
     const watchWrote = lastWatchHrv !== null && nightEnd - lastWatchHrv <= RULES.sourceDays * DAY;
     hrvSources = chooseSource(overnight, past, (day) => day.hrvSources, watchWrote);
-    hrv = overnightHrv(fromChosen(overnight, hrvSources));
+    const counted = fromChosen(overnight, hrvSources);
+    hrv = overnightHrv(counted);
+    hrvFromSleepSource = counted.some(
+      ({ source }) => readNight?.sleep && source === readNight.source,
+    );
   }
   if (!keeps('restingHr', restingHr)) {
     const rates = samples.restingHr.get(date) ?? [];
@@ -65,6 +70,7 @@ function nightReading(
     hrv,
     leftOutHrv: null,
     hrvSources,
+    hrvFromSleepSource,
     lastWatchHrv,
     restingHr,
     restingSources,

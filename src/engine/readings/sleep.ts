@@ -19,6 +19,7 @@ export interface Night {
   /** Null when only time in bed was recorded. */
   sleep: Sleep | null;
   window: HrvWindow;
+  source: string;
 }
 
 /** One source's samples, joined across short wakings. */
@@ -141,7 +142,7 @@ function nightsOf(
       stages: stagesOf(samples),
     };
     const window = { start: first.start, kind, spans: joinSpans(samples, RULES.hrv.bridgeGapMin) };
-    return [[day, { sleep: kind === 'sleep' ? sleep : null, window }]];
+    return [[day, { sleep: kind === 'sleep' ? sleep : null, window, source: first.source }]];
   });
 }
 
