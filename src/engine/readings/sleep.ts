@@ -64,15 +64,16 @@ function latestSideOfDateLine(periods: Period[]): Period[] {
   return periods.filter((_, i) => (offsets[i] ?? 0) - latest < RULES.sleep.dateLineHours * HOUR);
 }
 
-/** One source's periods of one date, less its naps. */
+/** One source's periods of one date, less its naps. After a night shift, the day's sleep is the night. */
 function nightPeriods(periods: Period[], day: DayNumber): Period[] {
   const rule = RULES.sleep;
   // A period of this date ends after 21:00 the evening before, so only its start needs a check.
   const atNight = periods.filter((p) => p.start < instantAt(day, rule.morningHour, p.zone));
-  if (totalMinutes(atNight) >= rule.nightMin) return atNight;
+  const nightMin = totalMinutes(atNight);
   const longest = periods.reduce((best, period) => (period.minutes > best.minutes ? period : best));
-  if (longest.minutes >= rule.shiftSleepMin) return [longest];
-  return totalMinutes(atNight) >= rule.fragmentMin ? atNight : [];
+  const onlyDozed = nightMin < rule.nightMin || longest.minutes >= nightMin * rule.shiftTimesNight;
+  if (onlyDozed && longest.minutes >= rule.shiftSleepMin) return [longest];
+  return nightMin >= rule.fragmentMin ? atNight : [];
 }
 
 const isStaged = ({ stage }: SleepSample): boolean => stage !== 'asleep' && stage !== 'inBed';
