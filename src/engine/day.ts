@@ -64,19 +64,26 @@ export interface Sources {
   chosen: string | null;
 }
 
-export interface NightReading {
+/** What one source measured in one night. */
+export interface HrvReading {
+  hrv: Hrv | null;
+  /** The reading, if the runner has left it out. `hrv` is then null. */
+  leftOutHrv: Hrv | null;
+}
+
+/** Its HRV and resting rate are the chosen sources'. The others' wait, in case one takes over. */
+export interface NightReading extends HrvReading {
   sleep: Sleep | null;
   window: HrvWindow | null;
-  hrv: Hrv | null;
-  /** The reading that the runner called wrong. `hrv` is then null. */
-  leftOutHrv: Hrv | null;
   hrvSources: Sources;
+  otherHrv: (HrvReading & { source: string })[];
   /** One device wrote both the night's sleep and the HRV that counts, so they sync together. */
   hrvFromSleepSource: boolean;
-  /** The newest Apple Watch SDNN sample up to this night's end. */
-  lastWatchHrv: Instant | null;
+  /** Who wrote the newest HRV sample in the 24 hours to the night's end, awake or asleep. */
+  recentHrvSource: string | null;
   restingHr: RestingHr | null;
   restingSources: Sources;
+  otherRestingHr: (Measurement & { source: string })[];
 }
 
 export interface WorkoutDay<Each = Workout> {
@@ -100,6 +107,12 @@ export interface LastRun {
   date: DayNumber;
   /** By then the runner had been running regularly, at some time. */
   regular: boolean;
+}
+
+/** Carried from day to day, so that a silence of any length has a date. */
+export interface LastHrvNight {
+  date: DayNumber;
+  source: string;
 }
 
 export interface Baseline {
@@ -128,8 +141,9 @@ export interface Day extends NightReading, WorkoutDay {
   /** Inside known history. Earlier days are unknown, not days of rest. */
   known: boolean;
   heartRange: HeartRange;
-  /** Before this day. */
+  /** Before this day, as is `lastHrvNight`. */
   lastRun: LastRun | null;
+  lastHrvNight: LastHrvNight | null;
   baseline: Baseline;
   /** The 7 days that ended yesterday. */
   sevenDayLoad: number;
@@ -148,10 +162,12 @@ const UNKNOWN_DAY: Omit<Day, 'date'> = {
   hrv: null,
   leftOutHrv: null,
   hrvSources: { all: [], chosen: null },
+  otherHrv: [],
   hrvFromSleepSource: false,
-  lastWatchHrv: null,
+  recentHrvSource: null,
   restingHr: null,
   restingSources: { all: [], chosen: null },
+  otherRestingHr: [],
   vo2Max: null,
   workouts: [],
   workoutsHidden: false,
@@ -161,6 +177,7 @@ const UNKNOWN_DAY: Omit<Day, 'date'> = {
     basis: 'default',
   },
   lastRun: null,
+  lastHrvNight: null,
   baseline: {
     hrvMean: null,
     hrvSd: null,

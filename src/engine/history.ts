@@ -5,16 +5,19 @@ import {
   type Day,
   type HeartRange,
   type History,
+  type LastHrvNight,
   type LastRun,
   type Past,
 } from './day';
 import { atMaximum, heartRangeOn, withIntensity } from './load/intensity';
 import type { Log } from './log';
+import { measuredHrv, withLeftOut } from './readings/left-out';
 import { layOver, type Read, type Readings } from './readings/readings';
 import { isRunDay, totalLoad } from './readings/workouts';
 import { LOOK_BACK_DAYS, RULES } from './rules';
 import type { Runner } from './runner';
-import { WEEK_DAYS, type DateRange, type DayNumber } from './support/calendar';
+import { WEEK_DAYS, type DateRange, type DayNumber, type Span } from './support/calendar';
+import { present } from './support/collections';
 import { baselineOf } from './verdict/baseline';
 import { verdictOf } from './verdict/verdict';
 
@@ -40,31 +43,43 @@ function lastRunBefore(past: Past): LastRun | null {
   return { date: yesterday.date, regular };
 }
 
+function lastHrvNightBefore(past: Past): LastHrvNight | null {
+  for (const night of past) {
+    const source = measuredHrv(night) ? night.hrvSources.chosen : night.hrvSources.all[0];
+    if (present(source)) return { date: night.date, source };
+    if (night.lastHrvNight) return night.lastHrvNight;
+  }
+  return null;
+}
+
 function judge(
   date: DayNumber,
   readings: Readings,
   past: Past,
   heartRange: HeartRange,
-  leftOut: boolean,
+  leftOutNight: Span | null,
 ): Day {
-  const hrv = readings.hrv ?? readings.leftOutHrv;
+  const { hrv, leftOutHrv, otherHrv } = withLeftOut(readings, leftOutNight);
   const day = {
     date,
     known: true,
     sleep: readings.sleep,
     window: readings.window,
-    hrv: leftOut ? null : hrv,
-    leftOutHrv: leftOut ? hrv : null,
+    hrv,
+    leftOutHrv,
     hrvSources: readings.hrvSources,
+    otherHrv,
     hrvFromSleepSource: readings.hrvFromSleepSource,
-    lastWatchHrv: readings.lastWatchHrv,
+    recentHrvSource: readings.recentHrvSource,
     restingHr: readings.restingHr,
     restingSources: readings.restingSources,
+    otherRestingHr: readings.otherRestingHr,
     workouts: readings.workouts.map((workout) => withIntensity(workout, heartRange)),
     workoutsHidden: readings.workoutsHidden,
     vo2Max: readings.vo2Max,
     heartRange,
     lastRun: readings.workoutsHidden ? null : lastRunBefore(past),
+    lastHrvNight: lastHrvNightBefore(past),
     baseline: baselineOf(readings, past),
     sevenDayLoad: totalLoad(past.slice(0, WEEK_DAYS)),
   };
@@ -90,7 +105,7 @@ export function judgeDays(
     if (readings) {
       const heartRange = heartRangeOn(date, past, runner);
       if (heartRange.max !== pastMax) past = atMaximum(past, heartRange.max);
-      day = judge(date, readings, past, heartRange, Boolean(log.get(date)?.leftOutNight));
+      day = judge(date, readings, past, heartRange, log.get(date)?.leftOutNight ?? null);
       days.push(day);
     }
     pastMax = readings ? day.heartRange.max : null;

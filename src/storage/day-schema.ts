@@ -46,10 +46,12 @@ export const DaySchema: GenericSchema<unknown, Day> = object({
   hrv,
   leftOutHrv: hrv,
   hrvSources: sources,
+  otherHrv: optional(array(object({ source: string(), hrv, leftOutHrv: hrv })), []),
   hrvFromSleepSource: optional(boolean(), false),
-  lastWatchHrv: unknownOrAmount,
+  recentHrvSource: optional(nullable(string()), null),
   restingHr: nullable(object({ ...measurement, fromYesterday: boolean() })),
   restingSources: sources,
+  otherRestingHr: optional(array(object({ source: string(), ...measurement })), []),
   workouts: array(
     object({
       ...span,
@@ -67,6 +69,7 @@ export const DaySchema: GenericSchema<unknown, Day> = object({
   vo2Max: nullable(object(measurement)),
   heartRange: object({ resting: amount, max: amount, basis: picklist(MAX_HR_BASES) }),
   lastRun: nullable(object({ date: amount, regular: boolean() })),
+  lastHrvNight: optional(nullable(object({ date: amount, source: string() })), null),
   baseline: object({
     hrvMean: unknownOrAmount,
     hrvSd: unknownOrAmount,

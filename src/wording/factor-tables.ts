@@ -1,7 +1,6 @@
 /** The figures behind each factor, complete enough to redo the sum by hand. */
 import {
   baselineDays,
-  hrvLike,
   normalBand,
   restingLike,
   sleepOf,
@@ -11,13 +10,14 @@ import {
 import { WEEK_DAYS } from '@/engine/support/calendar';
 import type { Day } from '@/engine/day';
 import type { Guidance } from '@/engine/guidance';
+import { measuredHrv } from '@/engine/readings/left-out';
 import { RULES } from '@/engine/rules';
 import { mean } from '@/engine/support/stats';
 import { balancedRange, hrvZ, type FactorKind } from '@/engine/verdict/verdict';
 import { hasRatio } from '@/engine/load/outlook';
 import type { TimeZone } from '@/engine/support/time-zones';
 import { weeksOf } from '@/engine/week/summary';
-import { hrvSourceText, restingFigure, usualSleepText } from './factor-text';
+import { hrvSourceText, restingFigure, sdFigure, usualSleepText } from './factor-text';
 import {
   bpm,
   clockTime,
@@ -28,7 +28,6 @@ import {
   NO_VALUE,
   orNone,
   shortDate,
-  signed,
   whole,
 } from './format';
 import { BALANCED_TEXT, partialHistoryText } from './load-text';
@@ -46,7 +45,7 @@ export interface Table {
   note?: string | null;
 }
 
-const exactMs = (value: number): string => `${decimal(value, 2)} ms`;
+export const exactMs = (value: number): string => `${decimal(value, 2)} ms`;
 
 function windowTable(
   title: string,
@@ -61,8 +60,8 @@ function windowTable(
   return { title, rows, note: rows.length === 0 ? 'Health has none from earlier days yet.' : null };
 }
 
-function samplesTable({ hrv, leftOutHrv }: Day, zone: TimeZone): Table[] {
-  const rows = ((hrv ?? leftOutHrv)?.taken ?? []).map(({ at, ms, wild }) => ({
+function samplesTable(day: Day, zone: TimeZone): Table[] {
+  const rows = (measuredHrv(day)?.taken ?? []).map(({ at, ms, wild }) => ({
     name: clockTime(at, zone),
     value: exactMs(ms),
     detail: wild ? 'Left out: over twice the night’s median' : undefined,
@@ -70,7 +69,7 @@ function samplesTable({ hrv, leftOutHrv }: Day, zone: TimeZone): Table[] {
   return rows.length > 0 ? [{ title: 'Last night’s samples', rows }] : [];
 }
 
-function hrvTables({ day, past }: Guidance, zone: TimeZone): Table[] {
+function hrvTables({ day }: Guidance, zone: TimeZone): Table[] {
   const { hrvMean, hrvSd } = day.baseline;
   const band = normalBand(day.baseline);
   const rows = [
@@ -78,13 +77,11 @@ function hrvTables({ day, past }: Guidance, zone: TimeZone): Table[] {
     { name: 'Average', value: orNone(hrvMean, exactMs) },
     { name: 'Standard deviation', value: orNone(hrvSd, exactMs) },
     { name: 'Normal range', value: band ? `${decimal(band[0], 2)}–${exactMs(band[1])}` : NO_VALUE },
-    { name: 'From your average', value: orNone(hrvZ(day), (z) => `${signed(z, 2)} SD`) },
+    { name: 'From your average', value: orNone(hrvZ(day), sdFigure) },
   ];
-  const nights = baselineDays(past, hrvLike(day), RULES.hrv.baselineNights);
   return [
     { title: 'This morning', rows, note: hrvSourceText(day) },
     ...samplesTable(day, day.sleep?.zone ?? zone),
-    windowTable('Baseline nights', nights, hrvLike(day), exactMs),
   ];
 }
 

@@ -1,17 +1,27 @@
-import type { Day } from '@/engine/day';
+import type { Day, Sources } from '@/engine/day';
 import { hasRatio } from '@/engine/load/outlook';
-import { APPLE_WATCH } from '@/engine/readings/sources';
 import { exact } from '@/engine/support/stats';
 import { RULES } from '@/engine/rules';
 import {
   hrvZ,
+  scoreFrom,
   sleepShortfall,
   statusOf,
   type FactorKind,
   type Status,
 } from '@/engine/verdict/verdict';
-import { comparedTo, decimal, duration, NO_VALUE, orNone, placesFor, shown } from './format';
+import {
+  comparedTo,
+  decimal,
+  duration,
+  NO_VALUE,
+  orNone,
+  placesFor,
+  shown,
+  signed,
+} from './format';
 import { againstUsual, loadFigures } from './load-text';
+import { sourceName } from './source-text';
 import { FALLBACK_WINDOW, hrvAgainstAverage, hrvFigure } from './verdict-text';
 
 export interface Factor {
@@ -61,12 +71,32 @@ export function restingFigure(day: Day, value: number): string {
   return decimal(value, places);
 }
 
+const STRONG_OVER_Z = -RULES.hrv.okFromZ;
+
+/** With the decimals that it takes to give the same points, and to lie on the same side of each limit. */
+export function sdFigure(z: number): string {
+  const limits = [RULES.hrv.badAtZ, RULES.hrv.okFromZ, STRONG_OVER_Z];
+  const places = placesFor((each) => {
+    const rounded = shown(z, each);
+    return (
+      scoreFrom(rounded, []).score === scoreFrom(z, []).score &&
+      limits.every((limit) => Math.sign(rounded - limit) === Math.sign(z - limit))
+    );
+  }, 2);
+  return `${signed(z, places)} SD`;
+}
+
+/** Names the source that is awaited, when Health has only another's reading. */
+function fromAwaited({ all, chosen }: Sources): string {
+  return all.length > 0 ? ` from ${sourceName(chosen)}` : '';
+}
+
 function restingDetail(day: Day): string {
   const {
     restingHr,
     baseline: { rhrMean },
   } = day;
-  if (!restingHr) return 'none in the 24 hours to noon';
+  if (!restingHr) return `none${fromAwaited(day.restingSources)} in the 24 hours to noon`;
   const whose = restingHr.fromYesterday ? 'yesterday’s figure, ' : '';
   if (rhrMean === null) return `${whose}still learning your average`;
   const average = restingFigure(day, rhrMean);
@@ -74,10 +104,20 @@ function restingDetail(day: Day): string {
   return `${whose}${comparedTo(gap)} your average of ${average} bpm`;
 }
 
+function mayBePartial({ sleep }: Day): boolean {
+  return sleep !== null && sleep.minutes < RULES.sleep.partialUnderMin;
+}
+
+/** A watch that ran flat at 01:00 looks like a night of two hours, so such a night claims no debt. */
+export function sleepOwedText(day: Day): string | null {
+  if (mayBePartial(day)) return 'May be partly recorded';
+  const owed = sleepShortfall(day);
+  return owed === null ? null : `Owed ${duration(owed)}`;
+}
+
 export function sleepDetail(day: Day): string {
   if (!day.sleep) return 'none recorded last night';
-  const partial =
-    day.sleep.minutes < RULES.sleep.partialUnderMin ? 'short or partly recorded, ' : '';
+  const partial = mayBePartial(day) ? 'short or partly recorded, ' : '';
   const short = sleepShortfall(day);
   if (short === null) return `${partial}still learning your usual night`;
   if (short > 0) return `${partial}${duration(short)} short of your usual range`;
@@ -93,7 +133,7 @@ function describe(kind: FactorKind, day: Day): Pick<Factor, 'value' | 'figure' |
         ? 'still learning your average'
         : day.leftOutHrv
           ? 'left out by you'
-          : 'no overnight reading yet';
+          : `no overnight reading yet${fromAwaited(day.hrvSources)}`;
       return {
         value,
         figure: orNone(value, (ms) => hrvFigure(day, ms)),
@@ -126,9 +166,10 @@ function describe(kind: FactorKind, day: Day): Pick<Factor, 'value' | 'figure' |
 function chipOf(kind: FactorKind, day: Day, value: number | null): string {
   const status = statusOf(kind, day);
   const { usualWeekLoad } = day.baseline;
+  if (kind === 'hrv' && day.leftOutHrv) return 'Left out';
   if (status === 'unknown')
     return value === null || (kind === 'load' && usualWeekLoad === 0) ? 'No data' : 'Learning';
-  if (kind === 'hrv' && (hrvZ(day) ?? 0) > -RULES.hrv.okFromZ) return 'Strong';
+  if (kind === 'hrv' && (hrvZ(day) ?? 0) > STRONG_OVER_Z) return 'Strong';
   if (kind === 'load' && !hasRatio(usualWeekLoad)) return status === 'bad' ? 'Building' : 'Light';
   return CHIP[kind][status];
 }
@@ -149,11 +190,10 @@ export function factorOf(kind: FactorKind, day: Day): Factor {
 /** Where last night's HRV came from. */
 export function hrvSourceText({ hrv, window, hrvSources: { chosen } }: Day): string | null {
   if (!hrv) return null;
-  const source = chosen === APPLE_WATCH ? 'Apple Watch' : chosen || 'an unnamed app';
   const when = !window
     ? `in ${FALLBACK_WINDOW}`
     : window.kind === 'sleep'
       ? 'while you slept'
       : 'while you were in bed';
-  return `${hrv.samples === 1 ? 'One sample' : `The mean of ${hrv.samples} samples`} from ${source}, taken ${when}.`;
+  return `${hrv.samples === 1 ? 'One sample' : `The mean of ${hrv.samples} samples`} from ${sourceName(chosen)}, taken ${when}.`;
 }

@@ -1,63 +1,84 @@
-/** Why there is no verdict, and what would bring one. */
+/** Why there is no verdict, and what would bring one. A title fits beside the ring, a text in two lines. */
 import { RULES } from '@/engine/rules';
 import type { Missing } from '@/engine/verdict/missing';
+import { isWatch, sourceName } from './source-text';
 import type { Explanation } from './status-text';
 
 const NIGHTS = RULES.hrv.baselineNights;
-const WEAR = 'Wear an Apple Watch to bed, charged and snug, with a Sleep Focus on.';
-const PERMISSION = 'In Health, check that this app may read Heart Rate Variability';
+const CHECK_ACCESS = 'In Health, check that this app may read';
+
+export function moreNights(nights: number): string {
+  return nights === 1 ? 'one more night' : `${nights} more nights`;
+}
+
+/** Any other source is known only by the name of its app, which cannot be worn. */
+function wear(source: string | null): string {
+  return isWatch(source)
+    ? 'Wear your Apple Watch to bed'
+    : `Record each night with ${sourceName(source)}`;
+}
+
+function sync(source: string | null): string {
+  return isWatch(source)
+    ? 'Keep your Apple Watch near your iPhone, then refresh.'
+    : `Open ${sourceName(source)} so that it syncs, then refresh.`;
+}
 
 export function missingText(missing: Missing): Explanation {
   switch (missing.kind) {
     case 'calibrating':
       return {
         title: 'Learning your normal',
-        text: WEAR,
+        text: `It takes ${NIGHTS} nights, and one to compare with them. ${wear(missing.source)}.`,
       };
     case 'new-source':
       return {
-        title: 'A new source of HRV',
-        text: `Devices measure HRV differently, so your normal is learned again from ${NIGHTS} nights of this one.`,
+        title: `Now using ${sourceName(missing.source)}`,
+        text: `Devices differ, so your normal is learned again. ${wear(missing.source)}.`,
       };
     case 'returning':
       return {
-        title: 'Welcome back',
-        text: `Nights more than ${RULES.baselineWithinDays} days old no longer count, so your normal is learned again.`,
+        title: 'Relearning your normal',
+        text: `A night counts for only ${RULES.baselineWithinDays} days. ${wear(missing.source)}.`,
       };
     case 'left-out':
+      return { title: 'Night left out', text: 'You can put it back under HRV, below.' };
+    case 'other-source':
       return {
-        title: 'You called it wrong',
-        text: 'It enters no baseline. You can put it back under HRV, below.',
+        title: `HRV from ${sourceName(missing.other)} only`,
+        text: `${wear(missing.source)}, or ${sourceName(missing.other)} takes over after ${moreNights(missing.nightsLeft)}.`,
       };
     case 'not-synced':
       return {
-        title: 'Nothing from last night yet',
-        text: 'If you wore a watch to bed, give it a few minutes near your iPhone and refresh.',
-      };
-    case 'other-source':
-      return {
-        title: 'HRV from another source',
-        text: 'Last night’s HRV is not from the device that your baseline follows, so the two cannot be compared.',
+        title: 'Nothing from last night',
+        text: `It may still be syncing. ${sync(missing.source)}`,
       };
     case 'night-without-hrv':
       return {
-        title: 'Sleep, but no HRV last night',
-        text: 'A watch samples HRV only now and then, and not at all in Low Power Mode. It may also still be syncing.',
+        title: 'Sleep, but no HRV',
+        text: `${sync(missing.source)}${isWatch(missing.source) ? ' It takes no HRV in Low Power Mode.' : ''}`,
+      };
+    case 'by-day-only':
+      return {
+        title: 'HRV by day only',
+        text: `A verdict needs HRV taken while you sleep. ${wear(missing.source)}.`,
       };
     case 'nights-without-hrv':
       return {
-        title: `Sleep, but no HRV for ${missing.nights > RULES.baselineWithinDays ? 'months' : `${missing.nights} nights`}`,
-        text: `${PERMISSION}. Apple Watch writes it; Garmin and Whoop write none.`,
+        title: 'Sleep, but no HRV',
+        text: missing.silence
+          ? `None arrives from ${sourceName(missing.silence.source)}. ${CHECK_ACCESS} Heart Rate Variability.`
+          : `Apple Watch writes it; Garmin and Whoop do not. ${CHECK_ACCESS} HRV.`,
       };
     case 'nothing-overnight':
       return {
         title: 'No sleep or HRV in Health',
-        text: `${WEAR} Garmin and Whoop write no HRV. ${PERMISSION} and Sleep.`,
+        text: `Wear an Apple Watch to bed. ${CHECK_ACCESS} Sleep and HRV.`,
       };
     case 'away':
       return {
-        title: `No overnight HRV for ${missing.days} days`,
-        text: `${WEAR} If you do: ${PERMISSION.replace('In', 'in')}.`,
+        title: 'No nights recorded',
+        text: `${wear(missing.silence.source)}. ${CHECK_ACCESS} Sleep and HRV.`,
       };
   }
 }

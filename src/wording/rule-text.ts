@@ -4,8 +4,8 @@ import type { Guidance } from '@/engine/guidance';
 import { baselineDays, restingLike, sleepOf, usualWeekSums } from '@/engine/verdict/baseline';
 import { RULES } from '@/engine/rules';
 import { CO_SIGNALS, scoringOf, type FactorKind } from '@/engine/verdict/verdict';
-import { factorOf } from './factor-text';
-import { duration, percent, signed } from './format';
+import { factorOf, sdFigure } from './factor-text';
+import { duration, percent } from './format';
 import { BALANCED_TEXT } from './load-text';
 
 const { hrv, restingHr, sleep, load, score } = RULES;
@@ -15,6 +15,7 @@ const RULE_TEXT: Record<FactorKind, (guidance: Guidance) => string[]> = {
   hrv: () => [
     `A night is the mean of its samples. With ${hrv.wild.needsSamples} or more, any over ${hrv.wild.timesMedian} times their median is left out.`,
     `Last night is compared with your ${hrv.baselineNights} latest nights from the same source, within ${RULES.baselineWithinDays} days. Your normal range is their average, plus or minus one standard deviation (SD). The SD divides by n − 1, and counts as at least ${hrv.leastSdMs} ms.`,
+    `One source counts, and Apple Watch comes first. It gives way after ${hrv.sourceGivesWayNights} nights in a row on which only another has HRV.`,
     `A night at your average scores ${score.middle}. Each SD above or below adds or takes ${score.middle / score.fullScaleZ} points, up to ${score.middle}.`,
     `Above your normal range is Strong, and under it is Low. From ${-hrv.badAtZ} SD below your average it is Very low, which is a Rest day on its own.`,
   ],
@@ -62,7 +63,7 @@ export function ledgerOf(day: Day): Ledger | null {
     { points: score.middle, text: 'Where every morning starts' },
     {
       points: scoring.hrvPoints,
-      text: `${factorOf('hrv', day).text} (${signed(scoring.z, 2)} SD)`,
+      text: `${factorOf('hrv', day).text} (${sdFigure(scoring.z)})`,
     },
     ...CO_SIGNALS.map((kind) => ({
       points: scoring.costs.includes(kind) ? -score.penalty : 0,

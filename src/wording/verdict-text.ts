@@ -1,6 +1,7 @@
 import { nightsCollected } from '@/engine/verdict/baseline';
 import type { Day, Tier, Verdict } from '@/engine/day';
 import type { Doubt } from '@/engine/verdict/doubt';
+import type { Silence } from '@/engine/verdict/missing';
 import type { Guidance } from '@/engine/guidance';
 import { hasRatio } from '@/engine/load/outlook';
 import { roundWhole } from '@/engine/support/stats';
@@ -11,13 +12,19 @@ import {
   clockTime,
   comparedTo,
   count,
+  dateWithYear,
+  dayAndMonth,
   decimal,
   listOf,
+  ms,
   NO_VALUE,
   placesFor,
+  shortDate,
   shown,
   signed,
 } from './format';
+import { moreNights } from './missing-text';
+import { sourceName } from './source-text';
 import type { TimeZone } from '@/engine/support/time-zones';
 
 const { baselineNights: NIGHTS, fallbackHours } = RULES.hrv;
@@ -69,16 +76,10 @@ export const NO_SCORE: RingFace = {
   spoken: 'No recovery score',
 };
 
-function ringFace(day: Day): RingFace {
-  const { tier, score } = day.verdict;
-  if (score !== null) {
-    const spoken = `Recovery score ${score} out of 100: ${TIER_LABEL[tier]}`;
-    return { fill: score / 100, text: String(score), caption: 'Recovery', spoken };
-  }
-  if (tier === 'no_data') return NO_SCORE;
-  const nights = nightsCollected(day);
-  const spoken = `Calibrating, ${nights} of ${NIGHTS} nights`;
-  return { fill: nights / NIGHTS, text: `${nights}/${NIGHTS}`, caption: 'Nights', spoken };
+function ringFace({ tier, score }: Verdict): RingFace {
+  if (score === null) return NO_SCORE;
+  const spoken = `Recovery score ${score} out of 100: ${TIER_LABEL[tier]}`;
+  return { fill: score / 100, text: String(score), caption: 'Recovery', spoken };
 }
 
 /** Whole milliseconds, unless they would give another percentage than the one beside them. */
@@ -118,16 +119,9 @@ const NO_READING = 'No overnight reading yet';
 /** The specification's sentence, and then the other signals that decided the verdict. */
 export function reasonOf(day: Day): string {
   const comparison = hrvAgainstAverage(day);
-  if (day.hrv && comparison)
-    return `HRV ${hrvFigure(day, day.hrv.ms)}, ${comparison}${costsText(day)}`;
-  if (day.verdict.tier === 'no_data') return NO_READING;
-  const nights = nightsCollected(day);
-  const left = NIGHTS - nights;
-  const next =
-    left === 0
-      ? 'Your first verdict comes tomorrow.'
-      : `${left} to go, and verdicts start the morning after.`;
-  return `Calibrating, ${nights} of ${NIGHTS} nights. ${next}`;
+  return day.hrv && comparison
+    ? `HRV ${hrvFigure(day, day.hrv.ms)}, ${comparison}${costsText(day)}`
+    : NO_READING;
 }
 
 export interface Headline {
@@ -136,14 +130,55 @@ export interface Headline {
   ring: RingFace;
 }
 
-/** While no HRV arrives, old nights leave the baseline. That is not calibrating, so it has no count. */
-export function headlineOf({ day, missing }: Guidance): Headline {
-  if (missing?.kind === 'nights-without-hrv')
-    return { label: 'No HRV', reason: NO_READING, ring: NO_SCORE };
-  if (missing?.kind === 'away' || missing?.kind === 'nothing-overnight')
-    return { label: TIER_LABEL.no_data, reason: NO_READING, ring: NO_SCORE };
-  const reason = missing?.kind === 'left-out' ? 'Last night’s reading is left out' : reasonOf(day);
-  return { label: TIER_LABEL[day.verdict.tier], reason, ring: ringFace(day) };
+function calibratingHeadline(nights: number): Headline {
+  const label = TIER_LABEL.calibrating;
+  const progress = `${label}, ${nights} of ${NIGHTS}`;
+  return {
+    label,
+    reason: `${progress}. Verdict after ${moreNights(NIGHTS + 1 - nights)}.`,
+    ring: {
+      fill: nights / NIGHTS,
+      text: `${nights}/${NIGHTS}`,
+      caption: 'Nights',
+      spoken: `${progress} nights`,
+    },
+  };
+}
+
+function silenceText(silence: Silence | null): string {
+  if (!silence) return NO_READING;
+  const dateText = silence.days > RULES.baselineWithinDays ? dateWithYear : shortDate;
+  return `No overnight reading since ${dateText(silence.date)}`;
+}
+
+const withoutCount = (reason: string, label = TIER_LABEL.no_data): Headline => ({
+  label,
+  reason,
+  ring: NO_SCORE,
+});
+
+/** While its source writes no nights, a baseline only ages. That is not calibrating, so it has no count. */
+export function headlineOf({ day, past, missing }: Guidance): Headline {
+  const { verdict } = day;
+  const usual =
+    verdict.tier === 'calibrating'
+      ? calibratingHeadline(nightsCollected(day, past))
+      : { label: TIER_LABEL[verdict.tier], reason: reasonOf(day), ring: ringFace(verdict) };
+  switch (missing?.kind) {
+    case 'nights-without-hrv':
+      return withoutCount(silenceText(missing.silence), 'No HRV');
+    case 'away':
+    case 'by-day-only':
+      return withoutCount(silenceText(missing.silence));
+    case 'nothing-overnight':
+      return withoutCount(NO_READING);
+    case 'other-source':
+      return withoutCount(`${NO_READING} from ${sourceName(missing.source)}`);
+    case 'left-out':
+      return { ...usual, reason: 'Last night’s reading is left out' };
+    default:
+      return usual;
+  }
 }
 
 export function changeText(points: number): string {
@@ -158,15 +193,16 @@ export function heldText(day: Day): string | null {
 }
 
 export interface VerdictNote {
-  kind: 'held' | 'revised' | 'doubt';
+  kind: 'outlier' | 'held' | 'revised' | 'doubt';
   text: string;
 }
 
-/** One note at most. A ring that seems to disagree with its label is explained first. */
+/** One note at most: first a night that skews every figure, then a ring at odds with its label. */
 export function noteOf(
   { day, entry: { revised }, doubt }: Guidance,
   zone: TimeZone,
 ): VerdictNote | null {
+  if (doubt?.kind === 'outlier') return { kind: 'outlier', text: doubtText(doubt) };
   const held = heldText(day);
   if (held) return { kind: 'held', text: held };
   if (revised && day.verdict.score !== null) {
@@ -178,6 +214,8 @@ export function noteOf(
 
 export function doubtText(doubt: Doubt): string {
   switch (doubt.kind) {
+    case 'outlier':
+      return `${ms(doubt.ms)} on ${dayAndMonth(doubt.date)} skews your average.`;
     case 'single-sample':
       return 'This rests on a single HRV sample.';
     case 'no-sleep':

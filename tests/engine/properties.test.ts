@@ -2,10 +2,14 @@ import * as fc from 'fast-check';
 
 import { guidanceFor } from '@/engine/guidance';
 import { SAMPLE_TYPES } from '@/engine/readings/samples';
+import { judgeSamples } from '@/engine/replay';
+import { daysFrom } from '@/engine/support/calendar';
 import { ledgerOf } from '@/wording/rule-text';
+import { headlineOf } from '@/wording/verdict-text';
 import { reportDay } from '@/preview/cli/report';
-import { messySamples } from '../support/arbitrary-samples';
-import { at, recordsOf, replay, TODAY } from '../support/diary';
+import { messySamples, nightsWorn } from '../support/arbitrary-samples';
+import { wearing } from '../support/devices';
+import { at, recordsOf, replay, TODAY, ZONE } from '../support/diary';
 
 const SEEDED = { seed: 20_270_106, numRuns: 150 };
 
@@ -79,4 +83,39 @@ test('the ledger adds up to the ring, and no text holds NaN, Infinity, undefined
     }),
     { ...SEEDED, numRuns: 30 },
   );
+});
+
+test('while a device keeps writing, each night adds one to its count, and a verdict follows', () => {
+  const worn = fc.record(
+    { Watch: nightsWorn, Ring: nightsWorn, Strap: nightsWorn },
+    { requiredKeys: [] },
+  );
+  let counted = 0;
+  fc.assert(
+    fc.property(worn, (devices) => {
+      const records = judgeSamples(wearing(-130, devices), { zone: ZONE, through: TODAY });
+      // What each device's last count promises for its next night. A verdict is the eighth.
+      const due = new Map<string | null, number>();
+      for (const date of daysFrom(TODAY - 130, TODAY)) {
+        const { hrvSources, hrv, verdict } = records.history.get(date)!;
+        for (const [source, count] of due) {
+          if (hrvSources.all.includes(source!)) due.set(source, Math.min(8, count + 1));
+          else due.delete(source);
+        }
+        if (hrvSources.all.length === 0) continue;
+        const shown =
+          verdict.score === null ? parseInt(headlineOf(guidanceFor(records, date)).ring.text) : 8;
+        // A source that is about to give way shows no count, so it has none to lose.
+        expect(Number.isNaN(shown)).toBe(hrv === null);
+        if (!hrv) continue;
+        if (due.has(hrvSources.chosen)) {
+          expect(shown).toBe(due.get(hrvSources.chosen));
+          if (shown < 8) counted++;
+        }
+        due.set(hrvSources.chosen, shown);
+      }
+    }),
+    { ...SEEDED, numRuns: 60 },
+  );
+  expect(counted).toBeGreaterThan(100);
 });

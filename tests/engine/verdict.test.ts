@@ -1,7 +1,9 @@
 import { nightsCollected } from '@/engine/verdict/baseline';
 import { roundWhole } from '@/engine/support/stats';
 import { hrvDeltaPct, scoreChange, statusOf } from '@/engine/verdict/verdict';
-import { dayFrom, diary, replay, TODAY, type Entry } from '../support/diary';
+import { ledgerOf } from '@/wording/rule-text';
+import { noteOf } from '@/wording/verdict-text';
+import { dayFrom, diary, guide, replay, TODAY, ZONE, type Entry } from '../support/diary';
 
 /** The baseline is 50 ± 5 ms, 50 bpm and 480 min. */
 const morning = (entry: Entry) => dayFrom(diary(-7, { 0: { hrv: 50, ...entry } }))!;
@@ -54,11 +56,51 @@ test.each([
   expect(statusOf(kind, morning(entry))).toBe(status),
 );
 
+test.each([
+  [53, '+0.6 SD', 65],
+  [53.29, '+0.658 SD', 66],
+  [42.51, '−1.498 SD', 13],
+  [44.99, '−1.002 SD', 25],
+  [55.002, '+1.0004 SD', 75],
+  [42.5, '−1.5 SD', 13],
+])('%s ms shows as %s, which agrees with its chip and its score of %i', (hrv, figure, score) => {
+  const ledger = ledgerOf(morning({ hrv }))!;
+  expect([ledger.lines[1].text, ledger.score]).toEqual([
+    expect.stringContaining(`(${figure})`),
+    score,
+  ]);
+});
+
+describe('an outlying night', () => {
+  const noteWith = (nights: Record<number, Entry>) => noteOf(guide(diary(-20, nights)), ZONE);
+
+  test('is pointed out in place of the note that it makes false', () => {
+    expect(noteWith({ [-3]: { hrv: 177.5 }, 0: { hrv: 30 } })).toEqual({
+      kind: 'outlier',
+      text: '178 ms on 14 Jun skews your average.',
+    });
+  });
+
+  test.each([
+    ['twice the median is none', { [-2]: { hrv: 105 } }, undefined],
+    ['more is', { [-2]: { hrv: 106 } }, '106 ms on 15 Jun'],
+    ['the oldest baseline night counts', { [-7]: { hrv: 180 } }, '180 ms on 10 Jun'],
+    ['an older one does not', { [-8]: { hrv: 180 } }, undefined],
+    [
+      'of two, the higher comes first',
+      { [-2]: { hrv: 150 }, [-5]: { hrv: 180 } },
+      '180 ms on 12 Jun',
+    ],
+  ])('%s', (_, nights, named) => expect(noteWith(nights)?.text.split(' skews')[0]).toBe(named));
+});
+
 describe('the baseline', () => {
   test('calibrating counts last night, and wins over no reading', () => {
-    const seventh = dayFrom(diary(-6))!;
-    const missed = dayFrom(diary(-6, { 0: { hrv: null } }))!;
-    expect([seventh, missed].map((day) => [day.verdict, nightsCollected(day)])).toEqual([
+    const seventh = guide(diary(-6));
+    const missed = guide(diary(-6, { 0: { hrv: null } }));
+    expect(
+      [seventh, missed].map(({ day, past }) => [day.verdict, nightsCollected(day, past)]),
+    ).toEqual([
       [{ tier: 'calibrating', score: null }, 7],
       [{ tier: 'calibrating', score: null }, 6],
     ]);

@@ -52,3 +52,15 @@ export const messySamples = fc
     for (const [type, rows] of Object.entries(extra)) samples[type].push(...rows);
     return samples;
   });
+
+/** Whether a device is worn on each night: in spells of every night, of some nights, and of none. */
+export const nightsWorn = fc
+  .array(fc.tuple(fc.constantFrom(1, 2, 5, 12, 30, 54, 58), fc.constantFrom(0, 0, 1, 1, 2, 9)), {
+    minLength: 4,
+  })
+  .map((spells) => {
+    const nights = spells.flatMap(([length, every]) =>
+      Array.from({ length }, (_, night) => every > 0 && night % every === 0),
+    );
+    return (offset: number) => nights[-offset] ?? false;
+  });

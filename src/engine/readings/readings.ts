@@ -5,13 +5,14 @@
  */
 import type { Day, NightReading, Past, RecordedWorkout, WorkoutDay } from '../day';
 import { RULES } from '../rules';
-import { DAY, type DayNumber, type Instant } from '../support/calendar';
+import { DAY, type DayNumber, type Instant, type Span } from '../support/calendar';
 import { present } from '../support/collections';
 import { instantAt, localDay, zoneAt, type TimeZone } from '../support/time-zones';
+import { measuredHrv } from './left-out';
 import type { SampleIndex } from './sample-index';
 import { SAMPLE_TYPES, type FirstSamples, type SampleType } from './samples';
-import { chooseSource, fromChosen } from './sources';
-import { latestStart, overnightHrv, restingHrOf, samplesIn, smallHours } from './vitals';
+import { chooseSource, otherSources, samplesFrom, sourceOf } from './sources';
+import { latestIn, latestOf, overnightHrv, restingHrOf, samplesIn, smallHours } from './vitals';
 import { workoutDay } from './workout-day';
 
 export type Readings = NightReading & WorkoutDay<RecordedWorkout>;
@@ -31,6 +32,49 @@ export function sharedFrom(firstSamples: FirstSamples): Instant {
 
 export type Keeps = (type: SampleType, stored: { start: Instant } | null) => boolean;
 
+type RestingPart = Pick<NightReading, 'restingHr' | 'restingSources' | 'otherRestingHr'>;
+type HrvPart = Omit<NightReading, keyof RestingPart | 'sleep' | 'window'>;
+
+function readHrv(samples: SampleIndex, date: DayNumber, window: Span[], past: Past): HrvPart {
+  const overnight = samplesIn(samples.hrv, window);
+  const hrvSources = chooseSource(overnight, past, (day) => day.hrvSources);
+  const counted = samplesFrom(overnight, hrvSources.chosen);
+  const night = samples.nights.get(date);
+  const end = window[window.length - 1]?.end ?? 0;
+  const recent = latestIn(samples.hrv, { start: end - DAY, end });
+  return {
+    hrv: overnightHrv(counted),
+    leftOutHrv: null,
+    hrvSources,
+    otherHrv: otherSources(hrvSources).map((source) => ({
+      source,
+      hrv: overnightHrv(samplesFrom(overnight, source)),
+      leftOutHrv: null,
+    })),
+    hrvFromSleepSource: counted.some(({ source }) => night?.sleep && source === night.source),
+    recentHrvSource: recent && sourceOf(recent),
+  };
+}
+
+function readResting(
+  samples: SampleIndex,
+  date: DayNumber,
+  zone: TimeZone,
+  past: Past,
+): RestingPart {
+  const rates = samples.restingHr.get(date) ?? [];
+  const restingSources = chooseSource(rates, past, (day) => day.restingSources);
+  const counted = samplesFrom(rates, restingSources.chosen);
+  return {
+    restingHr: counted.length > 0 ? restingHrOf(counted, instantAt(date, 0, zone)) : null,
+    restingSources,
+    otherRestingHr: otherSources(restingSources).map((source) => {
+      const { start, value } = latestOf(samplesFrom(rates, source));
+      return { source, start, value };
+    }),
+  };
+}
+
 function nightReading(
   samples: SampleIndex,
   stored: Day,
@@ -39,41 +83,25 @@ function nightReading(
   keeps: Keeps,
 ): NightReading {
   const { date } = stored;
-  const readNight = samples.nights.get(date);
-  const night = keeps('sleep', stored.window) ? stored : readNight;
-  const spans = night?.window?.spans ?? smallHours(date, zone);
-
-  let { hrvSources, hrvFromSleepSource, lastWatchHrv, restingHr, restingSources } = stored;
-  let hrv = stored.hrv ?? stored.leftOutHrv;
-  if (!keeps('hrv', hrv)) {
-    const nightEnd = spans[spans.length - 1]?.end ?? 0;
-    const overnight = samplesIn(samples.hrv, spans);
-    lastWatchHrv = latestStart(samples.watchHrv, nightEnd) ?? past[0]?.lastWatchHrv ?? null;
-    // By day too: other apps write a different measure as SDNN, so any recent watch shuts them out.
-    const watchWrote = lastWatchHrv !== null && nightEnd - lastWatchHrv <= RULES.sourceDays * DAY;
-    hrvSources = chooseSource(overnight, past, (day) => day.hrvSources, watchWrote);
-    const counted = fromChosen(overnight, hrvSources);
-    hrv = overnightHrv(counted);
-    hrvFromSleepSource = counted.some(
-      ({ source }) => readNight?.sleep && source === readNight.source,
-    );
-  }
-  if (!keeps('restingHr', restingHr)) {
-    const rates = samples.restingHr.get(date) ?? [];
-    restingSources = chooseSource(rates, past, (day) => day.restingSources);
-    const chosen = fromChosen(rates, restingSources);
-    restingHr = chosen.length > 0 ? restingHrOf(chosen, instantAt(date, 0, zone)) : null;
-  }
+  const night = keeps('sleep', stored.window) ? stored : samples.nights.get(date);
+  const overnight = keeps('hrv', measuredHrv(stored) ?? measuredHrv(stored.otherHrv[0]))
+    ? stored
+    : readHrv(samples, date, night?.window?.spans ?? smallHours(date, zone), past);
+  const resting = keeps('restingHr', stored.restingHr ?? stored.otherRestingHr[0] ?? null)
+    ? stored
+    : readResting(samples, date, zone, past);
   return {
     sleep: night?.sleep ?? null,
     window: night?.window ?? null,
-    hrv,
-    leftOutHrv: null,
-    hrvSources,
-    hrvFromSleepSource,
-    lastWatchHrv,
-    restingHr,
-    restingSources,
+    hrv: overnight.hrv,
+    leftOutHrv: overnight.leftOutHrv,
+    hrvSources: overnight.hrvSources,
+    otherHrv: overnight.otherHrv,
+    hrvFromSleepSource: overnight.hrvFromSleepSource,
+    recentHrvSource: overnight.recentHrvSource,
+    restingHr: resting.restingHr,
+    restingSources: resting.restingSources,
+    otherRestingHr: resting.otherRestingHr,
   };
 }
 

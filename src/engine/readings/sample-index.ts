@@ -14,9 +14,8 @@ export interface SampleIndex {
   /** The first date with a night, an HRV sample, a resting rate or a workout. */
   firstDay: DayNumber | null;
   nights: Map<DayNumber, Night>;
-  /** In order of start, as is `watchHrv`. */
+  /** In order of start. */
   hrv: HeartSample[];
-  watchHrv: HeartSample[];
   restingHr: Map<DayNumber, HeartSample[]>;
   vo2Max: Map<DayNumber, QuantitySample[]>;
   workouts: Map<DayNumber, RecordedWorkout[]>;
@@ -42,7 +41,6 @@ export function indexSamples(samples: Samples, zones: ZoneLog): SampleIndex {
     firstDay: firstDay === Infinity ? null : firstDay,
     nights,
     hrv,
-    watchHrv: hrv.filter((sample) => sample.fromWatch),
     restingHr: groupBy(resting, ({ end }) => morningAfter(end, dateAt(end), zoneAt(end, zones))),
     vo2Max: groupBy(usable(samples.vo2Max, RULES.vo2Max.valid), startDate),
     workouts,

@@ -21,8 +21,12 @@ export function usable<T extends QuantitySample>(all: T[], valid: readonly [numb
   return distinctBy(measured, inOrder);
 }
 
-export function latestStart(samples: readonly Span[], upTo: Instant): Instant | null {
-  return samples[countUpTo(samples, upTo) - 1]?.start ?? null;
+export function latestIn(
+  samples: readonly HeartSample[],
+  { start, end }: Span,
+): HeartSample | null {
+  const latest = samples[countUpTo(samples, end) - 1];
+  return latest && latest.start >= start ? latest : null;
 }
 
 /** The window for a night with no record of sleep or time in bed. */
@@ -53,7 +57,7 @@ export function morningAfter(end: Instant, endDay: DayNumber, zone: TimeZone): D
   return end > instantAt(endDay, RULES.restingHr.cutoffHour, zone) ? endDay + 1 : endDay;
 }
 
-function latestOf(samples: QuantitySample[]): QuantitySample {
+export function latestOf(samples: QuantitySample[]): QuantitySample {
   return samples.reduce((best, s) => ((s.end - best.end || s.value - best.value) > 0 ? s : best));
 }
 

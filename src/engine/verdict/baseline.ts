@@ -1,9 +1,10 @@
 /** What is usual for this runner, from earlier days alone. */
-import { WEEK_DAYS } from '../support/calendar';
+import { WEEK_DAYS, type DayNumber } from '../support/calendar';
 import type { Baseline, Day, NightReading, Past } from '../day';
 import type { Readings } from '../readings/readings';
+import { hrvFrom, restingFrom } from '../readings/sources';
 import { RULES } from '../rules';
-import { mean, percentile, roundWhole, sampleSd } from '../support/stats';
+import { mean, median, percentile, roundWhole, sampleSd } from '../support/stats';
 import { dayLoad } from '../readings/workouts';
 
 export type Metric = (day: Day) => number | undefined;
@@ -21,13 +22,13 @@ export function baselineDays(past: Past, metric: Metric, count: number): Day[] {
   return days;
 }
 
-/** Devices measure differently, so a baseline counts only the days from this morning's source. */
+/** Devices measure differently, so a baseline counts only the readings of this morning's source. */
 export function hrvLike({ hrvSources: { chosen } }: NightReading): Metric {
-  return (day) => (day.hrvSources.chosen === chosen ? day.hrv?.ms : undefined);
+  return (day) => hrvFrom(day, chosen)?.hrv?.ms;
 }
 
 export function restingLike({ restingSources: { chosen } }: NightReading): Metric {
-  return (day) => (day.restingSources.chosen === chosen ? day.restingHr?.value : undefined);
+  return (day) => restingFrom(day, chosen);
 }
 
 export function baselineValues(past: Past, metric: Metric, count: number): number[] {
@@ -80,7 +81,31 @@ export function normalBand({ hrvMean, hrvSd }: Baseline): [number, number] | nul
     : [Math.max(0, hrvMean - hrvSd), hrvMean + hrvSd];
 }
 
-/** The "4" of "4 of 7". It includes last night. */
-export function nightsCollected(day: Day): number {
-  return Math.min(RULES.hrv.baselineNights, day.baseline.nightsUsed + (day.hrv ? 1 : 0));
+/**
+ * The "4" of "4 of 7". It includes last night, but no night that will be too old by the time the
+ * rest are in, so that each further night adds one.
+ */
+export function nightsCollected(day: Day, past: Past): number {
+  const { baselineNights } = RULES.hrv;
+  return baselineDays([day, ...past], hrvLike(day), baselineNights).filter(({ date }, newer) => {
+    const firstVerdict = day.date + baselineNights - newer;
+    return firstVerdict - date <= RULES.baselineWithinDays;
+  }).length;
+}
+
+export interface Outlier {
+  date: DayNumber;
+  ms: number;
+}
+
+/** The baseline's highest night, if it is so high that it makes any other look normal. */
+export function outlierOf(day: Day, past: Past): Outlier | null {
+  const msOf = hrvLike(day);
+  const [highest, ...others] = baselineDays(past, msOf, RULES.hrv.baselineNights)
+    .map((night) => ({ date: night.date, ms: msOf(night) ?? 0 }))
+    .sort((a, b) => b.ms - a.ms || b.date - a.date);
+  const usual = day.baseline.hrvMean === null ? null : median(others.map(({ ms }) => ms));
+  return highest && usual !== null && highest.ms > usual * RULES.hrv.outlierTimesMedian
+    ? highest
+    : null;
 }

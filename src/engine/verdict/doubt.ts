@@ -1,5 +1,5 @@
 /** How thin the evidence behind a verdict is. */
-import { baselineDays, hrvLike } from './baseline';
+import { baselineDays, hrvLike, outlierOf, type Outlier } from './baseline';
 import type { Day, Past, VerdictTier } from '../day';
 import { RULES } from '../rules';
 import { scoreFrom, scoringOf, sleepShortfall, type Scoring } from './verdict';
@@ -7,6 +7,7 @@ import { scoreFrom, scoringOf, sleepShortfall, type Scoring } from './verdict';
 const { doubt: RULE, score: SCORE } = RULES;
 
 export type Doubt =
+  | ({ kind: 'outlier' } & Outlier)
   | { kind: 'single-sample' }
   | { kind: 'no-sleep'; inBed: boolean }
   | { kind: 'spread-baseline'; days: number }
@@ -30,6 +31,8 @@ function nearEdge({ z, costs, tier, heldAtEasy }: Scoring): Doubt | null {
 export function doubtOf(day: Day, past: Past): Doubt | null {
   const scoring = scoringOf(day);
   if (!scoring) return null;
+  const outlier = outlierOf(day, past);
+  if (outlier) return { kind: 'outlier', ...outlier };
   if (day.hrv?.samples === 1) return { kind: 'single-sample' };
   if (!day.sleep) return { kind: 'no-sleep', inBed: day.window !== null };
 
