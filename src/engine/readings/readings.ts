@@ -97,7 +97,8 @@ function nightReading(
     leftOutHrv: overnight.leftOutHrv,
     hrvSources: overnight.hrvSources,
     otherHrv: overnight.otherHrv,
-    hrvFromSleepSource: overnight.hrvFromSleepSource,
+    // Sleep that Health no longer shares has no source to compare.
+    hrvFromSleepSource: (night === stored ? stored : overnight).hrvFromSleepSource,
     recentHrvSource: overnight.recentHrvSource,
     restingHr: resting.restingHr,
     restingSources: resting.restingSources,
