@@ -1,11 +1,12 @@
-import { useState, type ReactElement } from 'react';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, Keyboard, StyleSheet, TextInput, View } from 'react-native';
 import { safeParse } from 'valibot';
 
 import { advisor, useApp, useGuidance } from '@/state/instance';
 import { MaxHrSchema } from '@/storage/runner-schema';
 import { palette, radii, size, space, tone, typography } from '@/theme';
 import { whole } from '@/wording/format';
+import { maxHrQuestion } from '@/wording/max-heart-rate-text';
 import { MAX_HR_BASIS } from '@/wording/workout-text';
 import { saved } from '../shell/save';
 import { AppText } from '../ui/AppText';
@@ -17,18 +18,44 @@ const LABEL = 'Maximum heart rate';
 /** It saves on leaving the field too, since the number pad has no return key. */
 export function MaxHeartRate(): ReactElement {
   const maxHr = useApp((state) => state.runner.maxHr);
-  const { max, basis } = useGuidance().day.heartRange;
+  const guidance = useGuidance();
+  const { max, basis } = guidance.day.heartRange;
   const [draft, setDraft] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
+  const [doubted, setDoubted] = useState<number | null>(null);
+  const question = doubted === null ? null : maxHrQuestion(doubted, guidance);
+
+  // iOS has no live regions, so VoiceOver is told of what appears under the field.
+  const objection = error ?? question;
+  useEffect(() => {
+    if (objection) AccessibilityInfo.announceForAccessibility(objection);
+  }, [objection]);
+
+  function edit(text: string | null): void {
+    setDraft(text);
+    setError(null);
+    setDoubted(null);
+  }
+
+  async function store(value: number | null): Promise<void> {
+    if (!(await saved(advisor.setMaxHr(value)))) return;
+    edit(null);
+    AccessibilityInfo.announceForAccessibility(
+      `${LABEL} is now ${value === null ? 'estimated' : `${value} beats a minute`}.`,
+    );
+  }
 
   async function save(): Promise<void> {
     if (draft === null) return;
     const text = draft.trim();
-    const parsed =
-      text === '' ? null : safeParse(MaxHrSchema, /^\d+$/.test(text) ? Number(text) : text);
-    if (parsed && !parsed.success)
-      return setError(`Enter ${parsed.issues[0].message}, or leave it empty.`);
-    if (await saved(advisor.setMaxHr(parsed && parsed.output))) setDraft(null);
+    if (text === '') return store(null);
+    const parsed = safeParse(MaxHrSchema, /^\d+$/.test(text) ? Number(text) : text);
+    if (!parsed.success) return setError(`Enter ${parsed.issues[0].message}, or leave it empty.`);
+    const value = parsed.output;
+    if (value === maxHr || !maxHrQuestion(value, guidance)) return store(value);
+    // The number pad would cover the answers.
+    Keyboard.dismiss();
+    setDoubted(value);
   }
 
   return (
@@ -46,20 +73,42 @@ export function MaxHeartRate(): ReactElement {
           placeholder={basis === 'own' ? 'Estimate' : whole(max)}
           placeholderTextColor={palette.textMuted}
           value={draft ?? (maxHr === null ? '' : String(maxHr))}
-          onChangeText={(text) => (setDraft(text), setError(null))}
+          onChangeText={edit}
           onBlur={save}
           style={[styles.input, error !== null && styles.invalid]}
         />
         <AppText style={layout.fill}>bpm</AppText>
-        {draft !== null && (
+        {draft !== null && !question && (
           <Button testID="save-max-hr" variant="link" label="Save" onPress={save} />
         )}
       </View>
-      {error ? (
+      {question && (
+        <>
+          <AppText testID="max-hr-question" role="alert" color={tone.amber.color}>
+            {question}
+          </AppText>
+          <View style={[layout.wrap, styles.answers]}>
+            <Button
+              testID="confirm-max-hr"
+              variant="link"
+              label={`Yes, use ${doubted}`}
+              onPress={() => store(doubted)}
+            />
+            <Button
+              testID="cancel-max-hr"
+              variant="link"
+              label={`No, keep ${whole(max)}`}
+              onPress={() => edit(null)}
+            />
+          </View>
+        </>
+      )}
+      {error && (
         <AppText testID="max-hr-error" role="alert" color={tone.red.color}>
           {error}
         </AppText>
-      ) : (
+      )}
+      {!objection && (
         <AppText testID="max-hr-basis" variant="small">
           {maxHr === null
             ? `${MAX_HR_BASIS[basis]}. It sets your zones and load.`
@@ -82,5 +131,6 @@ const styles = StyleSheet.create({
     borderColor: palette.edgeStrong,
     borderRadius: radii.md,
   },
+  answers: { columnGap: space.xl },
   invalid: { borderColor: palette.danger },
 });
