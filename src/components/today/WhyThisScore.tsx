@@ -1,4 +1,4 @@
-import { type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useGuidance } from '@/state/instance';
@@ -8,17 +8,21 @@ import { ledgerOf, TIERS_TEXT } from '@/wording/rule-text';
 import { heldText, TIER_LABEL } from '@/wording/verdict-text';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
-import { openSheet } from '../ui/sheet';
+import { closeSheet, openSheet } from '../ui/sheet';
 import { TextLink } from '../ui/TextLink';
 import { AppText } from '../ui/AppText';
 
 const colorOf = (points: number): string =>
   points === 0 ? palette.textMuted : points > 0 ? tone.green.color : tone.red.color;
 
-/** Signed points that add up to the ring. */
+/** Signed points that add up to the ring. The sheet closes when the score goes, as at midnight. */
 function Ledger(): ReactElement | null {
   const { day } = useGuidance();
   const ledger = ledgerOf(day);
+  const scored = ledger !== null;
+  useEffect(() => {
+    if (!scored) closeSheet();
+  }, [scored]);
   if (!ledger) return null;
   const { color } = tierTone[day.verdict.tier];
   const held = heldText(day);
