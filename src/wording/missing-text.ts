@@ -5,7 +5,7 @@ import { isWatch, sourceName } from './source-text';
 import type { Explanation } from './status-text';
 
 const NIGHTS = RULES.hrv.baselineNights;
-const CHECK_ACCESS = 'In Health, check that this app may read';
+const CHECK_ACCESS = 'In Health, check access to Heart Rate Variability';
 
 export function moreNights(nights: number): string {
   return nights === 1 ? 'one more night' : `${nights} more nights`;
@@ -65,20 +65,20 @@ export function missingText(missing: Missing): Explanation {
       };
     case 'nights-without-hrv':
       return {
-        title: 'Sleep, but no HRV',
+        title: 'Only sleep is arriving',
         text: missing.silence
-          ? `None arrives from ${sourceName(missing.silence.source)}. ${CHECK_ACCESS} Heart Rate Variability.`
-          : `Apple Watch writes it; Garmin and Whoop do not. ${CHECK_ACCESS} HRV.`,
+          ? `None arrives from ${sourceName(missing.silence.source)}. ${CHECK_ACCESS} for this app.`
+          : `Apple Watch writes it; Garmin and Whoop do not. ${CHECK_ACCESS}.`,
       };
     case 'nothing-overnight':
       return {
         title: 'No sleep or HRV in Health',
-        text: `Wear an Apple Watch to bed. ${CHECK_ACCESS} Sleep and HRV.`,
+        text: `Wear an Apple Watch to bed. ${CHECK_ACCESS} and Sleep.`,
       };
     case 'away':
       return {
         title: 'No nights recorded',
-        text: `${wear(missing.silence.source)}. ${CHECK_ACCESS} Sleep and HRV.`,
+        text: `${wear(missing.silence.source)}. ${CHECK_ACCESS} and Sleep.`,
       };
   }
 }

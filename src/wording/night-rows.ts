@@ -10,7 +10,7 @@ import { shortDate } from './format';
 
 export const NIGHT_NOTE = {
   counted: null,
-  outlier: `Over ${RULES.hrv.outlierTimesMedian} times your usual`,
+  outlier: 'Unusually high',
   'left-out': 'Left out',
   older: 'Older than your baseline',
 };

@@ -15,6 +15,7 @@ const RULE_TEXT: Record<FactorKind, (guidance: Guidance) => string[]> = {
   hrv: () => [
     `A night is the mean of its samples. With ${hrv.wild.needsSamples} or more, any over ${hrv.wild.timesMedian} times their median is left out.`,
     `Last night is compared with your ${hrv.baselineNights} latest nights from the same source, within ${RULES.baselineWithinDays} days. Your normal range is their average, plus or minus one standard deviation (SD). The SD divides by n − 1, and counts as at least ${hrv.leastSdMs} ms.`,
+    `A baseline night over ${hrv.outlierTimesMedian} times the median of the others is pointed out. It counts until you leave it out.`,
     `One source counts, and Apple Watch comes first. It gives way after ${hrv.sourceGivesWayNights} nights in a row on which only another has HRV.`,
     `A night at your average scores ${score.middle}. Each SD above or below adds or takes ${score.middle / score.fullScaleZ} points, up to ${score.middle}.`,
     `Above your normal range is Strong, and under it is Low. From ${-hrv.badAtZ} SD below your average it is Very low, which is a Rest day on its own.`,

@@ -79,19 +79,19 @@ test.each([
   [
     'three nights without HRV',
     wearing(-20, { Watch: until(-3) }),
-    'No HRV | Sleep, but no HRV | No overnight reading since Sun 14 Jun',
+    'No HRV | Only sleep is arriving | No overnight reading since Sun 14 Jun',
     'from Apple Watch. In Health, check',
   ],
   [
     'months without HRV',
     wearing(-200, { Ring: until(-180) }),
-    'No HRV | Sleep, but no HRV | No overnight reading since 19 December 2025',
+    'No HRV | Only sleep is arriving | No overnight reading since 19 December 2025',
     'from Ring. In Health, check',
   ],
   [
     'a watch that writes no HRV',
     wearing(-20, {}),
-    'No HRV | Sleep, but no HRV | No overnight reading yet',
+    'No HRV | Only sleep is arriving | No overnight reading yet',
     'Garmin',
   ],
   [
@@ -110,7 +110,7 @@ test.each([
     'a watch that shares neither',
     diary(-20, () => ({ ...NOT_WORN, run: 30 })),
     'No reading | No sleep or HRV in Health | No overnight reading yet',
-    'Sleep and HRV',
+    'Heart Rate Variability and Sleep',
   ],
   [
     'months without the watch',

@@ -6,6 +6,7 @@ import {
   refresh,
   relaunch,
   setClock,
+  settle,
   state,
   today,
 } from '../support/phone';
@@ -20,6 +21,7 @@ test('today’s verdict follows, and what was told on an earlier day stays', asy
   setClock(0, 8);
   await refresh();
   await advisor.leaveOutNight(TODAY - 3, true);
+  await settle();
   await relaunch();
   const told = advisedVerdict(state().history.get(TODAY - 1)!, state().log);
   expect([today().verdict.tier, told.tier]).toEqual(['rest', 'easy']);
@@ -38,6 +40,7 @@ test('putting back an old night restores every day, with Health out of reach', a
 test('every source’s nights, and the one left out, are kept when Health stops sharing HRV', async () => {
   await install(wearing(-20, { Ring: always, Watch: until(-3) }));
   await advisor.leaveOutNight(TODAY - 1, true);
+  await settle();
   const before = state().history;
   health.denied = ['getHeartRateVariabilitySamples', 'getRestingHeartRateSamples'];
   await relaunch();

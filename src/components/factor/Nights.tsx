@@ -28,22 +28,18 @@ function Night({ row, onChange }: { row: NightRow; onChange(): void }): ReactEle
 
   return (
     <View testID={`night-${daysAgo}`} style={[layout.row, layout.divided]}>
-      <View accessible style={styles.reading}>
-        <View style={layout.spaceBetween}>
-          <AppText style={layout.shrink}>{name}</AppText>
-          <AppText
-            variant="figure"
-            color={color}
-            style={[layout.shrink, leftOut && styles.leftOut]}
-          >
-            {value}
-          </AppText>
+      <View accessible style={[layout.spaceBetween, styles.reading]}>
+        <View style={layout.shrink}>
+          <AppText>{name}</AppText>
+          {NIGHT_NOTE[state] && (
+            <AppText variant="small" color={color}>
+              {NIGHT_NOTE[state]}
+            </AppText>
+          )}
         </View>
-        {NIGHT_NOTE[state] && (
-          <AppText variant="small" color={color}>
-            {NIGHT_NOTE[state]}
-          </AppText>
-        )}
+        <AppText variant="figure" color={color} style={[layout.shrink, leftOut && styles.leftOut]}>
+          {value}
+        </AppText>
       </View>
       <TextLink
         testID={`${leftOut ? 'put-back' : 'leave-out'}-night${daysAgo > 0 ? `-${daysAgo}` : ''}`}
@@ -67,9 +63,7 @@ export function Nights({ guidance }: { guidance: Guidance }): ReactElement | nul
   if (rows.length === 0) return null;
   return (
     <Card testID="nights" title="Nights compared" style={styles.card}>
-      <AppText variant="small">
-        Leave out one that was read wrongly, and today’s verdict follows.
-      </AppText>
+      <AppText variant="small">Leave out any that was read wrongly.</AppText>
       <View>
         {rows.map((row) => (
           <Night key={row.date} row={row} onChange={() => setChanged([...changed, row.date])} />

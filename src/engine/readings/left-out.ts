@@ -31,6 +31,7 @@ function readingsNamed({ start, end }: Span, readings: Hrv[]): Hrv[] {
 
 /** The night's HRV with the reading of that span left out, and any other put back. */
 export function withLeftOut(night: NightHrv, span: Span | null): NightHrv {
+  if (!span && !night.leftOutHrv && night.otherHrv.length === 0) return night;
   const named = span
     ? readingsNamed(span, [night, ...night.otherHrv].map(measuredHrv).filter(present))
     : [];

@@ -46,14 +46,12 @@ function withoutHrv(day: Day, past: Past): Missing {
   };
   const since = [day, ...past].slice(0, silence?.days).filter(({ known }) => known);
   const slept = since.filter(({ sleep }) => sleep);
+  const sleptLately = slept.some(({ date }) => day.date - date < awayFromDays);
 
   const byDay = day.recentHrvSource ?? past[0]?.recentHrvSource;
   if (present(byDay) && since.length >= missingAfterNights)
     return { kind: 'by-day-only', source: byDay, silence };
-  if (
-    slept.length >= missingAfterNights &&
-    slept.some(({ date }) => day.date - date < awayFromDays)
-  )
+  if (slept.length >= missingAfterNights && sleptLately)
     return { kind: 'nights-without-hrv', silence };
   if (day.sleep) return { kind: 'night-without-hrv', source };
   if (silence)
