@@ -13,7 +13,13 @@ describe('a night of sleep', () => {
     ['a doze over 2 h after waking is a nap', [sleep(-1, 6), sleep(8.1, 9)], 420],
     ['sleep that ends at 21:00 belongs to the next date', [sleep(-4, -3), sleep(0, 7)], 480],
     ['sleep that ends before 21:00 does not', [sleep(-4, -3.1), sleep(0, 7)], 420],
-    ['2 h at night beat a longer sleep by day', [sleep(1, 3), sleep(10, 16)], 120],
+    ['2 h at night beat less than twice that by day', [sleep(1, 3), sleep(10, 13.9)], 120],
+    ['twice as much by day is the night', [sleep(1, 3), sleep(10, 14)], 240],
+    [
+      'every part of a broken night counts against it',
+      [sleep(-2, 0), sleep(3, 5), sleep(10, 17)],
+      240,
+    ],
     ['under 2 h at night give way to 3 h by day', [sleep(1, 2.9), sleep(10, 13)], 180],
     ['failing that, 1 h at night is the night', [sleep(1, 2), sleep(10, 12.9)], 60],
     ['less is no night', [sleep(1, 1.9), sleep(10, 12.9)], null],
@@ -86,12 +92,12 @@ describe('overnight HRV', () => {
   });
 
   test.each([
-    [-60, null],
-    [-61, 95],
-  ])('with a watch sample on day %i, another app’s gives %s', (offset, expected) => {
-    expect(hrvOf([measured(at(offset, 7), 50), measured(at(0, 3), 95, { fromWatch: false })])).toBe(
-      expected,
-    );
+    ['the watch', NIGHT, true],
+    ['a sleep app', [sleep(-1, 7, { source: 'App' })], false],
+    ['nothing, beyond time in bed', [sleep(-1, 7, { stage: 'inBed' })], false],
+  ])('with sleep from %s, it knows whether one device wrote both', (_, night, expected) => {
+    const day = dayFrom({ sleep: night, hrv: [measured(at(0, 3), 50)] });
+    expect(day?.hrvFromSleepSource).toBe(expected);
   });
 });
 

@@ -19,6 +19,7 @@ export interface Night {
   /** Null when only time in bed was recorded. */
   sleep: Sleep | null;
   window: HrvWindow;
+  source: string;
 }
 
 /** One source's samples, joined across short wakings. */
@@ -63,15 +64,16 @@ function latestSideOfDateLine(periods: Period[]): Period[] {
   return periods.filter((_, i) => (offsets[i] ?? 0) - latest < RULES.sleep.dateLineHours * HOUR);
 }
 
-/** One source's periods of one date, less its naps. */
+/** One source's periods of one date, less its naps. After a night shift, the day's sleep is the night. */
 function nightPeriods(periods: Period[], day: DayNumber): Period[] {
   const rule = RULES.sleep;
   // A period of this date ends after 21:00 the evening before, so only its start needs a check.
   const atNight = periods.filter((p) => p.start < instantAt(day, rule.morningHour, p.zone));
-  if (totalMinutes(atNight) >= rule.nightMin) return atNight;
+  const nightMin = totalMinutes(atNight);
   const longest = periods.reduce((best, period) => (period.minutes > best.minutes ? period : best));
-  if (longest.minutes >= rule.shiftSleepMin) return [longest];
-  return totalMinutes(atNight) >= rule.fragmentMin ? atNight : [];
+  const onlyDozed = nightMin < rule.nightMin || longest.minutes >= nightMin * rule.shiftTimesNight;
+  if (onlyDozed && longest.minutes >= rule.shiftSleepMin) return [longest];
+  return nightMin >= rule.fragmentMin ? atNight : [];
 }
 
 const isStaged = ({ stage }: SleepSample): boolean => stage !== 'asleep' && stage !== 'inBed';
@@ -141,7 +143,7 @@ function nightsOf(
       stages: stagesOf(samples),
     };
     const window = { start: first.start, kind, spans: joinSpans(samples, RULES.hrv.bridgeGapMin) };
-    return [[day, { sleep: kind === 'sleep' ? sleep : null, window }]];
+    return [[day, { sleep: kind === 'sleep' ? sleep : null, window, source: first.source }]];
   });
 }
 
