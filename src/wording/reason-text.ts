@@ -56,12 +56,13 @@ export function causeText(reason: Reason, morning: Morning): string {
 
 const BY_FEEL = 'No verdict, so go by feel.';
 
-function verdictWhy({ day, recommendation: { movedFrom } }: Guidance): string {
+function verdictWhy({ day, doubt, recommendation: { movedFrom } }: Guidance): string {
   if (day.verdict.tier === 'rest') return 'Your body is still recovering.';
   if (day.verdict.tier === 'ready')
     return `${movedFrom === null ? 'You are recovered' : `Moved from ${dayBy(movedFrom, day.date)}`}. A hard session of your own will do in place of this one.`;
   if (!hasNormalSignals(day) || statusOf('rhr', day) === 'warn')
     return 'Not every signal is back to normal.';
+  if (doubt?.kind === 'outlier') return 'Easy running suits a night that is hard to judge.';
   const statuses = FACTORS.map((kind) => statusOf(kind, day));
   if (statuses.includes('warn')) return 'An ordinary morning, which suits easy running.';
   return statuses.includes('unknown')

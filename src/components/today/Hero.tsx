@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Guidance } from '@/engine/guidance';
 import { scoreChange } from '@/engine/verdict/verdict';
-import { useApp } from '@/state/instance';
 import { palette, space, tierTone } from '@/theme';
 import { joiningWords } from '@/wording/joining-text';
 import { missingText } from '@/wording/missing-text';
-import { changeText, headlineOf, NO_SCORE, noteOf } from '@/wording/verdict-text';
+import { changeText, headlineOf, NO_SCORE } from '@/wording/verdict-text';
 import { layout } from '../ui/layout';
 import { useLargeText, useScaledWidth, AppText } from '../ui/AppText';
 import { Ring } from './Ring';
+import { VerdictNote } from './VerdictNote';
 import { WhyThisScore } from './WhyThisScore';
 
 interface FrameProps {
@@ -70,11 +70,10 @@ export function LoadingHero(): ReactElement {
 
 export function Hero({ guidance }: { guidance: Guidance }): ReactElement {
   const { day, past, missing } = guidance;
-  const zone = useApp((state) => state.zone);
   const { fill, color } = tierTone[day.verdict.tier];
   const { label, reason, ring } = headlineOf(guidance);
   const change = past[0] ? scoreChange(day, past[0]) : null;
-  const [note, cause] = [noteOf(guidance, zone), missing && missingText(missing)];
+  const cause = missing && missingText(missing);
   return (
     <View style={layout.stackSm}>
       <RingAndLabel
@@ -90,11 +89,7 @@ export function Hero({ guidance }: { guidance: Guidance }): ReactElement {
         <AppText testID="verdict-reason" variant="lead" color={palette.text}>
           {reason}
         </AppText>
-        {note && (
-          <AppText testID={`verdict-${note.kind}`} color={palette.textMuted}>
-            {note.text}
-          </AppText>
-        )}
+        <VerdictNote guidance={guidance} />
         {cause && <AppText testID="no-verdict">{cause.text}</AppText>}
       </View>
     </View>
