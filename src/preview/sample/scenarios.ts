@@ -36,15 +36,27 @@ const startingAt =
   (offset) =>
     offset < first ? null : runner(offset);
 
-const bigWeek: Change = (offset, { workout }) =>
-  offset >= -7 &&
-  offset < 0 && { workout: workout && { ...workout, minutes: Math.round(workout.minutes * 1.5) } };
+const scaledFrom =
+  (first: number, share: number): Change =>
+  (offset, { workout }) =>
+    offset >= first &&
+    offset < 0 && {
+      workout: workout && { ...workout, minutes: Math.round(workout.minutes * share) },
+    };
+
+const noWorkouts =
+  (first: number, last: number): Change =>
+  (offset) =>
+    offset >= first && offset <= last && { workout: null };
+
+const SHORT_RUN = { ...EASY_RUN, minutes: 25 };
 
 export const SCENARIOS = {
   ready: runnerWith(1.1),
   easy: runnerWith(-0.45),
   rest: runnerWith(-0.9, on(0, { sleepMin: 372 })),
   'day-off': runnerWith(-2.4, on(0, { sleepMin: 345 }), on(-1, { restingBpm: 57 })),
+  'outlying-night': runnerWith(-1.6, on(-3, { hrvMs: 177.5 })),
   'low-hrv': runnerWith(-1.2),
   calibrating: startingAt(-3, runnerWith(0)),
   'no-reading': runnerWith(0, on(0, { hrvMs: null, sleepMin: null })),
@@ -56,7 +68,7 @@ export const SCENARIOS = {
   locked: () => {
     throw new HealthError('locked');
   },
-  'load-spike': runnerWith(0.7, bigWeek),
+  'load-spike': runnerWith(0.7, scaledFrom(-7, 1.5)),
   'hard-yesterday': runnerWith(
     1.1,
     on(-1, { workout: { ...LONG_RUN, minutes: 125 } }),
@@ -67,14 +79,23 @@ export const SCENARIOS = {
   'after-race': runnerWith(
     1.3,
     on(-4, { workout: { ...LONG_RUN, minutes: 218, averageHr: 158 } }),
-    (offset) => offset > -4 && offset < 0 && { workout: null },
+    noWorkouts(-3, -1),
   ),
-  unwell: runnerWith(-0.9, (offset) => offset > -3 && offset < 3 && { workout: null }),
+  unwell: runnerWith(-0.9, noWorkouts(-2, 2)),
+  injured: runnerWith(1.1, noWorkouts(-5, 14)),
+  'coming-back': runnerWith(
+    1.1,
+    noWorkouts(-28, 0),
+    on(-4, { workout: SHORT_RUN }),
+    on(-2, { workout: SHORT_RUN }),
+  ),
+  taper: runnerWith(1.1, scaledFrom(-8, 0.7)),
+  'race-day': runnerWith(-0.9, on(0, { sleepMin: 372 }), scaledFrom(-14, 0.6)),
   'ran-today': runnerWith(0.2, on(0, { workout: EASY_RUN })),
   'learning-load': startingAt(-12, runnerWith(0.2)),
   'short-history': startingAt(-26, runnerWith(0.2)),
   'no-workouts': runnerWith(0.2, () => ({ workout: null })),
-  'first-week-back': runnerWith(0.2, (offset) => offset > -50 && offset < -4 && { workout: null }),
+  'first-week-back': runnerWith(0.2, noWorkouts(-49, -5)),
 } satisfies Record<string, SampleRunner>;
 
 export type Scenario = keyof typeof SCENARIOS;
@@ -92,11 +113,21 @@ const OWN_WEEK = [
   { kind: 'easy', minutes: 40 },
 ] as const;
 
+function ownWeek(anchor: DayNumber): Partial<RunnerRecord> {
+  const monday = WEEK_DAYS - weekdayOf(anchor);
+  const week = [...OWN_WEEK.slice(monday), ...OWN_WEEK.slice(0, monday)];
+  return { week, weekProposed: true, weekAnsweredOn: anchor };
+}
+
 /** What the runner has told the app, in the scenarios that are about that. */
 export const TOLD: Partial<Record<Scenario, (anchor: DayNumber) => Partial<RunnerRecord>>> = {
-  'my-week'(anchor) {
-    const monday = WEEK_DAYS - weekdayOf(anchor);
-    return { week: [...OWN_WEEK.slice(monday), ...OWN_WEEK.slice(0, monday)], weekProposed: true };
-  },
+  'my-week': ownWeek,
   unwell: (anchor) => ({ illnesses: [{ from: anchor - 2, until: null }] }),
+  injured: (anchor) => ({ ...ownWeek(anchor), injuries: [{ from: anchor - 5, until: null }] }),
+  'coming-back': (anchor) => ({
+    ...ownWeek(anchor),
+    injuries: [{ from: anchor - 28, until: anchor - 4 }],
+  }),
+  taper: (anchor) => ({ ...ownWeek(anchor), races: [{ date: anchor + 6, distance: 'marathon' }] }),
+  'race-day': (anchor) => ({ ...ownWeek(anchor), races: [{ date: anchor, distance: 'marathon' }] }),
 };
