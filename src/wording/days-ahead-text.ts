@@ -60,7 +60,7 @@ export function keepText({ day, feeling, keep }: Guidance): string {
     case 'race':
       return `Fresh legs for your ${raceName(keep.race)}, ${dayBy(keep.race.date, day.date)}.`;
     case 'no-runs':
-      return `Walking only, through ${dayBy(keep.lastDay, day.date)}.`;
+      return `After today, no running through ${dayBy(keep.lastDay, day.date)}.`;
     case 'short-runs':
       return `Runs easy and at most ${RULES.session.easy.longMin} min, through ${dayBy(keep.lastDay, day.date)}.`;
     case 'planned': {

@@ -75,10 +75,10 @@ export function easyRunInRange(morning: Morning, mostMin: number): SessionOutlin
 /** The runner's own plan is never cut to fit the range. */
 export const loadRange: Step = (morning, outline) => {
   if (morning.planned || !isRunning(outline) || fitsLoadRange(morning)(outline)) return null;
-  return [
-    easyRunInRange(morning, Math.min(minutesOf(outline), runLimitOf(morning))) ?? noRun(morning),
-    { kind: 'load' },
-  ];
+  const run = easyRunInRange(morning, Math.min(minutesOf(outline), runLimitOf(morning)));
+  // After a race, the race is why the week is full.
+  const caution = morning.cautions.find(({ kind }) => kind === 'after-race');
+  return [run ?? noRun(morning), caution ? { kind: 'caution', caution } : { kind: 'load' }];
 };
 
 export const daysInARow: Step = (morning, outline) => {
