@@ -42,3 +42,13 @@ export function layoutFaults() {
 }
 
 export const SMALL = { width: 320, height: 568 };
+export const IPHONE = { width: 393, height: 852, top: 59, bottom: 34 };
+export const SMALLER_IPHONE = { width: 375, height: 812, top: 50, bottom: 34 };
+
+/** Gives an open page that size and those safe areas, and waits until it has made room for them. */
+export async function setPhone(page: Page, { width, height, top, bottom }: typeof IPHONE) {
+  const session = await page.context().newCDPSession(page);
+  await page.setViewportSize({ width, height });
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top, bottom } });
+  await expect(page.locator('[role=main]').last()).toHaveCSS('padding-top', `${top}px`);
+}

@@ -50,14 +50,21 @@ export const VIEWS: Record<string, (page: Page) => Promise<void>> = {
   'today-sent': after('easy', 'send-to-watch'),
   'today-tired': after('ready', 'feel-tired'),
   'today-sent-then-unwell': after('easy', 'send-to-watch', 'feel-unwell'),
-  'today-adjusted': after('easy', 'send-to-watch', 'adjust', 'option-easy-60'),
+  'today-adjusted': after('easy', 'send-to-watch', 'adjust', 'option-60', 'sheet-done'),
   'today-all-cautions': after('many-cautions', 'more-cautions'),
   'today-kept-quality': after('hard-yesterday', 'keep-quality'),
   'today-confirmed': after('my-week', 'feel-good'),
   'today-better': after('unwell', 'feel-better'),
   'today-left-out': after('ready', 'factor-hrv', 'leave-out-night', 'back'),
   'sheet-mark': after('hard-yesterday', 'correct-effort'),
-  'week-on': after('my-week', 'tab-settings', 'your-week'),
+  'today-swapped': after('my-week', 'day-wednesday', 'swap-day', 'swap-sunday'),
+  'sheet-day': after('taper', 'day-sunday'),
+  'sheet-swap': after('my-week', 'day-sunday', 'swap-day'),
+  'sheet-race': after('race-day', 'day-wednesday'),
+  'sheet-past-day': after('my-week', 'day-tuesday'),
+  'week-proposed': after('ready', 'edit-week'),
+  'week-race': after('taper', 'usual-week'),
+  'week-race-error': after('my-week', 'usual-week', 'edit-race', 'save-race'),
   'week-off': after('ready', 'tab-settings', 'your-week'),
   'settings-max-hr': async (page) => {
     await after('ready', 'tab-settings', 'zone-4')(page);
@@ -65,7 +72,7 @@ export const VIEWS: Record<string, (page: Page) => Promise<void>> = {
     await tap(page, 'save-max-hr');
     await expect(page.getByTestId('max-hr-error')).toBeVisible();
   },
-  'sheet-adjust': after('easy', 'adjust'),
+  'sheet-adjust': after('rest', 'adjust', 'option-long'),
   'sheet-score': after('low-hrv', 'why-score'),
   'sheet-delete': after('ready', 'tab-settings', 'delete-all'),
   ...Object.fromEntries(

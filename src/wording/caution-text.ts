@@ -90,7 +90,7 @@ export function cautionText(caution: Caution, morning: Morning): CautionText {
         short: caution.hrv
           ? `Your HRV averaged ${ms(caution.hrv.week)} ${baselineNightsText(morning)}, against a usual ${ms(caution.hrv.usual)}`
           : `${caution.restDays} of your last ${RULES.caution.restVerdicts.of} verdicts were Rest`,
-        why: 'Today is measured against low nights.',
+        why: 'That flatters today.',
       };
     case 'enough-quality':
       return {

@@ -59,7 +59,7 @@ const BY_FEEL = 'No verdict, so go by feel.';
 function verdictWhy({ day, doubt, recommendation: { movedFrom } }: Guidance): string {
   if (day.verdict.tier === 'rest') return 'Your body is still recovering.';
   if (day.verdict.tier === 'ready')
-    return `${movedFrom === null ? 'You are recovered' : `Moved from ${dayBy(movedFrom, day.date)}`}. A hard session of your own will do in place of this one.`;
+    return `${movedFrom === null ? 'You are recovered' : `Moved from ${dayBy(movedFrom, day.date)}`}. Your own hard session will do instead.`;
   if (!hasNormalSignals(day) || statusOf('rhr', day) === 'warn')
     return 'Not every signal is back to normal.';
   if (doubt?.kind === 'outlier') return 'Easy running suits a night that is hard to judge.';

@@ -95,7 +95,7 @@ export function feelText(session: Session): string | null {
   if (isAboveEasy(session)) return zoneWarning(session.blocks[1]?.hrZone ?? 0);
   switch (session.outline.kind) {
     case 'quality':
-      return 'Hard but controlled. If the warm-up feels heavy, run easy.';
+      return 'Hard but controlled. If legs feel heavy, run easy.';
     case 'long':
     case 'easy':
       return 'Conversational throughout. Walking counts too.';

@@ -62,7 +62,7 @@ export function SendToWatch({ recommendation }: { recommendation: Recommendation
       )}
       {session.outline.kind === 'quality' && done.length === 0 && (
         <Note testID="no-send" icon="watch">
-          Not sent: zone alerts lag behind hard efforts.
+          No Send: zone alerts lag hard efforts.
         </Note>
       )}
       {sentToWatchAt !== null && <platform.SentDetails />}

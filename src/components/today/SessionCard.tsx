@@ -2,11 +2,14 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Guidance } from '@/engine/guidance';
+import { nextRace } from '@/engine/runner';
 import { isAboveEasy } from '@/engine/session/session';
+import { isRebuilding } from '@/engine/session/time-off';
 import { statusOf } from '@/engine/verdict/verdict';
 import { palette, sessionTone, space, statusTone, tone } from '@/theme';
 import { keepText, moveText } from '@/wording/days-ahead-text';
 import { goesAbove, lightOnPurpose, loadStatus } from '@/wording/load-text';
+import { DISTANCE_LABEL } from '@/wording/race-text';
 import { comebackLine } from '@/wording/recommendation-text';
 import { feelText, lengthText, sessionTitle } from '@/wording/session-text';
 import { AppText, useLargeText } from '../ui/AppText';
@@ -25,7 +28,11 @@ interface Props {
 }
 
 function LoadStatus({ guidance }: Props): ReactElement {
-  const status = lightOnPurpose(guidance) ? 'ok' : statusOf('load', guidance.day);
+  const status = lightOnPurpose(guidance)
+    ? 'ok'
+    : isRebuilding(guidance)
+      ? 'warn'
+      : statusOf('load', guidance.day);
   const { color } = statusTone[goesAbove(guidance) && status !== 'bad' ? 'warn' : status];
   return (
     <View testID="load-status" accessible style={styles.load}>
@@ -51,10 +58,14 @@ export function SessionCard({ guidance }: Props): ReactElement {
   const { day, recommendation } = guidance;
   const { session, done } = recommendation;
   const { fill } = sessionTone[session.outline.kind];
+  const race = session.outline.kind === 'race' && nextRace(guidance.runner, day.date);
+  const length = race
+    ? DISTANCE_LABEL[race.distance]
+    : session.durationMin !== null && lengthText(session.durationMin);
   const comeback = comebackLine(guidance);
   const feel = done.length === 0 && feelText(session);
   return (
-    <Card testID="session-card" style={{ borderColor: fill }}>
+    <Card testID="session-card" style={[styles.card, { borderColor: fill }]}>
       <View>
         <View style={layout.spaceBetween}>
           <SectionTitle>A starting point</SectionTitle>
@@ -66,9 +77,9 @@ export function SessionCard({ guidance }: Props): ReactElement {
           <AppText testID="session-title" variant="display" maxScale={1.5} style={layout.shrink}>
             {sessionTitle(session)}
           </AppText>
-          {session.durationMin !== null && (
+          {length && (
             <AppText testID="session-tags" variant="figure" color={palette.textSoft}>
-              {lengthText(session.durationMin)}
+              {length}
             </AppText>
           )}
         </View>
@@ -101,7 +112,8 @@ export function SessionCard({ guidance }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: { alignItems: 'baseline', marginTop: space.xs },
+  card: { gap: space.sm, paddingTop: space.md },
+  title: { alignItems: 'baseline' },
   load: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   aside: { flexDirection: 'row' },
   asideName: { minWidth: space.xxxl, paddingRight: space.sm },

@@ -1,11 +1,11 @@
 import { memo, useDeferredValue, useState, type ReactElement } from 'react';
-import { RefreshControl } from 'react-native';
+import { RefreshControl, StyleSheet, View } from 'react-native';
 
 import { dayOf } from '@/engine/day';
 import type { Guidance } from '@/engine/guidance';
 import { advisor, useApp, useGuidance } from '@/state/instance';
 import { FREE_DAYS } from '@/services/billing/billing';
-import { palette } from '@/theme';
+import { palette, space } from '@/theme';
 import { HrvChart } from '../charts/HrvChart';
 import { FillProgress } from '../shell/FillProgress';
 import { platform } from '../shell/platform';
@@ -26,7 +26,7 @@ import { TodayHeader } from './TodayHeader';
 const Evidence = memo(function Evidence({ guidance }: { guidance: Guidance }): ReactElement {
   const { day, past } = guidance;
   return (
-    <>
+    <View style={styles.evidence}>
       {day.verdict.score !== null && <NotifyOffer />}
       <WeekCard guidance={guidance} />
       <Factors day={day} />
@@ -34,7 +34,7 @@ const Evidence = memo(function Evidence({ guidance }: { guidance: Guidance }): R
       <HrvChart testID="hrv-chart" nights={[day, ...past].slice(0, FREE_DAYS.hrv).reverse()} />
       <SleepCard day={day} />
       <FillProgress />
-    </>
+    </View>
   );
 });
 
@@ -66,6 +66,7 @@ export function TodayScreen(): ReactElement {
   return (
     <Screen
       testID="today"
+      compact
       refreshControl={
         <RefreshControl refreshing={refreshing} onRefresh={pull} tintColor={palette.textSoft} />
       }
@@ -77,3 +78,5 @@ export function TodayScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ evidence: { gap: space.lg, marginTop: space.sm } });

@@ -15,6 +15,8 @@ interface Props extends Pick<ScrollViewProps, 'refreshControl'> {
   title?: string;
   /** A pushed screen: it has a way back, and no tab bar above the home bar. */
   pushed?: boolean;
+  /** Less space above and between its parts, for a screen that must answer without scrolling. */
+  compact?: boolean;
   /** Stays in view under the scrolling content. */
   footer?: ReactNode;
   children: ReactNode;
@@ -30,6 +32,7 @@ export function Screen({
   testID,
   title,
   pushed,
+  compact,
   footer,
   scrollRef,
   refreshControl,
@@ -68,7 +71,7 @@ export function Screen({
         automaticallyAdjustKeyboardInsets
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
-        contentContainerStyle={[layout.column, styles.content]}
+        contentContainerStyle={[layout.column, styles.content, compact && styles.compact]}
       >
         {!pushed && heading}
         {children}
@@ -88,5 +91,6 @@ const styles = StyleSheet.create({
   },
   back: { alignItems: 'center', justifyContent: 'center' },
   content: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  compact: { gap: space.md, paddingTop: space.xs },
   footer: { gap: space.sm, paddingHorizontal: space.lg, paddingVertical: space.md },
 });

@@ -4,8 +4,11 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Guidance } from '@/engine/guidance';
 import { sameData } from '@/engine/support/collections';
+import { proposedWeek } from '@/engine/week/learned-week';
 import { weekDays } from '@/engine/week/this-week';
+import { useApp } from '@/state/instance';
 import { space } from '@/theme';
+import { Button } from '../ui/Button';
 import { Card, SectionTitle } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { TextLink } from '../ui/TextLink';
@@ -17,6 +20,10 @@ import { WEEK_ROW_WIDTH, WeekRow } from './WeekRow';
 export function WeekCard({ guidance }: { guidance: Guidance }): ReactElement {
   const [next, setNext] = useState(false);
   const { undo } = useUndo();
+  const proposal = proposedWeek(
+    guidance,
+    useApp((state) => state.runner),
+  );
   const narrow = useWindowDimensions().width < WEEK_ROW_WIDTH + 2 * space.lg;
   return (
     <Card testID="week-card" style={narrow && styles.wide}>
@@ -35,24 +42,25 @@ export function WeekCard({ guidance }: { guidance: Guidance }): ReactElement {
         today={guidance.day.date}
         onPressOf={(date) => () => openDay(date)}
       />
-      <View style={[layout.spaceBetween, styles.links]}>
+      {undo && !sameData(undo.plans, guidance.runner.plans) && (
+        <Button
+          testID="undo-plan"
+          variant="secondary"
+          icon="arrow-undo"
+          label={undo.label}
+          onPress={() => undoChange(undo)}
+        />
+      )}
+      {proposal ? (
+        <WeekProposal guidance={guidance} week={proposal} />
+      ) : (
         <TextLink
           testID="usual-week"
           icon="calendar"
           label="Usual week and race"
           onPress={() => router.push('/week')}
         />
-        {undo && !sameData(undo.plans, guidance.runner.plans) && (
-          <TextLink
-            testID="undo-plan"
-            icon="arrow-undo"
-            label="Undo"
-            aria-label={undo.label}
-            onPress={() => undoChange(undo)}
-          />
-        )}
-      </View>
-      <WeekProposal guidance={guidance} />
+      )}
     </Card>
   );
 }

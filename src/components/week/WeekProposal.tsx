@@ -3,11 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Guidance } from '@/engine/guidance';
-import { plannedMinutes } from '@/engine/runner';
+import { plannedMinutes, type TrainingWeek } from '@/engine/runner';
 import { mondayOf } from '@/engine/support/calendar';
-import { proposedWeek } from '@/engine/week/learned-week';
 import type { WeekDay } from '@/engine/week/this-week';
-import { advisor, useApp } from '@/state/instance';
+import { advisor } from '@/state/instance';
 import { space } from '@/theme';
 import { weekChanges } from '@/wording/training-week-text';
 import { saved } from '../shell/save';
@@ -16,12 +15,13 @@ import { layout } from '../ui/layout';
 import { TextLink } from '../ui/TextLink';
 import { WeekRow } from './WeekRow';
 
-export function WeekProposal({ guidance }: { guidance: Guidance }): ReactElement | null {
-  const week = proposedWeek(
-    guidance,
-    useApp((state) => state.runner),
-  );
-  if (!week) return null;
+export function WeekProposal({
+  guidance,
+  week,
+}: {
+  guidance: Guidance;
+  week: TrainingWeek;
+}): ReactElement {
   const own = guidance.runner.week;
   const days = week.map((day, index): WeekDay => ({
     date: mondayOf(guidance.day.date) + index,
@@ -29,13 +29,11 @@ export function WeekProposal({ guidance }: { guidance: Guidance }): ReactElement
   }));
   return (
     <View testID="week-proposal" style={[layout.divided, layout.stackSm, styles.proposal]}>
-      <AppText variant="strong">
-        {own ? 'Your running has changed' : 'This looks like your week'}
-      </AppText>
+      <AppText variant="strong">{own ? 'Your running has changed' : 'Your usual week?'}</AppText>
       {own ? (
         <AppText>{weekChanges(own, week).join('\n')}</AppText>
       ) : (
-        <WeekRow testID="proposed" days={days} />
+        <WeekRow testID="proposed" days={days} wordsOnly />
       )}
       <View style={[layout.spaceBetween, styles.answers]}>
         <TextLink

@@ -2,48 +2,52 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
-import type { WeekDay } from '@/engine/week/this-week';
-import { palette, radii, sessionTone, size, space } from '@/theme';
+import type { Training, WeekDay } from '@/engine/week/this-week';
+import { palette, radii, sessionTone, size, space, type Tone } from '@/theme';
 import { weekday, weekdayLetter } from '@/wording/format';
 import { KIND_WORD, shortLength, trainingText } from '@/wording/training-week-text';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Touchable } from '../ui/Touchable';
 
-/** A lettered circle, ticked once it is run, with the session in words under it. */
-function DayCell({ date, training, isToday }: WeekDay & { isToday: boolean }): ReactElement {
-  const { kind = 'off', state = 'planned', minutes = 0 } = training ?? {};
-  const tone = kind === 'off' || state === 'gave-way' ? null : sessionTone[kind];
+const toneOf = (training: Training | null): Tone | null =>
+  !training || training.kind === 'off' || training.state === 'gave-way'
+    ? null
+    : sessionTone[training.kind];
+
+/** In the session's colour, and ticked once it is run. */
+function Letter({ date, training, isToday }: WeekDay & { isToday: boolean }): ReactElement {
+  const tone = toneOf(training);
+  return (
+    <View
+      style={[styles.circle, tone && { backgroundColor: tone.background }, isToday && styles.today]}
+    >
+      <AppText variant="control" color={tone?.color ?? palette.textMuted} maxScale={1.2}>
+        {weekdayLetter(date)}
+      </AppText>
+      {training?.state === 'run' && (
+        <View style={styles.tick}>
+          <Icon name="checkmark-circle" size={16} color={palette.text} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+function Words({ training }: { training: Training }): ReactElement {
+  const { kind, state, minutes } = training;
   const struck = state === 'gave-way' && styles.struck;
   return (
     <>
-      <View
-        style={[
-          styles.circle,
-          tone && { backgroundColor: tone.background },
-          isToday && styles.today,
-        ]}
+      <AppText
+        testID={`training-${state}`}
+        variant="tag"
+        color={toneOf(training) ? palette.textSoft : palette.textMuted}
+        maxScale={1}
+        style={struck}
       >
-        <AppText variant="control" color={tone?.color ?? palette.textMuted} maxScale={1.2}>
-          {weekdayLetter(date)}
-        </AppText>
-        {state === 'run' && (
-          <View style={styles.tick}>
-            <Icon name="checkmark-circle" size={16} color={palette.text} />
-          </View>
-        )}
-      </View>
-      {training && (
-        <AppText
-          testID={`training-${state}`}
-          variant="tag"
-          color={tone ? palette.textSoft : palette.textMuted}
-          maxScale={1}
-          style={struck}
-        >
-          {KIND_WORD[kind]}
-        </AppText>
-      )}
+        {KIND_WORD[kind]}
+      </AppText>
       {minutes > 0 && (
         <AppText variant="small" maxScale={1} style={struck}>
           {shortLength(minutes)}
@@ -63,11 +67,13 @@ interface Props {
   /** Each day's test id is this and its weekday. */
   testID: string;
   today?: DayNumber;
+  /** For a row that lines up under another one's letters. */
+  wordsOnly?: boolean;
   /** Days without a handler cannot be tapped. */
   onPressOf?(date: DayNumber): (() => void) | null;
 }
 
-export function WeekRow({ days, testID, today, onPressOf }: Props): ReactElement {
+export function WeekRow({ days, testID, today, wordsOnly, onPressOf }: Props): ReactElement {
   return (
     <View style={styles.row}>
       {days.map(({ date, training }) => {
@@ -75,7 +81,12 @@ export function WeekRow({ days, testID, today, onPressOf }: Props): ReactElement
         const props = {
           testID: `${testID}-${weekday(date).toLowerCase()}`,
           'aria-label': `${date === today ? 'Today' : weekday(date)}: ${training ? trainingText(training) : 'nothing'}`,
-          children: <DayCell date={date} training={training} isToday={date === today} />,
+          children: (
+            <>
+              {!wordsOnly && <Letter date={date} training={training} isToday={date === today} />}
+              {training && <Words training={training} />}
+            </>
+          ),
         };
         return onPress ? (
           <Touchable key={date} onPress={onPress} style={styles.day} {...props} />
