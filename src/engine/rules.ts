@@ -204,7 +204,12 @@ export const RULES = {
     validMin: [10, 360],
     /** What a run starts at when it is set by hand. */
     usualMin: { easy: 30, quality: 45, long: 90 },
-    lengthsMin: { easy: [20, 30, 45, 60], quality: [30, 45, 60, 75], long: [75, 90, 120, 150] },
+    lengthsMin: {
+      walk: [20, 30, 45, 60],
+      easy: [20, 30, 45, 60],
+      quality: [30, 45, 60, 75],
+      long: [75, 90, 120, 150],
+    },
   },
   doubt: { spreadDays: 14, edgePoints: 3, sleepShortMin: 15 },
   week: { closesHour: 18, comparedWeeks: 3 },

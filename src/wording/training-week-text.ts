@@ -6,7 +6,7 @@ import { sameOutline } from '@/engine/session/outline';
 import { mondayOf, type DayNumber } from '@/engine/support/calendar';
 import { sum } from '@/engine/support/stats';
 import type { Training } from '@/engine/week/this-week';
-import { count, dayBy, duration, weekday } from './format';
+import { capitalised, count, dayBy, duration, weekday } from './format';
 import { causeText } from './reason-text';
 import { KIND_NAME, lengthText, sessionPhrase } from './session-text';
 
@@ -59,16 +59,21 @@ export function weekChanges(own: TrainingWeek, proposed: TrainingWeek): string[]
   });
 }
 
-/** What the rules make of today or a coming day, when that is not simply its plan. */
-export function dayAheadText(guidance: Guidance, date: DayNumber): string | null {
+/** What the rules make of today or a coming day. */
+export function dayAheadText(guidance: Guidance, date: DayNumber): string {
   const ahead = guidance.forecast[date - guidance.day.date - 1];
   const morning = ahead?.morning ?? guidance;
   const { session, reason, movedFrom } = (ahead ?? guidance).recommendation;
   if (!morning.planned) return 'Nothing is planned, so the morning’s verdict picks the session.';
-  if (sameOutline(morning.planned, session.outline)) return null;
-  const what = `${ahead ? 'After a good night the card will say' : 'Today’s card says'} ${sessionPhrase(session)}`;
-  if (reason.kind === 'chosen') return `${what}, as you chose in Adjust.`;
-  return movedFrom === null
-    ? `${what}: “${causeText(reason, morning)}.”`
-    : `${what}, moved from ${dayBy(movedFrom, guidance.day.date)}.`;
+  if (sameOutline(morning.planned, session.outline))
+    return ahead ? 'After a good night, it goes ahead as planned.' : 'It goes ahead as planned.';
+  const phrase = sessionPhrase(session);
+  if (reason.kind === 'chosen') return `You chose ${phrase} in Adjust.`;
+  const cause =
+    movedFrom === null
+      ? causeText(reason, morning)
+      : `${capitalised(dayBy(movedFrom, guidance.day.date))}’s session moves here`;
+  // The cause is worded from that day, where "yesterday" and "in 2 days" mean other dates.
+  const from = ahead && movedFrom === null ? `As of ${weekday(date)}: ` : '';
+  return `${from}${cause}, so it becomes ${phrase}.`;
 }

@@ -3,21 +3,21 @@ import type { ReactElement } from 'react';
 import type { Guidance } from '@/engine/guidance';
 import type { SessionKind, SessionOutline } from '@/engine/log';
 import { RULES } from '@/engine/rules';
-import type { QualityStyle } from '@/engine/runner';
+import { isAilment, type QualityStyle } from '@/engine/runner';
 import { isRunning, qualitySession, sameOutline } from '@/engine/session/outline';
 import { usualLongRunOf } from '@/engine/session/room';
 import { lengthOf, specifiedSession } from '@/engine/session/session';
 import { waitingOn } from '@/engine/session/waiting';
 import { advisor, useGuidance } from '@/state/instance';
-import { tone } from '@/theme';
 import { CHOICE_FITS, choiceWarning } from '@/wording/choice-text';
 import { capitalised } from '@/wording/format';
+import { whyText } from '@/wording/reason-text';
 import { sessionPhrase } from '@/wording/session-text';
 import { saved } from '../shell/save';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
-import { Note } from '../ui/Note';
 import { closeSheet, openSheet } from '../ui/sheet';
+import { PickerNote } from '../week/PickerNote';
 import { SessionPicker, type KindOption } from '../week/SessionPicker';
 
 type Kind = QualityStyle | Exclude<SessionKind, 'quality'>;
@@ -59,7 +59,7 @@ function kindsFor(guidance: Guidance): KindOption<Kind>[] {
       value,
       label: capitalised(value),
       minutes: lengthOf(guidance, outline) || undefined,
-      lengths: value === 'easy' || value === 'long' ? lengthsMin[value] : undefined,
+      lengths: 'minutes' in each ? lengthsMin[each.kind] : undefined,
     };
   });
 }
@@ -86,31 +86,26 @@ function Adjust(): ReactElement {
         initialKind={kindOf(session.outline)}
         onChange={(kind, minutes) => saved(advisor.adjust(outlineOf(kind, minutes)))}
       />
-      {chosen && (
-        <Note
-          testID="choice-note"
-          icon={warning ? 'alert-circle' : 'checkmark-circle'}
-          tone={warning ? tone.amber : tone.green}
-        >
-          {warning ?? CHOICE_FITS}
-        </Note>
-      )}
+      <PickerNote testID="choice-note" warns={warning !== null}>
+        {warning ?? (chosen ? CHOICE_FITS : whyText(guidance))}
+      </PickerNote>
       <Button testID="sheet-done" label="Done" onPress={closeSheet} />
-      {chosen && (
-        <Button
-          testID="sheet-undo"
-          variant="link"
-          icon="arrow-undo"
-          label="Back to the suggestion"
-          onPress={() => chooseAndClose(null)}
-        />
-      )}
-      {!chosen && specified && !sameOutline(specified.outline, session.outline) && (
+      {!chosen &&
+      specified &&
+      !isAilment(guidance.feeling) &&
+      !sameOutline(specified.outline, session.outline) ? (
         <Button
           testID="by-verdict"
           variant="link"
           label={`By the verdict alone: ${sessionPhrase(specified)}`}
           onPress={() => chooseAndClose(specified.outline)}
+        />
+      ) : (
+        <Button
+          testID="sheet-undo"
+          variant="link"
+          label={chosen ? 'Back to the suggestion' : 'Keep the suggestion'}
+          onPress={() => chooseAndClose(null)}
         />
       )}
     </>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { palette, radii, space, tone } from '@/theme';
 import { layout } from './layout';
 import { Touchable } from './Touchable';
-import { useLargeText, AppText } from './AppText';
+import { AppText, useLargeText, useScaledWidth } from './AppText';
 
 export interface Option<Value> {
   value: Value;
@@ -23,12 +23,19 @@ interface Props<Value> {
   onSelect(value: Value): void;
 }
 
-const MOST_IN_A_ROW = 5;
+/** Too many for one row make two even ones, so that no option is left alone on the second. */
+function twoRows(options: readonly Option<unknown>[], width: number): ViewStyle | null {
+  const most = width < 375 && options.some(({ label }) => label.length > 4) ? 4 : 5;
+  return options.length > most
+    ? { flexBasis: `${88 / Math.ceil(options.length / 2)}%`, paddingHorizontal: 0 }
+    : null;
+}
 
 /** One of a few, side by side. It saves at once. */
 export function RadioGroup<Value extends string | number>(props: Props<Value>): ReactElement {
   const { name, testID, options, selected, onSelect } = props;
   const stacked = useLargeText() && options.some((option) => option.label.length > 4);
+  const basis = twoRows(options, useScaledWidth());
   return (
     <View role="radiogroup" aria-label={name} style={[styles.group, stacked && styles.stacked]}>
       {options.map(({ value, label, spoken, detail }) => (
@@ -42,7 +49,7 @@ export function RadioGroup<Value extends string | number>(props: Props<Value>): 
           style={[
             styles.option,
             !stacked && (detail ? layout.fill : styles.grow),
-            !stacked && options.length > MOST_IN_A_ROW && styles.third,
+            !stacked && basis,
             value === selected && styles.selected,
           ]}
         >
@@ -68,10 +75,10 @@ const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   stacked: { flexDirection: 'column', flexWrap: 'nowrap' },
   grow: { flexGrow: 1, flexShrink: 1 },
-  third: { flexBasis: '30%' },
   option: {
     justifyContent: 'center',
-    padding: space.sm,
+    paddingVertical: space.sm,
+    paddingHorizontal: 6,
     backgroundColor: palette.raised,
     borderWidth: 1.5,
     borderColor: palette.raised,

@@ -8,7 +8,6 @@ import type { DayNumber } from '@/engine/support/calendar';
 import { advisedVerdict } from '@/engine/week/summary';
 import { trainingOn, weekDays } from '@/engine/week/this-week';
 import { advisor, useApp, useGuidance } from '@/state/instance';
-import { tone } from '@/theme';
 import { capitalised, longDate, weekday } from '@/wording/format';
 import { raceLine } from '@/wording/race-text';
 import { dayAheadText, trainingText } from '@/wording/training-week-text';
@@ -21,6 +20,7 @@ import { SectionTitle } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { Note } from '../ui/Note';
 import { closeSheet, openSheet } from '../ui/sheet';
+import { PickerNote } from './PickerNote';
 import { changeDay, swapDays } from './plan-changes';
 import { PlannedDayPicker } from './PlannedDayPicker';
 import { RaceDistances } from './RaceDistances';
@@ -108,7 +108,6 @@ function ComingDay({ date }: Props): ReactElement {
   if (view === 'swap') return <Swap date={date} />;
   if (view === 'race' || plannedOn(runner, date)?.kind === 'race') return <RaceDay date={date} />;
 
-  const outlook = dayAheadText(guidance, date);
   function clear(): void {
     closeSheet();
     changeDay(date, null, before);
@@ -123,11 +122,9 @@ function ComingDay({ date }: Props): ReactElement {
         withLengths
         onChange={(day) => changeDay(date, day, before)}
       />
-      {outlook && (
-        <Note testID="day-outlook" icon="information-circle" tone={tone.grey}>
-          {outlook}
-        </Note>
-      )}
+      <PickerNote testID="day-outlook" warns={false}>
+        {dayAheadText(guidance, date)}
+      </PickerNote>
       <Button testID="sheet-done" label="Done" onPress={closeSheet} />
       <View style={layout.spaceBetween}>
         <Button

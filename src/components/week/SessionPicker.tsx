@@ -68,6 +68,7 @@ export function SessionPicker<Kind extends string>(props: Props<Kind>): ReactEle
             onSelect={(length) => pick(kind, length)}
           />
         )}
+        {!lengths && kinds.some((each) => each.lengths) && <View style={styles.head} />}
       </View>
     </View>
   );
