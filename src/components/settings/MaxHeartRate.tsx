@@ -1,10 +1,10 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { AccessibilityInfo, Keyboard, StyleSheet, TextInput, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, StyleSheet, View } from 'react-native';
 import { safeParse } from 'valibot';
 
 import { advisor, useApp, useGuidance } from '@/state/instance';
 import { MaxHrSchema } from '@/storage/runner-schema';
-import { palette, radii, size, space, tone, typography } from '@/theme';
+import { space, tone } from '@/theme';
 import { whole } from '@/wording/format';
 import { maxHrQuestion } from '@/wording/max-heart-rate-text';
 import { MAX_HR_BASIS } from '@/wording/workout-text';
@@ -12,6 +12,7 @@ import { saved } from '../shell/save';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { layout } from '../ui/layout';
+import { NumberField } from '../ui/NumberField';
 
 const LABEL = 'Maximum heart rate';
 
@@ -62,20 +63,15 @@ export function MaxHeartRate(): ReactElement {
     <View style={layout.stackSm}>
       <AppText variant="strong">{LABEL}</AppText>
       <View style={layout.row}>
-        <TextInput
+        <NumberField
           testID="max-hr"
           aria-label={`${LABEL}, in beats a minute`}
-          aria-invalid={error !== null}
-          inputMode="numeric"
-          returnKeyType="done"
-          keyboardAppearance="dark"
-          maxFontSizeMultiplier={1.5}
+          invalid={error !== null}
           placeholder={basis === 'own' ? 'Estimate' : whole(max)}
-          placeholderTextColor={palette.textMuted}
           value={draft ?? (maxHr === null ? '' : String(maxHr))}
           onChangeText={edit}
           onBlur={save}
-          style={[styles.input, error !== null && styles.invalid]}
+          style={styles.input}
         />
         <AppText style={layout.fill}>bpm</AppText>
         {draft !== null && !question && (
@@ -120,17 +116,6 @@ export function MaxHeartRate(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  input: {
-    ...typography.figure,
-    width: 96,
-    minHeight: size.touch,
-    paddingHorizontal: space.md,
-    color: palette.text,
-    backgroundColor: palette.raised,
-    borderWidth: 1.5,
-    borderColor: palette.edgeStrong,
-    borderRadius: radii.md,
-  },
+  input: { width: 96 },
   answers: { columnGap: space.xl },
-  invalid: { borderColor: palette.danger },
 });
