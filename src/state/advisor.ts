@@ -36,6 +36,7 @@ export interface Advisor
   refresh(cause?: RefreshCause): Promise<boolean>;
   /** Reads the clock, and refreshes if the day or the zone has changed. */
   tick(): void;
+  focusToday(focused: boolean): void;
   /** Runs `change` while no data source is open, then opens the one that it leads to. */
   switchSource(change: () => Promise<void>): Promise<boolean>;
   /** Shows Health's permission sheet if it has not been answered, then refreshes. */
@@ -82,6 +83,7 @@ export function createAdvisor(services: Services): Advisor {
       connection.readClock();
       if (get().today !== today || get().zone !== zone) void refresh();
     },
+    focusToday: (todayFocused) => store.setState({ todayFocused }),
     async switchSource(change) {
       const switched = await connection.reopen(change).then(
         () => true,

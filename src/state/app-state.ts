@@ -24,6 +24,8 @@ export interface DataSource {
 export interface Services {
   now(): Instant;
   zone(): TimeZone;
+  /** False while iOS runs the app in the background. */
+  inForeground(): boolean;
   openDataSource(): Promise<DataSource>;
   billing: Billing;
   notifier: Notifier;
@@ -44,6 +46,8 @@ export interface AppState extends SingleRecords {
   permission: Permission;
   history: History;
   log: Log;
+  /** No other tab or screen is in front of Today. */
+  todayFocused: boolean;
   /** Health's recent days are being read. */
   reading: boolean;
   /** How far the first read of the whole history has come, 0 to 1. */
@@ -68,6 +72,7 @@ export const CLOSED: AppState = {
   permission: 'undetermined',
   history: new Map(),
   log: new Map(),
+  todayFocused: false,
   reading: false,
   filling: null,
   problem: null,

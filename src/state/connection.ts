@@ -14,6 +14,7 @@ import { NewerFormatError } from '@/storage/records';
 import { DEFAULT_SETTINGS, readSettings, writeSettings } from '@/storage/settings';
 import { EMPTY_RECORDS, sourceRecords } from '@/storage/source-records';
 import { CLOSED, type AppState, type Services } from './app-state';
+import { offerDates } from './offers';
 import { createWriter, type Writer } from './writer';
 
 /** What an action works with. */
@@ -81,6 +82,7 @@ export function createConnection(store: StoreApi<AppState>, services: Services):
     if (saved.damaged) await writeSettings(settings);
     set({
       ...CLOSED,
+      todayFocused: get().todayFocused,
       source,
       entitlement,
       settings,
@@ -94,6 +96,8 @@ export function createConnection(store: StoreApi<AppState>, services: Services):
     readClock();
     const opened = createWriter(store, records, services.reports);
     await opened.load({ first: get().today - LOOK_BACK_DAYS, last: get().today });
+    // An offer may be older than that, and must not take the place of its page of the log.
+    for (const date of offerDates(get().published)) await opened.load({ first: date, last: date });
     [controller, writer] = [new AbortController(), opened];
     set({ phase: 'open' });
     void services.reports.setEnabled(settings.analyticsOn);

@@ -1,4 +1,5 @@
 /** The running app's one advisor, and the hooks through which screens read it. */
+import { AppState as Lifecycle } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Guidance } from '@/engine/guidance';
@@ -19,6 +20,7 @@ export const billing = localBilling(deviceNow);
 export const advisor = createAdvisor({
   now: deviceNow,
   zone: deviceZone,
+  inForeground: () => Lifecycle.currentState === 'active',
   openDataSource,
   billing,
   watch: deviceWatch,

@@ -4,12 +4,14 @@ import { sharedFrom } from '@/engine/readings/readings';
 import { indexSamples } from '@/engine/readings/sample-index';
 import { LOOK_BACK_DAYS } from '@/engine/rules';
 import type { DateRange } from '@/engine/support/calendar';
+import { withDated } from '@/engine/support/collections';
 import { noteZone } from '@/engine/support/time-zones';
 import { HealthError, type HealthSource } from '@/health/source';
 import { AbortError, TimeoutError, withTimeout } from '@/services/timeout';
 import type { SyncState } from '@/storage/source-records';
 import type { AppState } from './app-state';
 import type { Context } from './connection';
+import { newlyFixedEntries } from './offers';
 import { catchUpRange, planRefresh, recentRange, spanOf, stepsOf } from './read-plan';
 import { recordsOf } from './selectors';
 
@@ -50,6 +52,7 @@ async function readStep(
     const days = judgeDays(recordsOf({ ...context.get(), runner }), step, read);
     await writer.save({
       days,
+      entries: newlyFixedEntries({ ...context.get(), history: withDated(state.history, days) }),
       runner,
       sync: { ...sync, ...progress(sync), zones, workoutsSharedOn, lastRead: now },
     });

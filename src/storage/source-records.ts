@@ -5,16 +5,21 @@
 import {
   array,
   entriesFromList,
+  nonNullable,
   nullable,
   number,
   object,
+  optional,
+  pipe,
   string,
+  transform,
+  unknown,
   type GenericSchema,
   type InferOutput,
 } from 'valibot';
 
 import type { Day } from '@/engine/day';
-import type { LogEntry } from '@/engine/log';
+import { emptyEntry, type LogEntry } from '@/engine/log';
 import { SHARED_TYPES } from '@/engine/readings/samples';
 import { daysFrom, type DateRange } from '@/engine/support/calendar';
 import { present } from '@/engine/support/collections';
@@ -40,17 +45,44 @@ const SyncStateSchema = object({
   filledOn: nullable(number()),
 });
 
+/** An offer is valid if the log would take it. */
+const OfferSchema = nonNullable(
+  pipe(
+    unknown(),
+    transform((offered): unknown => ({ ...emptyEntry(0), offered })),
+    LogEntrySchema,
+    transform(({ offered }) => offered),
+  ),
+);
+
+const SeenOfferSchema = object({ date: number(), at: number(), offer: OfferSchema });
+
+const WaitSchema = object({
+  night: object({ date: number(), sleepMin: number(), hrvSamples: number() }),
+  until: number(),
+});
+
 const PublishedSchema = object({
   /** `at` is when it arrives, or arrived. */
-  morning: nullable(object({ date: number(), at: number() })),
+  morning: nullable(
+    object({ ...SeenOfferSchema.entries, offer: optional(nullable(OfferSchema), null) }),
+  ),
   weekly: nullable(object({ weekStart: number(), at: number() })),
   /** The day on which a workout may have been left on the watch. */
   watchUsedOn: nullable(number()),
+  /** How much of the night had been read, and until when its verdict waits for more. */
+  wait: optional(nullable(WaitSchema), null),
+  /** The last day whose verdict was let out to the widgets and the watch. */
+  releasedOn: optional(nullable(number()), null),
+  /** The offers that were shown on days which the log may not have yet, oldest first. */
+  seen: optional(array(SeenOfferSchema), []),
 });
 
 export type SyncState = InferOutput<typeof SyncStateSchema>;
 
-/** What has gone out to the notifications and the watch. */
+export type SeenOffer = InferOutput<typeof SeenOfferSchema>;
+
+/** What has gone out to the runner, the notifications and the watch. */
 export type Published = InferOutput<typeof PublishedSchema>;
 
 export interface SingleRecords {
@@ -61,7 +93,14 @@ export interface SingleRecords {
 
 export const EMPTY_RECORDS: SingleRecords = {
   runner: EMPTY_RUNNER,
-  published: { morning: null, weekly: null, watchUsedOn: null },
+  published: {
+    morning: null,
+    weekly: null,
+    watchUsedOn: null,
+    wait: null,
+    releasedOn: null,
+    seen: [],
+  },
   sync: {
     lastRead: null,
     zones: [],

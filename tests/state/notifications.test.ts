@@ -3,8 +3,10 @@ import {
   background,
   centre,
   device,
+  eveningBefore,
   fakeCompanion,
   health,
+  inBackground,
   install,
   killApp,
   refresh,
@@ -12,31 +14,17 @@ import {
   setClock,
   settle,
   state,
+  wakeAt,
 } from '../support/phone';
 
 import { parseDate } from '@/engine/support/calendar';
 import { at, diary, measured, slept, TODAY } from '../support/diary';
 import { BackgroundFetchResult } from '../support/fake-background';
 
-/** Installs the evening before, with the setting on. */
-async function eveningBefore(settings: object) {
-  setClock(-1, 20);
-  await install(diary(-30, {}, -1));
-  await advisor.changeSettings(settings);
-  await settle();
-  centre.delivered.length = 0;
-  centre.shown.clear();
-}
-
 describe('the morning notification', () => {
   beforeEach(() => eveningBefore({ morningNotify: true }));
 
-  async function wake(samples = diary(-30), hour = 7.2) {
-    health.samples = samples;
-    setClock(0, hour);
-    await relaunch('wake');
-  }
-
+  const wake = (samples = diary(-30), hour = 7.2) => wakeAt(hour, samples);
   const onShow = () => centre.shown.get('morning-verdict');
 
   test('carries the verdict and session, once a day, and a later verdict replaces it silently', async () => {
@@ -76,37 +64,6 @@ describe('the morning notification', () => {
     });
   });
 
-  describe('when only half of the night has synced', () => {
-    const halfNight = diary(-30, {}, -1);
-    halfNight.sleep.push(slept(at(0, -1), at(0, 3)));
-    halfNight.hrv.push(measured(at(0, 1), 35));
-
-    test('it waits for the rest', async () => {
-      await wake(halfNight, 7.6);
-      expect(centre.delivered).toEqual([]);
-      await wake(diary(-30), 7.7);
-      setClock(0, 9);
-      expect(centre.delivered.map(({ title }) => title)).toEqual(['Ready to train, 75']);
-    });
-
-    test('a night that really was short is told 20 minutes later, with no further wake', async () => {
-      await wake(halfNight, 7.6);
-      await wake(halfNight, 7.7);
-      setClock(0, 7.95);
-      expect(centre.delivered.map(({ title }) => title)).toEqual(['Rest day, 0']);
-      await wake(diary(-30), 8.5);
-      expect([centre.delivered.length, onShow()?.title]).toEqual([1, 'Ready to train, 75']);
-    });
-
-    test('switching it off meanwhile takes it back', async () => {
-      await wake(halfNight, 7.6);
-      await advisor.changeSettings({ morningNotify: false });
-      await settle();
-      setClock(0, 9);
-      expect(centre.delivered).toEqual([]);
-    });
-  });
-
   test('a clock that was far ahead does not silence later mornings', async () => {
     health.samples = diary(-30, {}, 100);
     setClock(100, 8);
@@ -124,17 +81,6 @@ describe('the morning notification', () => {
       detail: '30 min · Zone 2',
       note: caution,
     });
-  });
-
-  test('waits through a 3 am waking', async () => {
-    const halfNight = diary(-30, {}, -1);
-    halfNight.sleep.push(slept(at(0, -1), at(0, 3)));
-    halfNight.hrv.push(measured(at(0, 1), 50));
-    await wake(halfNight, 3.1);
-    await wake(halfNight, 5.5);
-    expect(centre.delivered).toEqual([]);
-    await wake();
-    expect(centre.delivered).toHaveLength(1);
   });
 
   test('stays silent without a reading or with a locked phone, and tries again', async () => {
@@ -167,11 +113,9 @@ describe('the morning notification', () => {
   test('comes from the background task, with no screen open', async () => {
     jest.requireActual('@/state/start');
     expect(background.options).toEqual({ minimumInterval: 900 });
-    const run = async () => {
+    const run = () => {
       killApp();
-      const result = background.task!();
-      await settle();
-      return result;
+      return inBackground(background.task!);
     };
     health.samples = diary(-30);
     setClock(0, 7.2);

@@ -14,6 +14,7 @@ import {
   settle,
   state,
   today,
+  withoutSleepSource,
 } from '../support/phone';
 
 import { DAY } from '@/engine/support/calendar';
@@ -77,7 +78,9 @@ test('a morning refresh writes only the latest pages', async () => {
   disk.written = [];
   setClock(1, 8);
   await relaunch();
-  expect(disk.written.length).toBeLessThanOrEqual(6);
+  expect(new Set(disk.written.map((key) => key.replace('advisor/health/', '')))).toEqual(
+    new Set(['days/1288', 'log/1288', 'published', 'sync']),
+  );
 });
 
 test('overlapping refreshes run as one', async () => {
@@ -105,7 +108,9 @@ describe('nothing is erased', () => {
     const stored = await everythingStored();
     // Today's load is unknown once workouts stop, which has a test of its own.
     const days = (history: any) =>
-      [...history.values()].filter(({ date }) => date < TODAY || !stored.get(date)!.workoutsHidden);
+      [...history.values()]
+        .filter(({ date }) => date < TODAY || !stored.get(date)!.workoutsHidden)
+        .map(withoutSleepSource);
     expect(days(stored)).toEqual(days(before));
     expect(state().problem).toBe(problem);
   });

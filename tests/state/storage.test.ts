@@ -15,6 +15,7 @@ import {
   today,
 } from '../support/phone';
 
+import { FORMAT_VERSION } from '@/storage/records';
 import { diary, replay, TODAY } from '../support/diary';
 
 const samples = (last = 0) =>
@@ -127,7 +128,7 @@ test.each(['advisor/settings', 'advisor/health/sync', 'page'])(
   async (name) => {
     await install(samples());
     const key = name === 'page' ? pageKeys().at(-1)! : name;
-    disk.items.set(key, '{"version":3,"data":"new"}');
+    disk.items.set(key, JSON.stringify({ version: FORMAT_VERSION + 1, data: 'new' }));
     disk.written = [];
     await relaunch();
     await advisor.checkIn('good');

@@ -12,9 +12,9 @@ const untouched = () => ({
 
 const inner = untouched();
 
-function deliver(identifier: string, { interruptionLevel, ...content }: any) {
+function deliver(identifier: string, { interruptionLevel, sound = true, ...content }: any) {
   inner.onShow.set(identifier, content);
-  if (interruptionLevel !== 'passive') inner.alerts.push(content);
+  if (sound || interruptionLevel !== 'passive') inner.alerts.push(content);
 }
 
 /** iOS delivers what is due whether or not the app is running. */
@@ -32,7 +32,7 @@ export const centre = {
   /** What the runner taps when iOS asks. */
   answer: 'granted',
   broken: false,
-  /** Each one that lit up the phone. */
+  /** Each one that lit up the phone or made a sound. */
   get delivered() {
     return upToDate().alerts;
   },
@@ -60,7 +60,9 @@ export async function requestPermissionsAsync() {
 
 export async function scheduleNotificationAsync({ identifier, content, trigger }: any) {
   if (centre.broken) throw new Error('Could not schedule');
-  if (trigger && trigger.date <= Date.now()) throw new Error('The date has passed');
+  // The library drops the milliseconds.
+  if (trigger && trigger.date - (trigger.date % 1000) <= Date.now())
+    throw new Error('The date has passed');
   if (trigger) centre.pending.set(identifier, { content, trigger });
   else deliver(identifier, content);
 }

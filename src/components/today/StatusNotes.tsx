@@ -4,6 +4,7 @@ import { useApp } from '@/state/instance';
 import { tone } from '@/theme';
 import { HEALTH_PROBLEM, STORAGE_PROBLEM, type Explanation } from '@/wording/status-text';
 import { Note } from '../ui/Note';
+import { useTodayFocus } from './use-today-focus';
 
 function Warning({ title, text, testID }: Explanation & { testID: string }): ReactElement {
   return (
@@ -15,6 +16,7 @@ function Warning({ title, text, testID }: Explanation & { testID: string }): Rea
 
 /** What went wrong behind a screen that can still show what it has. */
 export function StatusNotes({ overVerdict }: { overVerdict: boolean }): ReactElement {
+  useTodayFocus();
   const problem = useApp((state) => state.problem);
   const unsaved = useApp((state) => state.unsaved);
   const repaired = useApp((state) => state.repaired);

@@ -12,7 +12,7 @@ import {
 } from 'expo-notifications';
 
 import { promptly } from '../timeout';
-import type { Notifier } from './notifier';
+import { isAhead, type Notifier } from './notifier';
 
 // With the app open, the verdict is on screen already, so only the weekly summary gets a banner.
 setNotificationHandler({
@@ -28,10 +28,11 @@ export const deviceNotifier: Notifier = {
   permission: async () => (await promptly(getPermissionsAsync())).status,
   requestPermission: async () => (await requestPermissionsAsync()).status,
   async schedule(identifier, content, at) {
-    // An instant and not a local time, so that the app knows whether it has arrived, after travel too.
-    const trigger =
-      at === null ? null : ({ type: SchedulableTriggerInputTypes.DATE, date: at } as const);
     await promptly(cancelScheduledNotificationAsync(identifier));
+    // An instant and not a local time, so that the app knows whether it has arrived, after travel too.
+    const trigger = isAhead(at, Date.now())
+      ? ({ type: SchedulableTriggerInputTypes.DATE, date: at } as const)
+      : null;
     await promptly(scheduleNotificationAsync({ identifier, content, trigger }));
   },
   cancel: (identifier) => promptly(cancelScheduledNotificationAsync(identifier)),
@@ -39,10 +40,13 @@ export const deviceNotifier: Notifier = {
     const presented = await promptly(getPresentedNotificationsAsync());
     const shown = presented.find(({ request }) => request.identifier === identifier)?.request
       .content;
-    if (!shown || (shown.title === message?.title && shown.body === message.body)) return;
-    if (!message) return promptly(dismissNotificationAsync(identifier));
-    const content = { ...message, interruptionLevel: 'passive' } as const;
-    await promptly(scheduleNotificationAsync({ identifier, content, trigger: null }));
+    if (!shown) return false;
+    if (!message) await promptly(dismissNotificationAsync(identifier));
+    else if (shown.title !== message.title || shown.body !== message.body) {
+      const content = { ...message, sound: false, interruptionLevel: 'passive' } as const;
+      await promptly(scheduleNotificationAsync({ identifier, content, trigger: null }));
+    }
+    return message !== null;
   },
   async clear() {
     await promptly(

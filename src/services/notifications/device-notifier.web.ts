@@ -9,6 +9,6 @@ export const deviceNotifier: Notifier = {
   requestPermission: unavailable,
   schedule: nothingToDo,
   cancel: nothingToDo,
-  correct: nothingToDo,
+  correct: async () => false,
   clear: nothingToDo,
 };

@@ -24,6 +24,7 @@ const launch = () =>
   createAdvisor({
     now: () => Date.now(),
     zone: () => ZONE,
+    inForeground: () => false,
     openDataSource,
     billing: localBilling(() => Date.now()),
     watch: deviceWatch,
