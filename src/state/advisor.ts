@@ -3,7 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { singleFlight } from '@/services/single-flight';
 import { AbortError } from '@/services/timeout';
+import { StorageError } from '@/storage/records';
 import type { Settings } from '@/storage/settings';
+import type { ActionKind } from '@/wording/status-text';
 import { CLOSED, type AppState, type Services } from './app-state';
 import { createConnection, type Context } from './connection';
 import { publishOnChange } from './publish';
@@ -63,16 +65,28 @@ export function createAdvisor(services: Services): Advisor {
 
   /** Binds an action to the source that is open when it is called. */
   const action =
-    <Args extends unknown[], T>(run: (context: Context, ...args: Args) => Promise<T>) =>
-    (...args: Args): Promise<T | false> =>
-      run(connection.context(), ...args).catch((error: unknown) => {
-        if (!(error instanceof AbortError)) connection.halt(error);
+    <Args extends unknown[], T>(
+      kind: ActionKind,
+      run: (context: Context, ...args: Args) => Promise<T>,
+    ) =>
+    async (...args: Args): Promise<T | false> => {
+      const context = connection.context();
+      context.set({ failedAction: null });
+      try {
+        return await run(context, ...args);
+      } catch (error) {
+        if (error instanceof StorageError) connection.halt(error);
+        else if (!(error instanceof AbortError)) {
+          services.reports.send('action-failed');
+          context.set({ failedAction: kind });
+        }
         return false;
-      });
+      }
+    };
 
   const bindAll = <Actions extends Record<string, Action>>(actions: Actions): Bound<Actions> =>
     Object.fromEntries(
-      Object.entries(actions).map(([name, run]) => [name, action(run)]),
+      Object.entries(actions).map(([name, run]) => [name, action('change', run)]),
     ) as Bound<Actions>;
 
   return {
@@ -92,7 +106,7 @@ export function createAdvisor(services: Services): Advisor {
       void refresh();
       return switched;
     },
-    connectHealth: action(async (context) => {
+    connectHealth: action('change', async (context) => {
       // A failure here shows up in the read that follows, with its cause.
       await get()
         .source?.health.requestAccess()
@@ -102,7 +116,7 @@ export function createAdvisor(services: Services): Advisor {
       void refresh();
       return saved;
     }),
-    loadYear: action(async ({ write }) => {
+    loadYear: action('history', async ({ write }) => {
       const { sync } = get();
       await write((writer) => writer.load(historyRange(get().today)));
       // A damaged page leaves days to read again.
@@ -111,9 +125,9 @@ export function createAdvisor(services: Services): Advisor {
     }),
     ...bindAll(runnerActions),
     ...bindAll(readingActions),
-    sendToWatch: singleFlight(action(sendToWatch)),
-    takeOffWatch: singleFlight(action(takeOffWatch)),
-    changeSettings: action(changeSettings),
+    sendToWatch: singleFlight(action('watch', sendToWatch)),
+    takeOffWatch: singleFlight(action('watch', takeOffWatch)),
+    changeSettings: action('change', changeSettings),
     deleteAll: () => deleteAll(connection),
     ...subscriptionActions(connection),
   };

@@ -2,15 +2,17 @@ import type { History } from '@/engine/day';
 import type { Log } from '@/engine/log';
 import type { DayNumber, Instant } from '@/engine/support/calendar';
 import type { TimeZone } from '@/engine/support/time-zones';
-import type { HealthSource, ReadFailure } from '@/health/source';
+import type { HealthSource } from '@/health/source';
 import type { Billing } from '@/services/billing/billing';
 import type { Companion } from '@/services/companion/snapshot';
 import type { Notifier, Permission } from '@/services/notifications/notifier';
 import type { Reports } from '@/services/reports/codes';
 import type { Watch } from '@/services/watch/watch';
 import { FREE, type Entitlement } from '@/storage/entitlement';
+import type { StorageFailure } from '@/storage/records';
 import { DEFAULT_SETTINGS, type Settings } from '@/storage/settings';
 import { EMPTY_RECORDS, type SingleRecords } from '@/storage/source-records';
+import type { ActionKind, ReadProblem } from '@/wording/status-text';
 
 /** Whose data is shown, and where it is kept. A phone has one: Apple Health. */
 export interface DataSource {
@@ -35,8 +37,8 @@ export interface Services {
 }
 
 export interface AppState extends SingleRecords {
-  /** `unreadable` and `too-new` are about storage, and nothing is written in either. */
-  phase: 'closed' | 'open' | 'unreadable' | 'too-new';
+  /** Nothing is written unless it is `open`. */
+  phase: 'closed' | 'open' | StorageFailure;
   source: DataSource | null;
   now: Instant;
   zone: TimeZone;
@@ -53,7 +55,9 @@ export interface AppState extends SingleRecords {
   /** How far the first read of the whole history has come, 0 to 1. */
   filling: number | null;
   /** Why the last read gave nothing new. */
-  problem: ReadFailure | 'empty' | null;
+  problem: ReadProblem | null;
+  /** What the runner's last action was, if it ran into a fault of the app's own. */
+  failedAction: ActionKind | null;
   /** What is on screen is not on disk yet. */
   unsaved: boolean;
   /** A record was damaged and set aside since the app opened. */
@@ -76,6 +80,7 @@ export const CLOSED: AppState = {
   reading: false,
   filling: null,
   problem: null,
+  failedAction: null,
   unsaved: false,
   repaired: false,
 };

@@ -10,7 +10,7 @@ import { createQueue } from '@/services/queue';
 import { AbortError } from '@/services/timeout';
 import { CACHE_KEY, readEntitlement } from '@/storage/entitlement';
 import { migrate } from '@/storage/migrations';
-import { NewerFormatError } from '@/storage/records';
+import { StorageError } from '@/storage/records';
 import { DEFAULT_SETTINGS, readSettings, writeSettings } from '@/storage/settings';
 import { EMPTY_RECORDS, sourceRecords } from '@/storage/source-records';
 import { CLOSED, type AppState, type Services } from './app-state';
@@ -61,7 +61,7 @@ export function createConnection(store: StoreApi<AppState>, services: Services):
 
   function halt(error: unknown): void {
     services.reports.send('storage-read-failed');
-    set({ phase: error instanceof NewerFormatError ? 'too-new' : 'unreadable' });
+    set({ phase: error instanceof StorageError ? error.reason : 'unreadable' });
   }
 
   async function load(): Promise<void> {

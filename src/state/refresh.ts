@@ -8,6 +8,7 @@ import { withDated } from '@/engine/support/collections';
 import { noteZone } from '@/engine/support/time-zones';
 import { HealthError, type HealthSource } from '@/health/source';
 import { AbortError, TimeoutError, withTimeout } from '@/services/timeout';
+import { StorageError } from '@/storage/records';
 import type { SyncState } from '@/storage/source-records';
 import type { AppState } from './app-state';
 import type { Context } from './connection';
@@ -113,7 +114,7 @@ export async function refreshSource(
   const { get, set, services } = context;
   let read = false;
   // A failure is about the last attempt, but empty Health stays true until it answers otherwise.
-  set({ reading: true, problem: get().problem === 'empty' ? 'empty' : null });
+  set({ reading: true, failedAction: null, problem: get().problem === 'empty' ? 'empty' : null });
   try {
     const shared = await readRecentDays(context, health, cause);
     read = true;
@@ -122,10 +123,12 @@ export async function refreshSource(
     set({ filling: null, problem: problemAfter(shared, get()) });
   } catch (error) {
     if (error instanceof AbortError) return false;
-    if (!(error instanceof HealthError)) throw error;
-    if (error.reason !== 'locked') services.reports.send('health-read-failed');
+    if (error instanceof StorageError) throw error;
+    const problem = error instanceof HealthError ? error.reason : 'unusable';
+    if (problem !== 'locked')
+      services.reports.send(problem === 'unusable' ? 'refresh-failed' : 'health-read-failed');
     // Today stands even if the older days failed; they are tried again next time.
-    set({ reading: false, filling: null, problem: read ? get().problem : error.reason });
+    set({ reading: false, filling: null, problem: read ? get().problem : problem });
   }
   return read;
 }

@@ -1,7 +1,7 @@
 /** Putting today's session on the watch and taking it off, with the log kept true to what is there. */
 import type { SentWorkout } from '@/engine/log';
 import { watchWorkoutOf } from '@/services/companion/build-snapshot';
-import { withTimeout } from '@/services/timeout';
+import { TimeoutError, withTimeout } from '@/services/timeout';
 import type { SendFailure } from '@/services/watch/watch';
 import { changeEntry } from './change-entry';
 import type { Context } from './connection';
@@ -42,7 +42,10 @@ export async function sendToWatch(context: Context): Promise<SendResult> {
     else if (outcome === 'not-scheduled') await takeOffWatch(context);
     return outcome;
   });
-  return withTimeout(sending, TIMEOUT_MS.send).catch(() => 'timeout');
+  return withTimeout(sending, TIMEOUT_MS.send).catch((error: unknown) => {
+    if (error instanceof TimeoutError) return 'timeout';
+    throw error;
+  });
 }
 
 /** Resolves to whether the watch was cleared in time. */

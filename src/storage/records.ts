@@ -11,8 +11,30 @@ export const DAMAGED_PREFIX = `${APP_PREFIX}damaged/`;
 
 const Envelope = object({ version: number(), data: unknown() });
 
-/** The record was written by a later release. It must be neither guessed at nor overwritten. */
-export class NewerFormatError extends Error {}
+/** `too-new` is a record from a later release, which must be neither guessed at nor overwritten. */
+export type StorageFailure = 'unreadable' | 'full' | 'too-new';
+
+export class StorageError extends Error {
+  constructor(readonly reason: StorageFailure) {
+    super(reason);
+  }
+}
+
+const failAs = (reason: StorageFailure) => (): never => {
+  throw new StorageError(reason);
+};
+
+const readText = (key: string): Promise<string | null> =>
+  AsyncStorage.getItem(key).catch(failAs('unreadable'));
+
+/** Storage that can be read refuses a write only for want of room. */
+const writeText = (key: string, text: string): Promise<void> =>
+  AsyncStorage.setItem(key, text).catch(failAs('full'));
+
+/** Removing rewrites the library's manifest, so it needs room too. */
+export async function removeKeys(keys: string[]): Promise<void> {
+  if (keys.length > 0) await AsyncStorage.multiRemove(keys).catch(failAs('full'));
+}
 
 export interface Stored<T> {
   /** Null when there is no record, or it is damaged. */
@@ -32,7 +54,7 @@ function parseJson(text: string): unknown {
 export function openEnvelope(text: string | null): { version: number; data: unknown } | null {
   const envelope = text === null ? null : parseJson(text);
   if (!is(Envelope, envelope)) return null;
-  if (envelope.version > FORMAT_VERSION) throw new NewerFormatError();
+  if (envelope.version > FORMAT_VERSION) throw new StorageError('too-new');
   return envelope;
 }
 
@@ -41,20 +63,19 @@ export async function readRecord<T>(
   key: string,
   schema: GenericSchema<unknown, T>,
 ): Promise<Stored<T>> {
-  const text = await AsyncStorage.getItem(key);
+  const text = await readText(key);
   if (text === null) return { value: null, damaged: false };
   const parsed = safeParse(schema, openEnvelope(text)?.data);
   if (parsed.success) return { value: parsed.output, damaged: false };
-  await AsyncStorage.setItem(`${DAMAGED_PREFIX}${key}`, text);
-  await AsyncStorage.multiRemove([key]);
+  await writeText(`${DAMAGED_PREFIX}${key}`, text);
+  await removeKeys([key]);
   return { value: null, damaged: true };
 }
 
 export function writeRecord(key: string, data: unknown, version = FORMAT_VERSION): Promise<void> {
-  return AsyncStorage.setItem(key, JSON.stringify({ version, data }));
+  return writeText(key, JSON.stringify({ version, data }));
 }
 
 export async function removeRecords(prefix: string): Promise<void> {
-  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  if (keys.length > 0) await AsyncStorage.multiRemove(keys);
+  await removeKeys((await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix)));
 }

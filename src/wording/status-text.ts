@@ -10,7 +10,10 @@ export interface Explanation {
 export const DISCLAIMER =
   'This is training guidance, not medical advice, and the app is not a medical device. It cannot detect illness or injury. See a clinician about fever, chest pain, breathlessness or anything else that worries you.';
 
-export const HEALTH_PROBLEM: Record<ReadFailure | 'empty', Explanation> = {
+/** With `unusable` Health answered, and the app failed on what it was given. */
+export type ReadProblem = ReadFailure | 'empty' | 'unusable';
+
+export const HEALTH_PROBLEM: Record<ReadProblem, Explanation> = {
   empty: {
     title: 'Health access needed',
     text: 'Health returned nothing. Either this app is not allowed to read it, or it holds no readings yet.',
@@ -31,6 +34,25 @@ export const HEALTH_PROBLEM: Record<ReadFailure | 'empty', Explanation> = {
     title: 'Health is not available',
     text: 'This device has no Apple Health, or access to it is restricted.',
   },
+  unusable: {
+    title: 'Your readings could not be worked out',
+    text: 'Health answered, but the app ran into a fault of its own. Nothing is lost.',
+  },
+};
+
+export type ActionKind = 'change' | 'watch' | 'history';
+
+const OWN_FAULT = 'The app ran into a fault of its own. Your data is safe; please try again.';
+
+export const ACTION_FAILURE: Record<ActionKind, Explanation> = {
+  change: { title: 'Your change was not made', text: OWN_FAULT },
+  watch: { title: 'Your watch was not updated', text: OWN_FAULT },
+  history: { title: 'Earlier days could not be shown', text: OWN_FAULT },
+};
+
+export const NOT_SAVED: Explanation = {
+  title: 'Not saved',
+  text: 'It could not be stored. Your device may be full.',
 };
 
 export const ACCESS_STEPS = [
@@ -53,12 +75,16 @@ export const SEND_FAILURE: Record<SendFailure | 'timeout', string> = {
 };
 
 export const STORAGE_PROBLEM: Record<
-  'unreadable' | 'too-new' | 'unsaved' | 'repaired',
+  'unreadable' | 'full' | 'too-new' | 'unsaved' | 'repaired',
   Explanation
 > = {
   unreadable: {
     title: 'Your data could not be opened',
     text: 'Nothing has been changed or deleted. Unlock your iPhone and try again.',
+  },
+  full: {
+    title: 'Your storage is full',
+    text: 'The app needs a little room to open your data. Nothing is lost. Free some space and try again.',
   },
   'too-new': {
     title: 'Update the app',

@@ -25,12 +25,15 @@ import {
 import { act, screen } from 'expo-router/testing-library';
 import { AppState, RefreshControl } from 'react-native';
 
+import * as history from '@/engine/history';
 import { PurchaseCancelled } from '@/services/billing/billing';
 import { reports } from '@/services/reports';
+import { deviceWatch } from '@/services/watch/device-watch';
 import * as verdictText from '@/wording/verdict-text';
 import { SEND_FAILURE } from '@/wording/status-text';
 import { companionModule } from '../../modules/companion';
-import { diary } from '../support/diary';
+import version2 from '../fixtures/stored-v2.json';
+import { diary, TODAY } from '../support/diary';
 
 const spies: jest.SpyInstance[] = [];
 const spy = (target: any, method: string) => spies[spies.push(jest.spyOn(target, method)) - 1];
@@ -179,6 +182,23 @@ describe('storage', () => {
     expect(shown('session-card')).toBe(true);
   });
 
+  test.each([
+    ['a record to set aside', () => disk.items.set('advisor/health/sync', '{')],
+    [
+      'an older format',
+      () => Object.entries(version2).map(([key, is]) => disk.items.set(key, JSON.stringify(is))),
+    ],
+  ])('full at launch, with %s: it says so, and opens once there is room', async (_, arrange) => {
+    await install(diary(-30));
+    arrange();
+    disk.writesLeft = 0;
+    await openApp();
+    expect(textOf('halted')).toContain('Your storage is full');
+    disk.writesLeft = Infinity;
+    await press('try-again');
+    expect(shown('session-card')).toBe(true);
+  });
+
   test('full: the verdict shows with a note, and a setting that was not saved stays off', async () => {
     await openAppWith(diary(-30));
     disk.writesLeft = 0;
@@ -193,6 +213,54 @@ describe('storage', () => {
     await reopenApp();
     expect(screen.getByTestId('feel-tired')).toBeChecked();
   });
+});
+
+describe('a fault of the app’s own is not blamed on storage', () => {
+  const fault = () => {
+    throw new TypeError('HRV 45 ms');
+  };
+
+  beforeEach(() => openAppWith(diary(-7, { 0: { hrv: 50 } })));
+
+  test('in a refresh', async () => {
+    const judging = spy(history, 'judgeDays').mockImplementation(fault);
+    await press('refresh');
+    expect(textOf('stale-verdict')).toContain('Your readings could not be worked out');
+    judging.mockRestore();
+    await press('refresh');
+    expect(shown('stale-verdict')).toBe(false);
+  });
+
+  test('in sending, until the next action', async () => {
+    const send = spy(reports, 'send');
+    spy(deviceWatch, 'send').mockImplementationOnce(async () => fault());
+    await press('send-to-watch');
+    expect(textOf('failed-action')).toContain('Your watch was not updated');
+    expect(send.mock.calls).toEqual([['action-failed']]);
+    await press('send-to-watch');
+    expect([shown('failed-action'), entry().sent?.kind]).toEqual([false, 'easy']);
+  });
+
+  test('in a setting', async () => {
+    spy(reports, 'setEnabled').mockImplementation(fault);
+    await press('tab-settings', 'reports');
+    expect(textOf('toast')).toContain('a fault of its own');
+    expect(shown('halted')).toBe(false);
+  });
+});
+
+test('a session is not seen while another tab is in front of Today', async () => {
+  setClock(-1, 20);
+  await openAppWith(diary(-30, {}, 2));
+  await press('tab-trends');
+  const seen = async (offset: number) => {
+    setClock(offset + 1, 8);
+    await wait(60_000);
+    return Boolean(state().log.get(TODAY + offset)?.offered);
+  };
+  expect([await seen(-1), await seen(0)]).toEqual([true, false]);
+  await press('tab-today');
+  expect(await seen(1)).toBe(true);
 });
 
 test('a refused notification permission shows in Settings, with a way to fix it', async () => {

@@ -5,14 +5,14 @@ import { StyleSheet, View } from 'react-native';
 import { RULES } from '@/engine/rules';
 import { advisor, useApp } from '@/state/instance';
 import { palette, radii, space, tone } from '@/theme';
-import { DISCLAIMER, STORAGE_PROBLEM } from '@/wording/status-text';
+import { DISCLAIMER } from '@/wording/status-text';
 import { platform } from '../shell/platform';
+import { saved } from '../shell/save';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
 import { Screen } from '../ui/Screen';
 import { Card } from '../ui/Card';
-import { toast } from '../ui/Toasts';
 import { AppText } from '../ui/AppText';
 
 const CARDS = [
@@ -45,9 +45,7 @@ export function OnboardingScreen(): ReactElement {
 
   async function finish(): Promise<void> {
     setBusy(true);
-    if (await advisor.connectHealth()) return;
-    setBusy(false);
-    toast('danger', STORAGE_PROBLEM.unsaved.title, 'Your device may be full. Please try again.');
+    if (!(await saved(advisor.connectHealth()))) setBusy(false);
   }
 
   const footer = (

@@ -2,7 +2,12 @@ import type { ReactElement } from 'react';
 
 import { useApp } from '@/state/instance';
 import { tone } from '@/theme';
-import { HEALTH_PROBLEM, STORAGE_PROBLEM, type Explanation } from '@/wording/status-text';
+import {
+  ACTION_FAILURE,
+  HEALTH_PROBLEM,
+  STORAGE_PROBLEM,
+  type Explanation,
+} from '@/wording/status-text';
 import { Note } from '../ui/Note';
 import { useTodayFocus } from './use-today-focus';
 
@@ -18,6 +23,7 @@ function Warning({ title, text, testID }: Explanation & { testID: string }): Rea
 export function StatusNotes({ overVerdict }: { overVerdict: boolean }): ReactElement {
   useTodayFocus();
   const problem = useApp((state) => state.problem);
+  const failedAction = useApp((state) => state.failedAction);
   const unsaved = useApp((state) => state.unsaved);
   const repaired = useApp((state) => state.repaired);
   return (
@@ -29,6 +35,7 @@ export function StatusNotes({ overVerdict }: { overVerdict: boolean }): ReactEle
           text={`${HEALTH_PROBLEM[problem].text} This is the verdict from earlier today.`}
         />
       )}
+      {failedAction && <Warning testID="failed-action" {...ACTION_FAILURE[failedAction]} />}
       {unsaved && <Warning testID="unsaved" {...STORAGE_PROBLEM.unsaved} />}
       {repaired && <Warning testID="repaired" {...STORAGE_PROBLEM.repaired} />}
     </>

@@ -5,6 +5,8 @@ export const FAULT_CODES = [
   'storage-read-failed',
   'storage-write-failed',
   'storage-damaged',
+  'refresh-failed',
+  'action-failed',
   'send-failed',
   'purchase-failed',
   'notification-failed',
