@@ -18,6 +18,8 @@ import type { ActionKind, ReadProblem } from '@/wording/status-text';
 export interface DataSource {
   name: string;
   health: HealthSource;
+  /** A refusal hides deletions too, so this tells a source emptied of workouts from a silent one. */
+  hasDeletedWorkouts?(): Promise<boolean>;
   /** The moment as of which its days are shown. */
   asOf(now: Instant): Instant;
 }

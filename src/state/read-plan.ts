@@ -1,13 +1,21 @@
 /** Which days to ask Health for. */
-import { SHARED_TYPES, type FirstSamples } from '@/engine/readings/samples';
+import { sharedFrom } from '@/engine/readings/readings';
+import {
+  SAMPLE_TYPES,
+  SHARED_TYPES,
+  type FirstSamples,
+  type Samples,
+} from '@/engine/readings/samples';
 import { LOOK_BACK_DAYS, RULES } from '@/engine/rules';
 import {
   DAY,
   WEEK_DAYS,
   type DateRange,
   type DayNumber,
+  type Instant,
   type Span,
 } from '@/engine/support/calendar';
+import { sum } from '@/engine/support/stats';
 import type { SyncState } from '@/storage/source-records';
 
 /** Enough for a year of trends with a baseline behind it. */
@@ -21,6 +29,15 @@ const STEP_DAYS = 30;
 
 /** A watch can be late by a long weekend. Anything older is left to the foreground. */
 const LATE_DAYS = 5;
+
+/** An Apple Watch alone writes about 5,000 samples in the verdict's days. */
+const ORDINARY_SAMPLES = 15_000;
+
+/** After a catch-up of more than that, the next waits in proportion, and a day for this many or more. */
+const SAMPLES_FOR_A_DAY = 150_000;
+
+/** What to store with a step that has been read. */
+export type Progress = (sync: SyncState, step: DateRange, found: Samples) => Partial<SyncState>;
 
 export function historyRange(today: DayNumber): DateRange {
   return { first: today - HISTORY_DAYS + 1, last: today };
@@ -55,10 +72,37 @@ export function recentRange({ readThrough }: SyncState, today: DayNumber): DateR
   };
 }
 
-/** The read that follows it in the foreground. */
-export function catchUpRange({ fillFrom }: SyncState, today: DayNumber): DateRange {
-  const first = Math.min(fillFrom ?? today, today - VERDICT_DAYS);
-  return { first: Math.max(first, historyRange(today).first), last: today };
+function catchUpFrom({ costlyRead }: SyncState, today: DayNumber, now: Instant): DayNumber {
+  if (costlyRead && costlyRead.at <= now) {
+    const pause = DAY * Math.min(1, costlyRead.samples / SAMPLES_FOR_A_DAY);
+    if (now < costlyRead.at + pause) return costlyRead.resumeFrom ?? Infinity;
+  }
+  return today - VERDICT_DAYS;
+}
+
+/** The read that follows it in the foreground. Soon after a costly one, it only finishes that. */
+export function planCatchUp(
+  sync: SyncState,
+  today: DayNumber,
+  now: Instant,
+): { steps: DateRange[]; progress: Progress } {
+  const from = Math.min(sync.fillFrom ?? Infinity, catchUpFrom(sync, today, now));
+  const shared = sync.firstSamples ? sharedFrom(sync.firstSamples) : 0;
+  const steps = stepsOf({ first: Math.max(from, historyRange(today).first), last: today }).filter(
+    (step) => step.last === today || spanOf(step).end > shared,
+  );
+  const resumes = from > today - VERDICT_DAYS;
+  let samples = resumes ? (sync.costlyRead?.samples ?? 0) : 0;
+
+  const progress: Progress = ({ fillFrom, filledOn }, step, found) => {
+    const resumeFrom = step.last < today ? step.last + 1 : null;
+    if (step.last >= today - VERDICT_DAYS)
+      samples += sum(SAMPLE_TYPES.map((type) => found[type].length));
+    const costlyRead = samples > ORDINARY_SAMPLES ? { at: now, samples, resumeFrom } : null;
+    if (fillFrom === null) return { costlyRead };
+    return { costlyRead, fillFrom: resumeFrom, filledOn: resumeFrom === null ? today : filledOn };
+  };
+  return { steps, progress };
 }
 
 /** Oldest first, so that each step is judged on the days that the one before it stored. */

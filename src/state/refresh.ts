@@ -6,14 +6,13 @@ import { LOOK_BACK_DAYS } from '@/engine/rules';
 import type { DateRange } from '@/engine/support/calendar';
 import { withDated } from '@/engine/support/collections';
 import { noteZone } from '@/engine/support/time-zones';
-import { HealthError, type HealthSource } from '@/health/source';
+import { HealthError } from '@/health/source';
 import { AbortError, TimeoutError, withTimeout } from '@/services/timeout';
 import { StorageError } from '@/storage/records';
-import type { SyncState } from '@/storage/source-records';
-import type { AppState } from './app-state';
+import type { AppState, DataSource } from './app-state';
 import type { Context } from './connection';
 import { newlyFixedEntries } from './offers';
-import { catchUpRange, planRefresh, recentRange, spanOf, stepsOf } from './read-plan';
+import { planCatchUp, planRefresh, recentRange, spanOf, stepsOf, type Progress } from './read-plan';
 import { recordsOf } from './selectors';
 
 /** A wake does the morning's work only. A pull reads the whole history again. */
@@ -35,27 +34,32 @@ function ask<T>({ signal }: Context, answer: Promise<T>): Promise<T> {
 /** Reads and stores one step, with the progress that it makes. False if Health shares nothing. */
 async function readStep(
   context: Context,
-  health: HealthSource,
+  { health, hasDeletedWorkouts = async () => false }: DataSource,
   step: DateRange,
-  progress: (sync: SyncState) => Partial<SyncState>,
+  progress: Progress,
 ): Promise<boolean> {
   const found = await ask(context, health.read(spanOf(step)));
   // Asked second, so that access taken away during the read is not taken for a deletion.
-  const firstSamples = await ask(context, health.firstSamples());
-  if (sharedFrom(firstSamples) === Infinity) return false;
+  const first = await ask(context, health.firstSamples());
+  if (sharedFrom(first) === Infinity) return false;
+  const lastWorkoutDeleted = first.workouts === null && (await ask(context, hasDeletedWorkouts()));
   await context.write(async (writer) => {
     await writer.load({ first: step.first - LOOK_BACK_DAYS, last: step.last });
     const { sync, now, zone, today, ...state } = context.get();
     const zones = noteZone(sync.zones, zone, Math.min(sync.lastRead ?? now, now)).slice();
     const runner = { ...state.runner, birthYear: found.birthYear ?? state.runner.birthYear };
-    const workoutsSharedOn = firstSamples.workouts === null ? sync.workoutsSharedOn : today;
+    // Workouts are then shared, though there is none, and it is as if there had never been one.
+    const [firstSamples, workoutsSharedOn] = lastWorkoutDeleted
+      ? [{ ...first, workouts: now }, null]
+      : [first, first.workouts === null ? sync.workoutsSharedOn : today];
     const read = { samples: indexSamples(found, zones), firstSamples, today, workoutsSharedOn };
     const days = judgeDays(recordsOf({ ...context.get(), runner }), step, read);
     await writer.save({
       days,
+      // With the days, so that no guidance has a workout without the offer that it fixes.
       entries: newlyFixedEntries({ ...context.get(), history: withDated(state.history, days) }),
       runner,
-      sync: { ...sync, ...progress(sync), zones, workoutsSharedOn, lastRead: now },
+      sync: { ...sync, ...progress(sync, step, found), zones, workoutsSharedOn, lastRead: now },
     });
   });
   return true;
@@ -63,11 +67,11 @@ async function readStep(
 
 async function readRecentDays(
   context: Context,
-  health: HealthSource,
+  source: DataSource,
   cause: RefreshCause,
 ): Promise<boolean> {
   const { get } = context;
-  const firstSamples = await ask(context, health.firstSamples());
+  const firstSamples = await ask(context, source.health.firstSamples());
   await context.write(async (writer) => {
     await writer.load({ first: get().today - LOOK_BACK_DAYS, last: get().today });
     await writer.save({
@@ -75,30 +79,21 @@ async function readRecentDays(
     });
   });
   for (const step of stepsOf(recentRange(get().sync, get().today))) {
-    if (!(await readStep(context, health, step, () => ({ readThrough: step.last })))) return false;
+    if (!(await readStep(context, source, step, () => ({ readThrough: step.last })))) return false;
   }
   return true;
 }
 
-async function catchUp(context: Context, health: HealthSource): Promise<void> {
-  const { sync, today } = context.get();
-  const from = sync.firstSamples ? sharedFrom(sync.firstSamples) : 0;
-  const steps = stepsOf(catchUpRange(sync, today)).filter(
-    (step) => step.last === today || spanOf(step).end > from,
-  );
+async function catchUp(context: Context, source: DataSource): Promise<void> {
+  const { sync, today, now } = context.get();
+  const { steps, progress } = planCatchUp(sync, today, now);
   for (const [index, step] of steps.entries()) {
     if (sync.filledOn === null) context.set({ filling: index / steps.length });
     await ask(
       context,
       new Promise((resume) => setTimeout(resume, PAUSE_MS[index === 0 ? 'first' : 'later'])),
     );
-    const progress = ({ fillFrom }: SyncState): Partial<SyncState> =>
-      fillFrom === null
-        ? {}
-        : step.last === today
-          ? { fillFrom: null, filledOn: today }
-          : { fillFrom: step.last + 1 };
-    if (!(await readStep(context, health, step, progress))) return;
+    if (!(await readStep(context, source, step, progress))) return;
   }
 }
 
@@ -108,7 +103,7 @@ const problemAfter = (shared: boolean, { history, today }: AppState): AppState['
 /** Resolves to whether Health's recent days were read. It rejects only when storage cannot be read. */
 export async function refreshSource(
   context: Context,
-  health: HealthSource,
+  source: DataSource,
   cause: RefreshCause,
 ): Promise<boolean> {
   const { get, set, services } = context;
@@ -116,10 +111,10 @@ export async function refreshSource(
   // A failure is about the last attempt, but empty Health stays true until it answers otherwise.
   set({ reading: true, failedAction: null, problem: get().problem === 'empty' ? 'empty' : null });
   try {
-    const shared = await readRecentDays(context, health, cause);
+    const shared = await readRecentDays(context, source, cause);
     read = true;
     set({ reading: false, problem: problemAfter(shared, get()) });
-    if (shared && cause !== 'wake') await catchUp(context, health);
+    if (shared && cause !== 'wake') await catchUp(context, source);
     set({ filling: null, problem: problemAfter(shared, get()) });
   } catch (error) {
     if (error instanceof AbortError) return false;

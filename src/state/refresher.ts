@@ -24,7 +24,7 @@ export function createRefresher(connection: Connection): (cause: RefreshCause) =
     const context = connection.context(signal);
     const { source, settings } = context.get();
     if (!source || !settings.onboarded || context.signal.aborted) return false;
-    const read = await refreshSource(context, source.health, cause).catch(connection.halt);
+    const read = await refreshSource(context, source, cause).catch(connection.halt);
     // Publishing follows the state through the same queue, so this waits for it.
     await context.write(async () => {}).catch(() => {});
     return read === true;

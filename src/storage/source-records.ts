@@ -43,6 +43,11 @@ const SyncStateSchema = object({
   /** Where an unfinished read of the whole history goes on. */
   fillFrom: nullable(number()),
   filledOn: nullable(number()),
+  /** The last catch-up, if it read more than is ordinary, and where it goes on if it was cut off. */
+  costlyRead: optional(
+    nullable(object({ at: number(), samples: number(), resumeFrom: nullable(number()) })),
+    null,
+  ),
 });
 
 /** An offer is valid if the log would take it. */
@@ -109,6 +114,7 @@ export const EMPTY_RECORDS: SingleRecords = {
     readThrough: null,
     fillFrom: null,
     filledOn: null,
+    costlyRead: null,
   },
 };
 

@@ -6,7 +6,7 @@ import type { SendFailure, WatchWorkout } from '@/services/watch/watch';
 import type { Snapshot } from '@/services/companion/snapshot';
 
 import type { CompanionModule, HealthWake } from '../../modules/companion';
-import { heartRateStatistics } from './fake-healthkit';
+import { health, heartRateStatistics } from './fake-healthkit';
 
 const untouched = () => ({
   /** What the widgets and the watch show. */
@@ -19,6 +19,8 @@ const untouched = () => ({
   snapshotFails: false,
   /** Sending waits for this, as it does for the permission sheet. */
   permissionSheet: Promise.resolve(),
+  /** Health still lists a deleted workout, to an app that may read workouts. */
+  listsDeletions: true,
   /** How often the app has started Health's observers afresh. */
   observerStarts: 0,
   /** The ids of the wakes that Health is still waiting to hear back about. */
@@ -63,6 +65,8 @@ export const companionModule: CompanionModule = {
     fakeCompanion.workout = null;
   },
   readHeartRate: async (json) => JSON.stringify(await heartRateStatistics(JSON.parse(json))),
+  hasDeletedWorkouts: async () =>
+    fakeCompanion.listsDeletions && health.denied !== true && !health.denied.includes('getSamples'),
   async observeHealth() {
     fakeCompanion.observerStarts++;
   },
