@@ -14,7 +14,7 @@ import * as readingActions from './reading-actions';
 import type { RefreshCause } from './refresh';
 import { createRefresher } from './refresher';
 import * as runnerActions from './runner-actions';
-import { changeSettings, deleteAll } from './settings';
+import { changeSettings, deleteAll, finishOnboarding } from './settings';
 import { checkEntitlement, subscriptionActions, type SubscriptionActions } from './subscription';
 import { sendToWatch, takeOffWatch, type SendResult } from './watch-actions';
 
@@ -111,8 +111,7 @@ export function createAdvisor(services: Services): Advisor {
       await get()
         .source?.health.requestAccess()
         .catch(() => {});
-      const saved =
-        get().settings.onboarded || (await changeSettings(context, { onboarded: true }));
+      const saved = get().settings.onboarded || (await finishOnboarding(context));
       void refresh();
       return saved;
     }),

@@ -3,6 +3,7 @@ import type { Log } from '@/engine/log';
 import type { DayNumber, Instant } from '@/engine/support/calendar';
 import type { TimeZone } from '@/engine/support/time-zones';
 import type { HealthSource } from '@/health/source';
+import type { Backup } from '@/services/backup/backup';
 import type { Billing } from '@/services/billing/billing';
 import type { Companion } from '@/services/companion/snapshot';
 import type { Notifier, Permission } from '@/services/notifications/notifier';
@@ -31,6 +32,7 @@ export interface Services {
   /** False while iOS runs the app in the background. */
   inForeground(): boolean;
   openDataSource(): Promise<DataSource>;
+  backup: Backup;
   billing: Billing;
   notifier: Notifier;
   companion: Companion;
@@ -64,6 +66,8 @@ export interface AppState extends SingleRecords {
   unsaved: boolean;
   /** A record was damaged and set aside since the app opened. */
   repaired: boolean;
+  /** This is a new phone, with the last one's backup. */
+  restored: boolean;
 }
 
 export const CLOSED: AppState = {
@@ -85,4 +89,5 @@ export const CLOSED: AppState = {
   failedAction: null,
   unsaved: false,
   repaired: false,
+  restored: false,
 };

@@ -8,6 +8,7 @@ import { LOOK_BACK_DAYS } from '@/engine/rules';
 import { localDay } from '@/engine/support/time-zones';
 import { createQueue } from '@/services/queue';
 import { AbortError } from '@/services/timeout';
+import { openBackup } from '@/storage/backup';
 import { CACHE_KEY, readEntitlement } from '@/storage/entitlement';
 import { migrate } from '@/storage/migrations';
 import { StorageError } from '@/storage/records';
@@ -77,8 +78,12 @@ export function createConnection(store: StoreApi<AppState>, services: Services):
       records.sync.read(),
     ]);
     const [saved, runner, published, sync] = stored;
+    const backup = saved.value && runner.value ? null : openBackup(services.backup.read());
     // Damaged settings were still written by someone who has been through onboarding.
-    const settings = saved.value ?? { ...DEFAULT_SETTINGS, onboarded: saved.damaged };
+    const settings = saved.value ?? {
+      ...(backup?.settings ?? DEFAULT_SETTINGS),
+      onboarded: saved.damaged,
+    };
     if (saved.damaged) await writeSettings(settings);
     set({
       ...CLOSED,
@@ -86,10 +91,11 @@ export function createConnection(store: StoreApi<AppState>, services: Services):
       source,
       entitlement,
       settings,
-      runner: runner.value ?? EMPTY_RECORDS.runner,
+      runner: runner.value ?? backup?.runner ?? EMPTY_RECORDS.runner,
       published: published.value ?? EMPTY_RECORDS.published,
       sync: sync.value ?? EMPTY_RECORDS.sync,
       repaired: stored.some(({ damaged }) => damaged),
+      restored: backup !== null && !settings.onboarded,
       // A refresh follows, and until it answers what is stored may be half a night.
       reading: settings.onboarded,
     });

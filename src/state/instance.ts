@@ -3,6 +3,7 @@ import { AppState as Lifecycle } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Guidance } from '@/engine/guidance';
+import { deviceBackup } from '@/services/backup/device-backup';
 import { isPro } from '@/services/billing/billing';
 import { localBilling } from '@/services/billing/local-billing';
 import { companion } from '@/services/companion/native';
@@ -22,6 +23,7 @@ export const advisor = createAdvisor({
   zone: deviceZone,
   inForeground: () => Lifecycle.currentState === 'active',
   openDataSource,
+  backup: deviceBackup,
   billing,
   watch: deviceWatch,
   notifier: deviceNotifier,

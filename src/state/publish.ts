@@ -5,6 +5,7 @@ import type { Guidance } from '@/engine/guidance';
 import { offerOf } from '@/engine/session/recommendation';
 import { buildSnapshot } from '@/services/companion/build-snapshot';
 import type { ReportCode } from '@/services/reports';
+import { backupText } from '@/storage/backup';
 import type { AppState } from './app-state';
 import type { Connection, Context } from './connection';
 import { releaseOf } from './night-wait';
@@ -39,6 +40,7 @@ async function publish(context: Context, writer: Writer): Promise<void> {
   const attempt = <T>(work: Promise<T>, code: ReportCode): Promise<T | void> =>
     work.catch(() => services.reports.send(code));
 
+  await attempt(services.backup.write(backupText(get())), 'storage-write-failed');
   // A held notification may have arrived since the clock was last read.
   set({ now: services.now() });
   const guidance = selectGuidance(get());

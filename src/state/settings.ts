@@ -21,13 +21,20 @@ export async function changeSettings(
   return true;
 }
 
+/** Notifications that came with a backup need this phone's permission, so they are switched on anew. */
+export function finishOnboarding(context: Context): Promise<boolean> {
+  const { morningNotify, weeklyNotify } = context.get().settings;
+  return changeSettings(context, { onboarded: true, morningNotify, weeklyNotify });
+}
+
 /** Health itself is left alone. */
 export function deleteAll(connection: Connection): Promise<boolean> {
   const context = connection.context();
-  const { notifier, companion, reports } = context.services;
+  const { backup, notifier, companion, reports } = context.services;
   return connection.reopen(async () => {
     const steps = await Promise.allSettled([
       removeRecords(APP_PREFIX),
+      backup.write(null),
       notifier.clear(),
       companion.clear(),
       reports.setEnabled(false),

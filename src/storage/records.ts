@@ -50,6 +50,10 @@ function parseJson(text: string): unknown {
   }
 }
 
+export function inEnvelope(data: unknown, version = FORMAT_VERSION): string {
+  return JSON.stringify({ version, data });
+}
+
 /** Null for text that is no record of any version. */
 export function openEnvelope(text: string | null): { version: number; data: unknown } | null {
   const envelope = text === null ? null : parseJson(text);
@@ -73,7 +77,7 @@ export async function readRecord<T>(
 }
 
 export function writeRecord(key: string, data: unknown, version = FORMAT_VERSION): Promise<void> {
-  return writeText(key, JSON.stringify({ version, data }));
+  return writeText(key, inEnvelope(data, version));
 }
 
 export async function removeRecords(prefix: string): Promise<void> {

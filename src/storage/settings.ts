@@ -5,7 +5,7 @@ import { APP_PREFIX, readRecord, writeRecord, type Stored } from './records';
 
 export const SETTINGS_KEY = `${APP_PREFIX}settings`;
 
-const SettingsSchema = object({
+export const SettingsSchema = object({
   onboarded: boolean(),
   morningNotify: boolean(),
   /** The morning notification is offered on Today once. */

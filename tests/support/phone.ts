@@ -10,9 +10,13 @@ import { fakeCompanion } from './fake-companion-module';
 import { FakeHealthKit, health } from './fake-healthkit';
 import { centre } from './fake-notifications';
 import { disk } from './fake-storage';
+import { userDefaults } from './fake-user-defaults';
 
 jest.mock('../../modules/companion', () => jest.requireActual('./fake-companion-module'));
 jest.mock('@react-native-async-storage/async-storage', () => jest.requireActual('./fake-storage'));
+jest.mock('react-native/Libraries/Settings/Settings', () =>
+  jest.requireActual('./fake-user-defaults'),
+);
 jest.mock('expo-notifications', () => jest.requireActual('./fake-notifications'));
 jest.mock('expo-task-manager', () => jest.requireActual('./fake-background'));
 jest.mock('expo-background-fetch', () => jest.requireActual('./fake-background'));
@@ -29,7 +33,17 @@ const { advisor, billing } =
   jest.requireActual<typeof import('@/state/instance')>('@/state/instance');
 const { CLOSED } = jest.requireActual<typeof import('@/state/app-state')>('@/state/app-state');
 
-export { advisor, background, billing, centre, disk, fakeCompanion, health, mockDevice as device };
+export {
+  advisor,
+  background,
+  billing,
+  centre,
+  disk,
+  fakeCompanion,
+  health,
+  mockDevice as device,
+  userDefaults,
+};
 
 export const state = () => advisor.store.getState();
 export const today = () => state().history.get(state().today)!;
@@ -101,7 +115,7 @@ beforeEach(() => {
   setClock(0, 7.2);
   mockDevice.zone = ZONE;
   AppState.currentState = 'active';
-  for (const fake of [background, health, disk, centre, fakeCompanion]) fake.reset();
+  for (const fake of [background, health, disk, centre, fakeCompanion, userDefaults]) fake.reset();
   killApp();
 });
 

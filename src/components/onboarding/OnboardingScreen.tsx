@@ -36,11 +36,21 @@ const CARDS = [
   },
 ] as const;
 
+/** In place of the first card, on a phone that was restored from a backup. */
+const WELCOME_BACK = {
+  icon: 'phone-portrait',
+  title: 'Welcome back',
+  text: 'Your preferences, your week, your planned days and your race came from your backup. Verdicts and load are worked out again from Health.',
+  more: 'Health data stays out of backups, so these did not come along: check-ins, Unwell or Injured, marked workouts, nights left out and your maximum heart rate. Anonymous reports are off.',
+} as const;
+
 export function OnboardingScreen(): ReactElement {
   const [step, setStep] = useState(0);
   const [busy, setBusy] = useState(false);
   const onboarded = useApp((state) => state.settings.onboarded);
-  const { icon, title, text, more } = CARDS[step] ?? CARDS[0];
+  const restored = useApp((state) => state.restored);
+  const { icon, title, text, more } =
+    restored && step === 0 ? WELCOME_BACK : (CARDS[step] ?? CARDS[0]);
   if (onboarded) return <Redirect href="/" />;
 
   async function finish(): Promise<void> {

@@ -25,8 +25,9 @@ function Confirm(): ReactElement {
   return (
     <>
       <AppText>
-        This removes your verdicts, check-ins, week and settings, and clears notifications, widgets
-        and the watch. It cannot be undone. Apple Health is left as it is, and so is a subscription.
+        This removes your verdicts, check-ins, week, race and settings, from later backups too, and
+        clears notifications, widgets and the watch. It cannot be undone. Apple Health is left as it
+        is, and so is a subscription.
       </AppText>
       <Button
         testID="confirm-delete"

@@ -2,6 +2,7 @@
 import { say } from '../../../bench/hermes/host';
 
 import { median, sum } from '@/engine/support/stats';
+import { deviceBackup } from '@/services/backup/device-backup.web';
 import { localBilling } from '@/services/billing/local-billing';
 import { companion } from '@/services/companion/native';
 import { deviceNotifier } from '@/services/notifications/device-notifier';
@@ -26,6 +27,7 @@ const launch = () =>
     zone: () => ZONE,
     inForeground: () => false,
     openDataSource,
+    backup: deviceBackup,
     billing: localBilling(() => Date.now()),
     watch: deviceWatch,
     notifier: deviceNotifier,
