@@ -8,5 +8,5 @@ module.exports = (config) => ({
   bundleIdentifier: '.watch',
   deploymentTarget: '10.0',
   icon: '../../assets/icon.png',
-  frameworks: ['SwiftUI', 'WatchConnectivity', 'WidgetKit', 'WorkoutKit'],
+  frameworks: ['SwiftUI', 'WatchConnectivity', 'WatchKit', 'WidgetKit', 'WorkoutKit'],
 });

@@ -149,3 +149,14 @@ it('the observers start with the app, from a subscriber that the module names', 
     ),
   ]);
 });
+
+it('every view that draws a session joins it to the verdict with its note', () => {
+  const viewsWith = (pattern: RegExp) =>
+    [...swiftTypes].flatMap(([name, type]) => (pattern.test(type.text()) ? name : [])).sort();
+  const withSession = viewsWith(/let session = snapshot\.session/);
+  expect(withSession).toContain('VerdictWidgetView');
+  expect(viewsWith(/VerdictHeading\(.*\)\s+if let session = snapshot\.session/)).toEqual(
+    withSession,
+  );
+  expect(viewsWith(/Text\(note\)/)).toEqual(['VerdictHeading']);
+});
