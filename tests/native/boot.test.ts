@@ -1,5 +1,6 @@
 /** The release iOS bundle, over fake native modules. */
-import { at, diary } from '../support/diary';
+import { SEND_FAILURE } from '@/wording/status-text';
+import { at, diary, measured, slept } from '../support/diary';
 import { buildReleaseApp } from './release-app';
 
 const NEW_DATA = 2;
@@ -27,16 +28,21 @@ beforeAll(() => {
 
 afterEach(() => expect(phone.errors).toEqual([]));
 
-async function onboard() {
+async function openFreshInstall(userDefaults = {}) {
   phone = launch({
     now: at(0, 8),
     appState: 'active',
     samples: samplesUpTo(0),
     stored: [],
+    userDefaults,
     notificationPermission: 'undetermined',
   });
   phone.connectScene();
   await phone.wait(5);
+}
+
+async function onboard() {
+  await openFreshInstall();
   await phone.press('onboarding-next', 'onboarding-next', 'onboarding-finish');
 }
 
@@ -53,6 +59,46 @@ describe('with screens', () => {
     expect(phone.fakeCompanion.workout).toMatchObject({ activity: 'run', hrZone: 2 });
     expect(phone.fakeCompanion.snapshot!.sentWorkout).toEqual(phone.fakeCompanion.workout);
     expect(phone.textOf('send-to-watch')).toContain('Sent');
+  });
+
+  it('says that a send was refused or has timed out, and takes an answer that comes late', async () => {
+    await onboard();
+    const shown = () => [phone.textOf('toast'), phone.textOf('send-to-watch')];
+    const notSent = (why: string) => [why, 'Send to watch'].map(expect.stringContaining);
+    phone.fakeCompanion.sendFailure = 'refused';
+    await phone.press('send-to-watch');
+    expect(shown()).toEqual(notSent(SEND_FAILURE.refused));
+
+    let allow = () => {};
+    phone.fakeCompanion.sendFailure = null;
+    phone.fakeCompanion.permissionSheet = new Promise((resolve) => (allow = resolve));
+    phone.tap('send-to-watch');
+    await phone.wait(62);
+    expect([shown(), phone.fakeCompanion.workout]).toEqual([notSent(SEND_FAILURE.timeout), null]);
+
+    allow();
+    await phone.wait(1);
+    expect(phone.textOf('send-to-watch')).toContain('Sent');
+  });
+
+  it.each([
+    ['granted', 1, false],
+    ['denied', 0, true],
+  ])('with the notification permission %s, sends %i', async (answer, sent, warned) => {
+    await onboard();
+    phone.notifications.answer = answer;
+    await phone.press('tab-settings', 'morning-notify');
+    expect(phone.notifications.sent).toHaveLength(sent);
+    expect(phone.testIds().includes('notifications-refused')).toBe(warned);
+  });
+
+  it('finds its settings on a phone that was restored from a backup', async () => {
+    await onboard();
+    await phone.press('tab-settings', 'morning-notify');
+    await openFreshInstall(phone.userDefaults);
+    expect(phone.textOf('onboarding')).toContain('Welcome back');
+    await phone.press('onboarding-next', 'onboarding-next', 'onboarding-finish');
+    expect(phone.notifications.sent).toHaveLength(1);
   });
 });
 
@@ -113,6 +159,30 @@ describe('with no screen, the morning after iOS closed the app', () => {
       expect(phone.notifications.sent).toEqual([]);
     },
   );
+
+  it('half a night is held, withdrawn by a locked wake, and let out by opening the app', async () => {
+    const samples = samplesUpTo(0);
+    samples.sleep.push(slept(at(1, -1), at(1, 3)));
+    samples.hrv.push(measured(at(1, 1), 35));
+    phone = launch({ ...nextMorning, samples }, (device) => device.fakeCompanion.wake());
+    await phone.wait(5);
+    expect(phone.notifications.held).toEqual({ 'morning-verdict': at(1, 8 + 20 / 60) });
+
+    phone.health.failure = 'locked';
+    phone.fakeCompanion.wake();
+    await phone.wait(5);
+    expect(phone.notifications.held).toEqual({});
+
+    // iOS also connects a scene in the background, where nobody sees it.
+    phone.health.failure = null;
+    phone.connectScene();
+    await phone.wait(5);
+    expect(phone.fakeCompanion.snapshot).toBeNull();
+    phone.setAppState('active');
+    await phone.wait(5);
+    expect(phone.fakeCompanion.snapshot).toMatchObject({ date: '2026-06-18', tier: 'rest' });
+    expect(phone.notifications.sent).toEqual([]);
+  });
 
   it('a scene that connects afterwards shows that verdict', async () => {
     phone = launch(nextMorning, (device) => device.fakeCompanion.wake());

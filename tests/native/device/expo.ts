@@ -23,8 +23,12 @@ const emitting = <Members extends object>(members: Members) =>
 
 export const notifications = {
   permission: 'undetermined',
+  /** What the runner taps when iOS asks. */
+  answer: 'granted',
   /** Everything that was sent for now, and not for later. */
   sent: [] as { identifier: string; content: { title: string; body: string } }[],
+  /** When each one that iOS holds is due. */
+  held: {} as Record<string, number>,
 };
 
 export const tasks = { registered: [] as string[], results: [] as number[] };
@@ -49,13 +53,15 @@ function notificationModules() {
     ExpoNotificationPermissionsModule: {
       getPermissionsAsync: permission,
       requestPermissionsAsync() {
-        notifications.permission = 'granted';
+        if (notifications.permission === 'undetermined')
+          notifications.permission = notifications.answer;
         return permission();
       },
     },
     ExpoNotificationScheduler: {
-      async scheduleNotificationAsync(identifier: string, content: any, trigger: unknown) {
-        if (!trigger) {
+      async scheduleNotificationAsync(identifier: string, content: any, trigger: any) {
+        if (trigger) notifications.held[identifier] = trigger.timestamp;
+        else {
           notifications.sent.push({ identifier, content });
           presented.set(identifier, {
             date: Date.now(),
@@ -64,7 +70,8 @@ function notificationModules() {
         }
         return identifier;
       },
-      cancelScheduledNotificationAsync: nothing,
+      cancelScheduledNotificationAsync: async (identifier: string) =>
+        void delete notifications.held[identifier],
       cancelAllScheduledNotificationsAsync: nothing,
     },
     ExpoNotificationPresenter: {

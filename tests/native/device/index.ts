@@ -7,7 +7,7 @@ import { health } from '../../support/fake-healthkit';
 import { advance, installClock } from './clock';
 import { fetchInBackground, installExpo, notifications, tasks } from './expo';
 import { tap, testIds, textOf } from './fabric';
-import { errors, installReactNative, storage } from './react-native';
+import { errors, installReactNative, storage, userDefaults } from './react-native';
 import { installWorklets } from './worklets';
 
 /** What a phone has before the app starts. */
@@ -16,6 +16,7 @@ export interface Launch {
   appState: 'active' | 'background';
   samples: object;
   stored: [string, string][];
+  userDefaults?: Record<string, string>;
   notificationPermission: string;
 }
 
@@ -28,6 +29,11 @@ export function install(json: string, manifest: string) {
   health.samples = launch.samples;
   notifications.permission = launch.notificationPermission;
   for (const entry of launch.stored) storage.set(...entry);
+  Object.assign(userDefaults, launch.userDefaults);
+}
+
+export function setAppState(state: Launch['appState']) {
+  (globalThis as any).__rctDeviceEventEmitter.emit('appStateDidChange', { app_state: state });
 }
 
 /** What iOS does when a scene connects. */
@@ -51,4 +57,5 @@ export {
   tasks,
   testIds,
   textOf,
+  userDefaults,
 };

@@ -4,6 +4,7 @@ import { fabric, SAFE_AREA, SCREEN } from './fabric';
 import { inert } from './inert';
 
 export const storage = new Map<string, string>();
+export const userDefaults: Record<string, string> = {};
 /** Crashes, and whatever was logged as an error. */
 export const errors: string[] = [];
 
@@ -39,6 +40,10 @@ function nativeModules(appState: string): Record<string, object> {
       queueMicrotask: (task: () => void) => void Promise.resolve().then(task),
     },
     AppState: withConstants({ initialAppState: appState }),
+    SettingsManager: inert({
+      getConstants: () => ({ settings: { ...userDefaults } }),
+      setValues: (values: object) => void Object.assign(userDefaults, values),
+    }),
     DeviceInfo: withConstants({ Dimensions: { window, screen: window } }),
     PlatformConstants: withConstants({
       osVersion: '17.0',
