@@ -40,14 +40,14 @@ afterEach(() => {
 });
 
 describe('opting in', () => {
-  it('runs no Firebase code and sends nothing until then', async () => {
+  it('runs no Firebase JavaScript until then, and deletes what an earlier launch left unsent', async () => {
     const { reports, native, sent } = launch();
     reports.send('app-opened');
     await reports.setEnabled(false);
     reports.send('send-failed');
 
     expect(await sent()).toEqual([]);
-    expect(native).toMatchObject({ loaded: false, calls: [] });
+    expect(native).toMatchObject({ loaded: false, calls: [['deleteUnsentReports']] });
   });
 
   it('drops what was kept from before, then sends fixed codes', async () => {
@@ -80,7 +80,6 @@ describe('opting in', () => {
 
     expect(await sent()).toEqual([]);
     expect(native.collecting).toBe(false);
-    expect(native.calls.at(-1)).toEqual(['deleteUnsentReports']);
   });
 
   it('switches the native side off when the stored setting is off', async () => {

@@ -3,6 +3,7 @@ import { TurboModuleRegistry, type TurboModule } from 'react-native';
 
 interface NativeCrashlytics extends TurboModule {
   getConstants(): { isCrashlyticsCollectionEnabled: boolean };
+  deleteUnsentReports(): Promise<void>;
 }
 
 export interface Reporter {
@@ -21,6 +22,11 @@ export function isCollecting(): boolean {
   return native?.getConstants().isCrashlyticsCollectionEnabled ?? false;
 }
 
+/** Firebase does this only in a launch that began with collection off. */
+export async function deleteUnsent(): Promise<void> {
+  await native?.deleteUnsentReports();
+}
+
 export function startReporter(): Reporter {
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- loaded only when needed
   const sdk: typeof Sdk = require('@react-native-firebase/crashlytics');
@@ -29,9 +35,8 @@ export function startReporter(): Reporter {
     async setCollecting(on) {
       if (on === crashlytics.isCrashlyticsCollectionEnabled) return;
       // Crashes are kept on disk while collection is off, and would upload once it is on.
-      if (on) await sdk.deleteUnsentReports(crashlytics);
+      if (on) await deleteUnsent();
       await sdk.setCrashlyticsCollectionEnabled(crashlytics, on);
-      if (!on) await sdk.deleteUnsentReports(crashlytics);
     },
     // Crashlytics groups by the top frame. The last argument puts the message there.
     record: (error) => sdk.recordError(crashlytics, error, error.message),

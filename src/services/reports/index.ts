@@ -1,6 +1,6 @@
 import { createQueue } from '../queue';
 import { FAULT_CODES, USAGE_CODES, type ReportCode, type Reports } from './codes';
-import { isCollecting, isLinked, startReporter, type Reporter } from './crashlytics';
+import { deleteUnsent, isCollecting, isLinked, startReporter, type Reporter } from './crashlytics';
 import { scrubUncaughtErrors, startWithoutHandlers } from './uncaught';
 
 export type { ReportCode } from './codes';
@@ -35,7 +35,7 @@ export const reports: Reports = {
   setEnabled(on) {
     optedIn = on && isLinked;
     return enqueue(async () => {
-      if (!isLinked || !(on || reporter || isCollecting())) return;
+      if (!isLinked || !(on || reporter || isCollecting())) return deleteUnsent();
       reporter ??= startWithoutHandlers(startReporter, record);
       await reporter.setCollecting(on);
     });
