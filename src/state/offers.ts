@@ -53,11 +53,11 @@ export function newlyFixedEntries(state: AppState): LogEntry[] {
 }
 
 /** The day's entry, if the earlier verdict that it should tell of has changed. */
-function revisedEntries(state: AppState, date: DayNumber, verdict: Verdict): LogEntry[] {
+function revisedEntries(state: AppState, date: DayNumber, { tier, score }: Verdict): LogEntry[] {
   const entry = entryOf(state.log, date);
   const told = entry.revised?.from;
-  const earlier = verdict.score === null ? [] : [...verdictsSeenOn(state, date), told];
-  const from = earlier.find((each) => !sameData(each, verdict));
+  const earlier = score === null ? [] : [...verdictsSeenOn(state, date), told];
+  const from = earlier.find((each) => each?.score !== score || each.tier !== tier);
   if (sameData(from, told)) return [];
   return [{ ...entry, revised: from ? { at: state.now, from } : null }];
 }

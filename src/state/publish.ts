@@ -1,4 +1,4 @@
-/** The log, the widgets, the watch and the notifications follow the state, from one subscription. */
+/** The backup, the log, the widgets, the watch and the notifications follow the state, from one subscription. */
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Guidance } from '@/engine/guidance';
