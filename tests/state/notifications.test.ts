@@ -10,7 +10,6 @@ import {
   install,
   killApp,
   refresh,
-  relaunch,
   setClock,
   settle,
   state,
