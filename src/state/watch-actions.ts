@@ -29,7 +29,7 @@ export async function sendToWatch(context: Context): Promise<SendResult> {
   const { session } = selectGuidance(get()).recommendation;
   const workout = watchWorkoutOf(session);
   const { outline } = session;
-  if (!workout || outline.kind === 'off' || outline.kind === 'quality') return 'unsupported';
+  if (!workout || outline.kind === 'quality' || !('minutes' in outline)) return 'unsupported';
 
   const record = (sent: SentWorkout | null): Promise<boolean> =>
     changeEntry(context, today, (entry) => ({ ...entry, sent }));

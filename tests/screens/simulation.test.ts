@@ -68,7 +68,8 @@ async function live(seed: number, troubles: readonly string[], days: number, loo
 /** Each piece wakes the app, on a phone that may be locked. Resolves to what the runner said. */
 async function liveMorning(random: ReturnType<typeof randomFrom>, offset: number) {
   const { woke, pieces, endsWhole } = nightInPieces(random, offset);
-  const onShow = () => centre.shown.get('morning-verdict')?.title;
+  /** The label and the score. */
+  const onShow = () => centre.shown.get('morning-verdict')?.title.match(/^\D+\d+/)?.[0];
   const seen = new Set<string | undefined>();
   const said = { feeling: null as 'good' | 'tired' | null };
   let [hour, alertsWhenLocked] = [woke, null as number | null];

@@ -14,6 +14,7 @@ import {
 } from '../support/phone';
 
 import * as engine from '@/engine/guidance';
+import { EMPTY_RECORDS, sourceRecords } from '@/storage/source-records';
 import { at, diary, TODAY, weekFrom, type Entry } from '../support/diary';
 
 /** Tuesday's intervals give way to a poor night. Wednesday is today, and every day from it is Ready. */
@@ -49,10 +50,10 @@ async function notifyEachMorning() {
 }
 
 beforeEach(async () => {
+  const week = weekFrom('easy-60 quality-50 easy-60 easy-60 easy-60 easy-60 off');
+  await sourceRecords('health').runner.write({ ...EMPTY_RECORDS.runner, week });
   setClock(-1, 7.2);
   await install({ ...samples({}, -1), workouts: samples({}, -2).workouts });
-  await advisor.setWeek(() => weekFrom('easy-60 quality-50 easy-60 easy-60 easy-60 easy-60 off'));
-  await settle();
 });
 
 afterEach(() => jest.restoreAllMocks());
