@@ -203,6 +203,7 @@ describe('storage', () => {
     await openAppWith(diary(-30));
     disk.writesLeft = 0;
     await press('feel-tired');
+    await wait(10_000);
     expect(shown('unsaved')).toBe(true);
     await press('tab-settings', 'reports');
     expect(textOf('toast')).toContain('Not saved');
