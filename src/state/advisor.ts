@@ -3,7 +3,9 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { singleFlight } from '@/services/single-flight';
 import { AbortError } from '@/services/timeout';
+import { StorageError } from '@/storage/records';
 import type { Settings } from '@/storage/settings';
+import type { ActionKind } from '@/wording/status-text';
 import { CLOSED, type AppState, type Services } from './app-state';
 import { createConnection, type Context } from './connection';
 import { publishOnChange } from './publish';
@@ -12,7 +14,7 @@ import * as readingActions from './reading-actions';
 import type { RefreshCause } from './refresh';
 import { createRefresher } from './refresher';
 import * as runnerActions from './runner-actions';
-import { changeSettings, deleteAll } from './settings';
+import { changeSettings, deleteAll, finishOnboarding } from './settings';
 import { checkEntitlement, subscriptionActions, type SubscriptionActions } from './subscription';
 import { sendToWatch, takeOffWatch, type SendResult } from './watch-actions';
 
@@ -36,6 +38,7 @@ export interface Advisor
   refresh(cause?: RefreshCause): Promise<boolean>;
   /** Reads the clock, and refreshes if the day or the zone has changed. */
   tick(): void;
+  focusToday(focused: boolean): void;
   /** Runs `change` while no data source is open, then opens the one that it leads to. */
   switchSource(change: () => Promise<void>): Promise<boolean>;
   /** Shows Health's permission sheet if it has not been answered, then refreshes. */
@@ -62,16 +65,28 @@ export function createAdvisor(services: Services): Advisor {
 
   /** Binds an action to the source that is open when it is called. */
   const action =
-    <Args extends unknown[], T>(run: (context: Context, ...args: Args) => Promise<T>) =>
-    (...args: Args): Promise<T | false> =>
-      run(connection.context(), ...args).catch((error: unknown) => {
-        if (!(error instanceof AbortError)) connection.halt(error);
+    <Args extends unknown[], T>(
+      kind: ActionKind,
+      run: (context: Context, ...args: Args) => Promise<T>,
+    ) =>
+    async (...args: Args): Promise<T | false> => {
+      const context = connection.context();
+      context.set({ failedAction: null });
+      try {
+        return await run(context, ...args);
+      } catch (error) {
+        if (error instanceof StorageError) connection.halt(error);
+        else if (!(error instanceof AbortError)) {
+          services.reports.send('action-failed');
+          context.set({ failedAction: kind });
+        }
         return false;
-      });
+      }
+    };
 
   const bindAll = <Actions extends Record<string, Action>>(actions: Actions): Bound<Actions> =>
     Object.fromEntries(
-      Object.entries(actions).map(([name, run]) => [name, action(run)]),
+      Object.entries(actions).map(([name, run]) => [name, action('change', run)]),
     ) as Bound<Actions>;
 
   return {
@@ -82,6 +97,7 @@ export function createAdvisor(services: Services): Advisor {
       connection.readClock();
       if (get().today !== today || get().zone !== zone) void refresh();
     },
+    focusToday: (todayFocused) => store.setState({ todayFocused }),
     async switchSource(change) {
       const switched = await connection.reopen(change).then(
         () => true,
@@ -90,17 +106,16 @@ export function createAdvisor(services: Services): Advisor {
       void refresh();
       return switched;
     },
-    connectHealth: action(async (context) => {
+    connectHealth: action('change', async (context) => {
       // A failure here shows up in the read that follows, with its cause.
       await get()
         .source?.health.requestAccess()
         .catch(() => {});
-      const saved =
-        get().settings.onboarded || (await changeSettings(context, { onboarded: true }));
+      const saved = get().settings.onboarded || (await finishOnboarding(context));
       void refresh();
       return saved;
     }),
-    loadYear: action(async ({ write }) => {
+    loadYear: action('history', async ({ write }) => {
       const { sync } = get();
       await write((writer) => writer.load(historyRange(get().today)));
       // A damaged page leaves days to read again.
@@ -109,9 +124,9 @@ export function createAdvisor(services: Services): Advisor {
     }),
     ...bindAll(runnerActions),
     ...bindAll(readingActions),
-    sendToWatch: singleFlight(action(sendToWatch)),
-    takeOffWatch: singleFlight(action(takeOffWatch)),
-    changeSettings: action(changeSettings),
+    sendToWatch: singleFlight(action('watch', sendToWatch)),
+    takeOffWatch: singleFlight(action('watch', takeOffWatch)),
+    changeSettings: action('change', changeSettings),
     deleteAll: () => deleteAll(connection),
     ...subscriptionActions(connection),
   };

@@ -8,12 +8,14 @@ import { LOOK_BACK_DAYS } from '@/engine/rules';
 import { localDay } from '@/engine/support/time-zones';
 import { createQueue } from '@/services/queue';
 import { AbortError } from '@/services/timeout';
+import { openBackup } from '@/storage/backup';
 import { CACHE_KEY, readEntitlement } from '@/storage/entitlement';
 import { migrate } from '@/storage/migrations';
-import { NewerFormatError } from '@/storage/records';
+import { StorageError } from '@/storage/records';
 import { DEFAULT_SETTINGS, readSettings, writeSettings } from '@/storage/settings';
 import { EMPTY_RECORDS, sourceRecords } from '@/storage/source-records';
 import { CLOSED, type AppState, type Services } from './app-state';
+import { offerDates } from './offers';
 import { createWriter, type Writer } from './writer';
 
 /** What an action works with. */
@@ -60,7 +62,7 @@ export function createConnection(store: StoreApi<AppState>, services: Services):
 
   function halt(error: unknown): void {
     services.reports.send('storage-read-failed');
-    set({ phase: error instanceof NewerFormatError ? 'too-new' : 'unreadable' });
+    set({ phase: error instanceof StorageError ? error.reason : 'unreadable' });
   }
 
   async function load(): Promise<void> {
@@ -76,24 +78,32 @@ export function createConnection(store: StoreApi<AppState>, services: Services):
       records.sync.read(),
     ]);
     const [saved, runner, published, sync] = stored;
+    const backup = saved.value && runner.value ? null : openBackup(services.backup.read());
     // Damaged settings were still written by someone who has been through onboarding.
-    const settings = saved.value ?? { ...DEFAULT_SETTINGS, onboarded: saved.damaged };
+    const settings = saved.value ?? {
+      ...(backup?.settings ?? DEFAULT_SETTINGS),
+      onboarded: saved.damaged,
+    };
     if (saved.damaged) await writeSettings(settings);
     set({
       ...CLOSED,
+      todayFocused: get().todayFocused,
       source,
       entitlement,
       settings,
-      runner: runner.value ?? EMPTY_RECORDS.runner,
+      runner: runner.value ?? backup?.runner ?? EMPTY_RECORDS.runner,
       published: published.value ?? EMPTY_RECORDS.published,
       sync: sync.value ?? EMPTY_RECORDS.sync,
       repaired: stored.some(({ damaged }) => damaged),
+      restored: backup !== null && !settings.onboarded,
       // A refresh follows, and until it answers what is stored may be half a night.
       reading: settings.onboarded,
     });
     readClock();
     const opened = createWriter(store, records, services.reports);
     await opened.load({ first: get().today - LOOK_BACK_DAYS, last: get().today });
+    // An offer may be older than that, and must not take the place of its page of the log.
+    for (const date of offerDates(get().published)) await opened.load({ first: date, last: date });
     [controller, writer] = [new AbortController(), opened];
     set({ phase: 'open' });
     void services.reports.setEnabled(settings.analyticsOn);

@@ -1,7 +1,9 @@
 /** The running app's one advisor, and the hooks through which screens read it. */
+import { AppState as Lifecycle } from 'react-native';
 import { useStore } from 'zustand';
 
 import type { Guidance } from '@/engine/guidance';
+import { deviceBackup } from '@/services/backup/device-backup';
 import { isPro } from '@/services/billing/billing';
 import { localBilling } from '@/services/billing/local-billing';
 import { companion } from '@/services/companion/native';
@@ -19,7 +21,9 @@ export const billing = localBilling(deviceNow);
 export const advisor = createAdvisor({
   now: deviceNow,
   zone: deviceZone,
+  inForeground: () => Lifecycle.currentState === 'active',
   openDataSource,
+  backup: deviceBackup,
   billing,
   watch: deviceWatch,
   notifier: deviceNotifier,

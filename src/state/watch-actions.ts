@@ -1,7 +1,7 @@
 /** Putting today's session on the watch and taking it off, with the log kept true to what is there. */
 import type { SentWorkout } from '@/engine/log';
 import { watchWorkoutOf } from '@/services/companion/build-snapshot';
-import { withTimeout } from '@/services/timeout';
+import { TimeoutError, withTimeout } from '@/services/timeout';
 import type { SendFailure } from '@/services/watch/watch';
 import { changeEntry } from './change-entry';
 import type { Context } from './connection';
@@ -29,7 +29,7 @@ export async function sendToWatch(context: Context): Promise<SendResult> {
   const { session } = selectGuidance(get()).recommendation;
   const workout = watchWorkoutOf(session);
   const { outline } = session;
-  if (!workout || outline.kind === 'off' || outline.kind === 'quality') return 'unsupported';
+  if (!workout || outline.kind === 'quality' || !('minutes' in outline)) return 'unsupported';
 
   const record = (sent: SentWorkout | null): Promise<boolean> =>
     changeEntry(context, today, (entry) => ({ ...entry, sent }));
@@ -42,7 +42,10 @@ export async function sendToWatch(context: Context): Promise<SendResult> {
     else if (outcome === 'not-scheduled') await takeOffWatch(context);
     return outcome;
   });
-  return withTimeout(sending, TIMEOUT_MS.send).catch(() => 'timeout');
+  return withTimeout(sending, TIMEOUT_MS.send).catch((error: unknown) => {
+    if (error instanceof TimeoutError) return 'timeout';
+    throw error;
+  });
 }
 
 /** Resolves to whether the watch was cleared in time. */
