@@ -1,7 +1,6 @@
 /** What the runner said and did on each day, and what they were told. None of it can be rebuilt. */
-import type { Day, Verdict } from './day';
+import type { Verdict } from './day';
 import type { Activity } from './readings/samples';
-import { isRunDay } from './readings/workouts';
 import { AILMENTS, isAilment, type Ailment, type QualityStyle } from './runner';
 import type { DayNumber, Instant, Span } from './support/calendar';
 
@@ -48,6 +47,7 @@ export interface LogEntry {
   /** Kept apart, so that taking Tired back returns to the earlier adjustment. */
   adjustedWhenTired: SessionOutline | null;
   sent: SentWorkout | null;
+  /** Set once a run is recorded or the day is over, and never changed. */
   offered: Offer | null;
   /** The verdict that a later one replaced. */
   revised: { at: Instant; from: Verdict } | null;
@@ -85,17 +85,4 @@ export function withAdjustment(entry: LogEntry, outline: SessionOutline | null):
   return entry.feeling === 'tired'
     ? { ...entry, adjustedWhenTired: outline }
     : { ...entry, adjusted: outline, adjustedWhenTired: null };
-}
-
-/** Once a run is recorded, the day's offer is what it answered, and no later tap rewrites it. */
-export function isOfferFixed(day: Day): boolean {
-  return isRunDay(day);
-}
-
-export function withOffer(entry: LogEntry, offered: Offer, at: Instant): LogEntry {
-  const from = entry.offered?.verdict;
-  const { score, tier } = offered.verdict;
-  const replaced = from && from.score !== null && (from.score !== score || from.tier !== tier);
-  const revised = score === null ? null : replaced ? { at, from } : entry.revised;
-  return { ...entry, offered, revised };
 }

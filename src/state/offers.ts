@@ -1,8 +1,9 @@
 /**
  * What the runner has seen of the card. A day's offers wait in `published`, where they bear on no
- * guidance. One of them enters the log, for good, once a workout is recorded or the day is over.
+ * guidance. One of them enters the log, for good, once a run is recorded or the day is over.
  */
 import { dayOf, type Verdict } from '@/engine/day';
+import { isRun } from '@/engine/load/efforts';
 import { entryOf, type LogEntry, type Offer } from '@/engine/log';
 import type { DayNumber, Instant } from '@/engine/support/calendar';
 import { groupBy, sameData, withDated } from '@/engine/support/collections';
@@ -45,8 +46,11 @@ export function newlyFixedEntries(state: AppState): LogEntry[] {
   const { history, log, today } = state;
   return Array.from(groupBy(seenOffers(state), ({ date }) => date)).flatMap(([date, offers]) => {
     const entry = entryOf(log, date);
+    // A run and not any workout, or a long run dropped after an early walk would never move.
     // By its end and not its arrival, since a check-in can come before the watch has synced.
-    const ends = dayOf(history, date).workouts.map(({ end }) => end);
+    const ends = dayOf(history, date)
+      .workouts.filter(isRun)
+      .map(({ end }) => end);
     if (entry.offered || (date >= today && ends.length === 0)) return [];
     return [{ ...entry, offered: offerAt(Math.min(...ends), offers) }];
   });

@@ -27,15 +27,19 @@ const outline = variant('kind', [
   object({ kind: picklist(['off', 'other', 'race']) }),
 ]);
 
+export const OfferSchema = object({
+  verdict: VerdictSchema,
+  session: outline,
+  gaveWay: nullable(outline),
+});
+
 export const LogEntrySchema: GenericSchema<unknown, LogEntry> = object({
   date: number(),
   feeling: nullable(picklist(['good', 'tired'])),
   adjusted: nullable(outline),
   adjustedWhenTired: nullable(outline),
   sent: nullable(object({ at: number(), kind: timedKind, minutes: number(), hrZone: number() })),
-  offered: nullable(
-    object({ verdict: VerdictSchema, session: outline, gaveWay: nullable(outline) }),
-  ),
+  offered: nullable(OfferSchema),
   revised: nullable(object({ at: number(), from: VerdictSchema })),
   marks: array(object({ ...span, activity: picklist(ACTIVITIES), mark: picklist(EFFORT_MARKS) })),
   leftOutNight: nullable(object(span)),

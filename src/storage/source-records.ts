@@ -5,26 +5,22 @@
 import {
   array,
   entriesFromList,
-  nonNullable,
   nullable,
   number,
   object,
   optional,
-  pipe,
   string,
-  transform,
-  unknown,
   type GenericSchema,
   type InferOutput,
 } from 'valibot';
 
 import type { Day } from '@/engine/day';
-import { emptyEntry, type LogEntry } from '@/engine/log';
+import type { LogEntry } from '@/engine/log';
 import { SHARED_TYPES } from '@/engine/readings/samples';
 import { daysFrom, type DateRange } from '@/engine/support/calendar';
 import { present } from '@/engine/support/collections';
 import { DaySchema } from './day-schema';
-import { LogEntrySchema } from './log-schema';
+import { LogEntrySchema, OfferSchema } from './log-schema';
 import { APP_PREFIX, readRecord, removeRecords, writeRecord, type Stored } from './records';
 import { EMPTY_RUNNER, RunnerSchema, type RunnerRecord } from './runner-schema';
 
@@ -49,16 +45,6 @@ const SyncStateSchema = object({
     null,
   ),
 });
-
-/** An offer is valid if the log would take it. */
-const OfferSchema = nonNullable(
-  pipe(
-    unknown(),
-    transform((offered): unknown => ({ ...emptyEntry(0), offered })),
-    LogEntrySchema,
-    transform(({ offered }) => offered),
-  ),
-);
 
 const SeenOfferSchema = object({ date: number(), at: number(), offer: OfferSchema });
 

@@ -9,7 +9,6 @@ import {
   type Explanation,
 } from '@/wording/status-text';
 import { Note } from '../ui/Note';
-import { useTodayFocus } from './use-today-focus';
 
 function Warning({ title, text, testID }: Explanation & { testID: string }): ReactElement {
   return (
@@ -21,7 +20,6 @@ function Warning({ title, text, testID }: Explanation & { testID: string }): Rea
 
 /** What went wrong behind a screen that can still show what it has. */
 export function StatusNotes({ overVerdict }: { overVerdict: boolean }): ReactElement {
-  useTodayFocus();
   const problem = useApp((state) => state.problem);
   const failedAction = useApp((state) => state.failedAction);
   const unsaved = useApp((state) => state.unsaved);

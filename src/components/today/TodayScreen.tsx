@@ -21,6 +21,7 @@ import { SessionCard } from './SessionCard';
 import { SleepCard } from './SleepCard';
 import { StatusNotes } from './StatusNotes';
 import { TodayHeader } from './TodayHeader';
+import { useTodayFocus } from './use-today-focus';
 
 /** Everything under the first screen. It is drawn after the verdict and the session, so that it never delays them. */
 const Evidence = memo(function Evidence({ guidance }: { guidance: Guidance }): ReactElement {
@@ -56,6 +57,7 @@ function Morning(): ReactElement {
 }
 
 export function TodayScreen(): ReactElement {
+  useTodayFocus();
   const judged = useApp(({ history, today }) => dayOf(history, today).verdict.score !== null);
   const [pulled, setPulled] = useState(false);
   const refreshing = useApp((state) => pulled && state.reading);

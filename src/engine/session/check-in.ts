@@ -1,5 +1,5 @@
 /** The runner's own word: how they feel, and what they chose in Adjust. Neither changes the verdict. */
-import { isOfferFixed, type SessionOutline } from '../log';
+import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
 import { isAilment } from '../runner';
@@ -37,8 +37,8 @@ function gentler(morning: Morning, a: SessionOutline, b: SessionOutline): Sessio
 
 /** Tired after the session was run is no reason to change it. */
 function isTiredBefore(morning: Morning, session: SessionOutline): boolean {
-  const { feeling, day, entry } = morning;
-  const ran = isOfferFixed(day) && entry.offered && sameOutline(entry.offered.session, session);
+  const { feeling, entry } = morning;
+  const ran = entry.offered && sameOutline(entry.offered.session, session);
   return feeling === 'tired' && !(ran && doneOf(morning, session).length > 0);
 }
 

@@ -6,7 +6,7 @@ import { unknownDay, type Day, type Verdict, type Workout } from '../day';
 import type { Effort } from '../load/efforts';
 import { recentRunning } from '../load/habits';
 import { intensityAt } from '../load/intensity';
-import { isOfferFixed, type LogEntry } from '../log';
+import type { LogEntry } from '../log';
 import { morningFrom, type Morning } from '../morning';
 import { isRunDay, totalLoad } from '../readings/workouts';
 import { RULES } from '../rules';
@@ -62,7 +62,7 @@ function effortOf({ day: { date }, habits, runner }: Morning, session: Session):
 /** Efforts and habits are carried forward, not worked out again. `log` gains the day's offer. */
 function dayAfter({ morning, recommendation }: DayAhead, log: Map<DayNumber, LogEntry>): DayAhead {
   const { day: today, entry, runner } = morning;
-  if (!entry.offered || !isOfferFixed(today))
+  if (!entry.offered)
     log.set(today.date, { ...entry, offered: offerOf(morning, recommendation.session.outline) });
 
   const effort = recommendation.done.length > 0 ? null : effortOf(morning, recommendation.session);

@@ -1,7 +1,7 @@
 /** Brings stored records up to the current format, a version at a time. */
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { DAMAGED_PREFIX, FORMAT_VERSION, openEnvelope, writeRecord } from '../records';
+import { DAMAGED_PREFIX, FORMAT_VERSION, openEnvelope, removeKeys, writeRecord } from '../records';
 import { SETTINGS_KEY } from '../settings';
 import { fromVersion1 } from './from-version-1';
 import { fromVersion2 } from './from-version-2';
@@ -34,7 +34,7 @@ async function step(version: number, migration: Migration): Promise<void> {
   await write(pending.filter((key) => !old.has(key)));
   await write(pending.filter((key) => old.has(key)));
   const dropped = Array.from(old.keys()).filter((key) => !next.has(key));
-  if (dropped.length > 0) await AsyncStorage.multiRemove(dropped);
+  await removeKeys(dropped);
   if (next.has(SETTINGS_KEY)) await write([SETTINGS_KEY]);
 }
 
