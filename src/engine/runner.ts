@@ -114,8 +114,8 @@ export function afterFeeling<T extends Ailments>(runner: T, date: DayNumber, fee
 export function asOfToday<T extends Ailments>(runner: T, today: DayNumber): T {
   const held = (spells: readonly Spell[]): Spell[] =>
     spells.map(({ from, until }) => {
-      const ahead = Math.max(0, (until ?? from) - today);
-      return { from: from - ahead, until: until && until - ahead };
+      const ahead = until === null ? from - today : from <= today ? until - today : 0;
+      return ahead > 0 ? { from: from - ahead, until: until && today } : { from, until };
     });
   return { ...runner, illnesses: held(runner.illnesses), injuries: held(runner.injuries) };
 }

@@ -4,7 +4,7 @@
  */
 import type { StoreApi } from 'zustand/vanilla';
 
-import { LOOK_BACK_DAYS } from '@/engine/rules';
+import { TIME_OFF_DAYS } from '@/engine/rules';
 import { localDay } from '@/engine/support/time-zones';
 import { createQueue } from '@/services/queue';
 import { AbortError } from '@/services/timeout';
@@ -101,7 +101,7 @@ export function createConnection(store: StoreApi<AppState>, services: Services):
     });
     readClock();
     const opened = createWriter(store, records, services.reports);
-    await opened.load({ first: get().today - LOOK_BACK_DAYS, last: get().today });
+    await opened.load({ first: get().today - TIME_OFF_DAYS, last: get().today });
     // An offer may be older than that, and must not take the place of its page of the log.
     for (const date of offerDates(get().published)) await opened.load({ first: date, last: date });
     [controller, writer] = [new AbortController(), opened];

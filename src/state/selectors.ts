@@ -1,6 +1,7 @@
 /** What the screens and the publisher both read from the state, worked out once for each change. */
 import { guidanceFor, type Guidance } from '@/engine/guidance';
 import type { Records } from '@/engine/history';
+import { asOfToday } from '@/engine/runner';
 import { withDated } from '@/engine/support/collections';
 import type { AppState } from './app-state';
 import { newlyFixedEntries } from './offers';
@@ -12,7 +13,7 @@ export function recordsOf(state: AppState): Records {
   return {
     history,
     log: withDated(log, newlyFixedEntries(state)),
-    runner: { ...runner, qualityPref, easyZone },
+    runner: { ...asOfToday(runner, state.today), qualityPref, easyZone },
   };
 }
 

@@ -15,7 +15,7 @@ export interface BackedUp {
 
 const FIELDS: { [Name in keyof BackedUp]: (keyof BackedUp[Name])[] } = {
   settings: ['morningNotify', 'notifyOffered', 'weeklyNotify', 'qualityPref', 'easyZone'],
-  runner: ['week', 'pausedWeek', 'plans', 'races'],
+  runner: ['week', 'pausedWeek', 'weekProposed', 'weekAnsweredOn', 'plans', 'races'],
 };
 
 const anyFields = record(string(), unknown());
