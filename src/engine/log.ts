@@ -44,7 +44,7 @@ export interface LogEntry {
   /** An ailment outlasts the day, so it is the runner's and not the entry's. */
   feeling: Exclude<Feeling, Ailment> | null;
   adjusted: SessionOutline | null;
-  /** Kept apart, so that taking Tired back returns to the earlier adjustment. */
+  /** Chosen while tired or injured. Kept apart, so that taking that back returns to the earlier adjustment. */
   adjustedWhenTired: SessionOutline | null;
   sent: SentWorkout | null;
   /** Set once a run is recorded or the day is over, and never changed. */
@@ -81,8 +81,12 @@ export function withFeeling(entry: LogEntry, feeling: Feeling | null): LogEntry 
 }
 
 /** Null returns to the recommended session. */
-export function withAdjustment(entry: LogEntry, outline: SessionOutline | null): LogEntry {
-  return entry.feeling === 'tired'
+export function withAdjustment(
+  entry: LogEntry,
+  outline: SessionOutline | null,
+  feeling: Feeling | null = entry.feeling,
+): LogEntry {
+  return feeling === 'tired' || feeling === 'injured'
     ? { ...entry, adjustedWhenTired: outline }
     : { ...entry, adjusted: outline, adjustedWhenTired: null };
 }

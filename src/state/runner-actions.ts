@@ -59,7 +59,9 @@ export function recover(context: Context, ailment: Ailment): Promise<boolean> {
 
 /** Null returns to the recommended session. */
 export function adjust(context: Context, outline: SessionOutline | null): Promise<boolean> {
-  return changeEntry(context, context.get().today, (entry) => withAdjustment(entry, outline));
+  return changeEntry(context, context.get().today, (entry) =>
+    withAdjustment(entry, outline, selectGuidance(context.get()).feeling),
+  );
 }
 
 export function markEffort(

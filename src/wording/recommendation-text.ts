@@ -9,7 +9,7 @@ import { sum } from '@/engine/support/stats';
 import { cautionText, comebackText } from './caution-text';
 import { capitalised, count, duration, withArticle } from './format';
 import { whyText } from './reason-text';
-import { sessionPhrase } from './session-text';
+import { lengthText, sessionPhrase } from './session-text';
 import { effortName } from './workout-text';
 
 export const RECOVERED_LABEL: Record<Ailment, string> = {
@@ -88,4 +88,12 @@ export function comebackLine(guidance: Guidance): string | null {
   if (!comeback || said || isAilment(feeling)) return null;
   const { short, why } = comebackText(comeback, guidance);
   return `${short}. ${why}`;
+}
+
+/** A quality session can keep its name and lose minutes, so those are given then. */
+export function insteadText({ recommendation: { session, instead } }: Guidance): string | null {
+  if (!instead) return null;
+  const shortened =
+    session.outline.kind === 'quality' ? `, ${lengthText(instead.durationMin ?? 0)}` : '';
+  return `Instead of ${sessionPhrase(instead)}${shortened}`;
 }

@@ -7,8 +7,7 @@ import { advisor } from '@/state/instance';
 import { palette, tone } from '@/theme';
 import { choiceWarning } from '@/wording/choice-text';
 import { whyText } from '@/wording/reason-text';
-import { ifGoodText, recordedText } from '@/wording/recommendation-text';
-import { sessionPhrase } from '@/wording/session-text';
+import { ifGoodText, insteadText, recordedText } from '@/wording/recommendation-text';
 import { saved } from '../shell/save';
 import { AppText } from '../ui/AppText';
 import { Note } from '../ui/Note';
@@ -54,9 +53,9 @@ function Alternative({ guidance }: Props): ReactElement | null {
       />
     );
   }
-  if (!instead || (ifGood && sameOutline(ifGood.outline, instead.outline))) return null;
+  const label = insteadText(guidance);
+  if (!instead || !label || (ifGood && sameOutline(ifGood.outline, instead.outline))) return null;
   const { outline } = instead;
-  const label = `Instead of ${sessionPhrase(instead)}`;
   if (reason.kind === 'tired')
     return (
       <AppText testID="session-instead" color={palette.textMuted}>

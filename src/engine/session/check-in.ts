@@ -56,9 +56,8 @@ export const checkIn: Step = (morning, outline) => {
 export function adjustmentOf(morning: Morning, recommended: SessionOutline): SessionOutline | null {
   const { feeling, entry } = morning;
   const tired = entry.adjusted ? isTiredBefore(morning, entry.adjusted) : feeling === 'tired';
-  const chosen = tired ? entry.adjustedWhenTired : entry.adjusted;
+  const chosen = tired || feeling === 'injured' ? entry.adjustedWhenTired : entry.adjusted;
   if (!chosen || feeling === 'unwell') return null;
-  if (feeling === 'injured' && LEVEL[chosen.kind] > LEVEL.walk) return null;
   const sized = (outline: SessionOutline): SessionOutline =>
     outline.kind === 'quality' ? { ...outline, minutes: lengthOf(morning, outline) } : outline;
   return sameOutline(sized(chosen), sized(recommended)) ? null : chosen;

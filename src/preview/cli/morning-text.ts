@@ -13,25 +13,21 @@ import { whyText } from '@/wording/reason-text';
 import {
   comebackLine,
   ifGoodText,
+  insteadText,
   otherCautions,
   recordedText,
 } from '@/wording/recommendation-text';
-import {
-  blockLabels,
-  feelText,
-  sessionPhrase,
-  sessionTags,
-  sessionTitle,
-} from '@/wording/session-text';
+import { blockLabels, feelText, sessionTags, sessionTitle } from '@/wording/session-text';
 import { headlineOf, noteOf } from '@/wording/verdict-text';
 
 type Line = string | null;
 
 function sessionLines(guidance: Guidance): Line[] {
-  const { session, instead } = guidance.recommendation;
+  const { session } = guidance.recommendation;
+  const instead = insteadText(guidance);
   const lines = [
     whyText(guidance),
-    instead && `Instead of ${sessionPhrase(instead)}.`,
+    instead && `${instead}.`,
     ifGoodText(guidance),
     comebackLine(guidance),
     ...otherCautions(guidance).map(
