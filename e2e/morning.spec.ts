@@ -43,7 +43,7 @@ test('a check-in steps the session down, leaves the verdict, and can be taken ba
   await tap(page, 'feel-unwell');
   await expect(title(page)).toHaveText('Day off');
   await expect(page.getByTestId('session-changed')).toContainText('clinician');
-  await tap(page, 'feel-unwell');
+  await tap(page, 'feel-better');
   await expect(title(page)).toHaveText('5 × 3 min intervals');
 });
 
@@ -51,13 +51,15 @@ test('adjust, send, adjust again, relaunch, undo', async ({ page }) => {
   await open(page, 'easy');
   const landing = await page.getByTestId('load-ring').innerText();
   await tap(page, 'adjust');
-  await tap(page, 'option-easy-60');
+  await tap(page, 'option-60');
+  await tap(page, 'sheet-done');
   await expect(page.getByTestId('load-ring')).not.toHaveText(landing, { useInnerText: true });
   await tap(page, 'send-to-watch');
   await expect(page.getByTestId('would-send')).toContainText(/no watch attached.*45 min in zone 2/);
 
   await tap(page, 'adjust');
-  await tap(page, 'option-walk-30');
+  await tap(page, 'option-walk');
+  await tap(page, 'sheet-done');
   await expect(page.getByTestId('send-to-watch')).toContainText('Send again');
   await tap(page, 'send-to-watch');
   await expect(page.getByTestId('would-send')).toContainText('Walk');

@@ -46,7 +46,7 @@ describe('Move', () => {
   });
 
   test('the Move line names the session and the first day with room for it', () => {
-    const quality = { hrv: null, run: 30, reserve: 0.85 };
+    const quality = { hrv: null, run: 40, reserve: 0.85 };
     expect(moveText(week({ 0: EASY }))).toBe(
       'The 6 × 1 min intervals, to tomorrow if you are Ready.',
     );

@@ -131,7 +131,7 @@ describe('Send to watch', () => {
 
   test('a session changed after sending can be sent again, or taken off the watch', async () => {
     await openAppWith(diary(-7, { 0: { hrv: 50 } }));
-    await press('send-to-watch', 'adjust', 'option-walk-20');
+    await press('send-to-watch', 'adjust', 'option-walk', 'option-20', 'sheet-done');
     expect(textOf('send-to-watch')).toContain('Send again');
     expect(fakeCompanion.snapshot).toMatchObject({ session: { title: 'Walk' }, sentWorkout: null });
     await press('send-to-watch');

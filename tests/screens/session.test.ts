@@ -36,25 +36,25 @@ test('a cautioned day leads with the easy run; quality is one tap away, and so i
   await openAppWith(CAUTIONED());
   expect([session(), textOf('keep-quality')]).toEqual([
     'Easy run, 30 min',
-    expect.stringContaining('Instead of 6 × 1 min intervals'),
+    expect.stringContaining('Instead of 4 × 3 min intervals'),
   ]);
   await press('keep-quality');
   expect([
     session(),
     shown('caution-hard-yesterday'),
     fakeCompanion.snapshot?.session?.title,
-  ]).toEqual(['6 × 1 min intervals, 36 min', true, '6 × 1 min intervals']);
+  ]).toEqual(['4 × 3 min intervals, 43 min', true, '4 × 3 min intervals']);
   await press('run-easy');
   expect(session()).toBe('Easy run, 30 min');
 });
 
-test.each(['feel-tired', 'feel-unwell'])(
+test.each(['feel-tired', 'feel-unwell', 'feel-injured'])(
   'taking %s back returns to the earlier adjustment',
   async (feeling) => {
     await openAppWith(EASY());
-    await press('adjust', 'option-easy-20', feeling);
+    await press('adjust', 'option-20', 'sheet-done', feeling);
     expect(session()).toBe(feeling === 'feel-tired' ? 'Walk, 20 min' : 'Day off');
-    await press(feeling);
+    await press(feeling === 'feel-tired' ? feeling : 'feel-better');
     expect([session(), state().runner.illnesses]).toEqual(['Easy run, 20 min', []]);
   },
 );
@@ -63,7 +63,7 @@ describe.each([60, 250])('a double tap %i ms apart', (gap) => {
   test('on Tired, or on a session, is one tap', async () => {
     await openAppWith(CAUTIONED());
     await doubleTap('keep-quality', gap, 'run-easy');
-    expect(textOf('session-title')).toBe('6 × 1 min intervals');
+    expect(textOf('session-title')).toBe('4 × 3 min intervals');
     await doubleTap('run-easy', gap, 'keep-quality');
     await doubleTap('feel-tired', gap);
     expect(session()).toBe('Walk, 30 min');
@@ -79,7 +79,7 @@ describe.each([60, 250])('a double tap %i ms apart', (gap) => {
 describe('the watch', () => {
   test('a resend that times out leaves the card knowing what is there, and a late answer counts', async () => {
     await openAppWith(EASY());
-    await press('send-to-watch', 'adjust', 'option-walk-20');
+    await press('send-to-watch', 'adjust', 'option-walk', 'sheet-done');
     let allow = () => {};
     fakeCompanion.permissionSheet = new Promise((resolve) => (allow = resolve));
     await press('send-to-watch');
@@ -123,7 +123,7 @@ describe('the watch', () => {
 
   test('a morning without a verdict has a session to adjust and send', async () => {
     await openAppWith(diary(-20, { 0: { hrv: null } }));
-    await press('adjust', 'option-easy-20', 'send-to-watch');
+    await press('adjust', 'option-20', 'sheet-done', 'send-to-watch');
     expect([textOf('verdict-ring'), fakeCompanion.workout?.zoneMin]).toEqual(['–\nRecovery', 5]);
   });
 });
@@ -133,7 +133,7 @@ describe('correcting the app', () => {
     await openAppWith(CAUTIONED());
     await press('correct-effort', 'mark-easy');
     await reopenApp();
-    expect(textOf('session-title')).toBe('6 × 1 min intervals');
+    expect(textOf('session-title')).toBe('4 × 3 min intervals');
     await press('factor-load', 'effort', 'mark-race', 'back');
     expect(textOf('caution-after-race')).toContain('You raced yesterday');
     await press('factor-load', 'effort', 'unmark', 'back');
@@ -176,7 +176,7 @@ describe('correcting the app', () => {
       null,
     ]);
     await press('factor-hrv', 'put-back-night', 'back');
-    expect([textOf('verdict-label'), entry().hrvLeftOut]).toEqual(['Ready to train', false]);
+    expect([textOf('verdict-label'), entry().leftOutNight]).toEqual(['Ready to train', null]);
   });
 });
 

@@ -31,7 +31,7 @@ const itemsOf = (records: object, folder: string) =>
 async function openOffline(records?: object) {
   if (records) put(records);
   health.failure = 'locked';
-  await relaunch();
+  await relaunch('wake');
 }
 
 async function expectAnyCutToBeFinished(records: object) {

@@ -78,7 +78,7 @@ describe('the morning notification', () => {
     expect(fakeCompanion.snapshot?.session).toEqual({
       title: 'Easy run',
       detail: '30 min · Zone 2',
-      note: caution,
+      note: 'but yesterday was hard',
     });
   });
 
