@@ -28,9 +28,23 @@ export const STORE_CONFIRMATION: Record<StoreRequest, string> = {
   cancel: 'Subscription cancelled',
 };
 
-export const PLAN_CHANGED = 'Plan changed';
-
 const dateOf = (at: Instant, zone: TimeZone): string => dateWithYear(localDay(at, zone));
+
+/** For a subscriber, who stays on the Paywall. `before` is what they held when they asked. */
+export function resultText(
+  { request, before }: { request: StoreRequest; before: Entitlement },
+  { plan, expiresAt }: Entitlement,
+  zone: TimeZone,
+): string {
+  if (request === 'restore' && plan === null && expiresAt !== null)
+    return `Your subscription is still cancelled, and ends on ${dateOf(expiresAt, zone)}.`;
+  if (request === 'purchase' && before.plan !== null) return 'Plan changed.';
+  return `${STORE_CONFIRMATION[request]}.`;
+}
+
+export function cancelText(endsAt: Instant, zone: TimeZone): string {
+  return `The long-range trends stay open until ${dateOf(endsAt, zone)}, and then lock. Your history is kept.`;
+}
 
 export function priceLine({ plan, price, trialDays }: Product): string {
   return `${price} a ${plan === 'yearly' ? 'year' : 'month'}${trialDays > 0 ? `\nafter a ${trialDays}-day free trial` : ''}`;
@@ -45,9 +59,13 @@ export function planStartText(plan: BillingPlan, start: Instant, zone: TimeZone)
   return `${PLAN_NAME[plan]} would start on ${dateOf(start, zone)}. You lose no free or paid days.`;
 }
 
+export function planKeptText(plan: BillingPlan, until: Instant, zone: TimeZone): string {
+  return `${PLAN_NAME[plan]} would stay your plan, open until ${dateOf(until, zone)}.`;
+}
+
 /** It goes by the dates, since a cached `inTrial` outlasts the trial while the store is out of reach. */
 export function subscriptionText(
-  { pro, plan, expiresAt, trialEndsAt }: Entitlement,
+  { pro, plan, expiresAt, trialEndsAt, previous }: Entitlement,
   now: Instant,
   zone: TimeZone,
 ): string {
@@ -56,6 +74,8 @@ export function subscriptionText(
   if (!pro || expiresAt === null) return 'Free. A subscription opens the long-range trends.';
   const end = dateOf(expiresAt, zone);
   if (plan === null) return `Cancelled. Open until ${end}.`;
+  if (previous && now < previous.expiresAt)
+    return `${PLAN_NAME[plan]} from ${dateOf(previous.expiresAt, zone)}. Open until ${end}.`;
   return trialEndsAt !== null && now < trialEndsAt
     ? `${PLAN_NAME[plan]}. The free trial ends on ${dateOf(trialEndsAt, zone)}, and the plan then runs until ${end}.`
     : `${PLAN_NAME[plan]}. Open until ${end}.`;

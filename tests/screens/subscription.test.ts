@@ -2,7 +2,8 @@
 import { billing, setClock, state } from '../support/phone';
 import { openAppWith, press, reopenApp, shown, textOf, wait } from '../support/screens';
 
-import { screen } from 'expo-router/testing-library';
+import { router } from 'expo-router';
+import { act, screen } from 'expo-router/testing-library';
 
 import { FREE } from '@/storage/entitlement';
 import { diary } from '../support/diary';
@@ -58,7 +59,9 @@ test('changing plan starts the new one after the time already paid for', async (
   expect(textOf('plan-start')).toContain('Monthly would start on 24 June 2027.');
   await press('buy');
   expect(textOf('paywall-result')).toContain('Plan changed.');
-  expect(textOf('subscription-status')).toContain('Monthly. Open until 24 July 2027.');
+  expect(textOf('subscription-status')).toContain(
+    'Monthly from 24 June 2027. Open until 24 July 2027.',
+  );
 });
 
 test('changing plan in the trial keeps the trial, and a subscriber is offered none', async () => {
@@ -76,9 +79,67 @@ test.each([
   await press(...MANAGE, 'buy');
   await comeBackAfter(days);
   await press(...MANAGE, 'cancel-subscription');
+  expect(textOf('cancel-sheet')).toContain(`stay open until ${end}`);
+  await press('confirm-cancel');
   expect(textOf('paywall-result')).toContain('Subscription cancelled.');
   expect(textOf('subscription-status')).toContain(`Cancelled. Open until ${end}.`);
   expect([shown('cancel-subscription'), state().entitlement.pro]).toEqual([false, true]);
+});
+
+test('cancelling asks first, and Restore does not undo it', async () => {
+  await press(...MANAGE, 'buy', 'manage-subscription', 'cancel-subscription', 'keep-subscription');
+  expect([shown('cancel-sheet'), state().entitlement.plan]).toEqual([false, 'yearly']);
+  await press('cancel-subscription', 'confirm-cancel', 'restore');
+  expect(textOf('paywall-result')).toContain('still cancelled, and ends on 24 June 2026.');
+  expect(textOf('paywall')).not.toContain('restored');
+});
+
+describe('a yearly plan that waits for a month to run out', () => {
+  beforeEach(() =>
+    press(...MANAGE, 'plan-monthly', 'buy', 'manage-subscription', 'plan-yearly', 'buy'),
+  );
+
+  test('is dropped by changing back, also after a relaunch', async () => {
+    await comeBackAfter(1);
+    await press(...MANAGE, 'plan-monthly');
+    expect(textOf('plan-start')).toBe('Monthly would stay your plan, open until 17 July 2026.');
+    await press('buy');
+    expect(textOf('subscription-status')).toContain('Monthly. Open until 17 July 2026.');
+  });
+
+  test('is dropped by cancelling, however often it is taken up again', async () => {
+    await press('cancel-subscription', 'confirm-cancel', 'buy', 'plan-monthly', 'buy');
+    expect(textOf('subscription-status')).toContain('Open until 17 August 2026.');
+    await press('cancel-subscription', 'confirm-cancel');
+    expect(textOf('subscription-status')).toContain('Cancelled. Open until 17 July 2026.');
+  });
+
+  test('is paid time once it has started', async () => {
+    await comeBackAfter(31);
+    await press(...MANAGE);
+    expect(textOf('subscription-status')).toContain('Yearly. Open until 17 July 2027.');
+    await press('cancel-subscription', 'confirm-cancel');
+    expect(textOf('subscription-status')).toContain('Cancelled. Open until 17 July 2027.');
+  });
+});
+
+describe.each([
+  ['by Back', () => press('back'), () => press('manage-subscription')],
+  ['by a link', () => act(async () => router.push('/')), () => act(async () => router.back())],
+])('leaving the Paywall %s', (_, leave, comeBack) => {
+  test.each([
+    ['that it showed', 30_000],
+    ['that comes afterwards', 0],
+  ])('forgets an error %s', async (_, waited) => {
+    holdBack('purchase', async () => FREE);
+    await press(...MANAGE, 'buy');
+    await wait(waited);
+    expect(shown('paywall-error')).toBe(waited > 0);
+    await leave();
+    await wait(30_000);
+    await comeBack();
+    expect([shown('paywall'), shown('paywall-error')]).toEqual([true, false]);
+  });
 });
 
 test('Restore says what it found', async () => {

@@ -1,17 +1,19 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { nextPlanStart, type BillingPlan } from '@/services/billing/billing';
+import { nextPlanStart, runningOut, type BillingPlan } from '@/services/billing/billing';
 import { advisor, useApp, usePro } from '@/state/instance';
 import { palette, tone } from '@/theme';
 import {
   buyLabel,
+  cancelText,
   LOCAL_STORE_TEXT,
   NO_PRICES_TEXT,
-  PLAN_CHANGED,
   PLAN_NAME,
+  planKeptText,
   planStartText,
   priceLine,
+  resultText,
   STORE_CONFIRMATION,
   STORE_PROBLEM,
   subscriptionText,
@@ -26,14 +28,9 @@ import { Note } from '../ui/Note';
 import { RadioGroup } from '../ui/RadioGroup';
 import { goBack, Screen } from '../ui/Screen';
 import { toast } from '../ui/Toasts';
+import { askBeforeCancelling } from './CancelSheet';
 import { PAID_CARD_NAMES, PAID_CARDS } from './paid-cards';
-import { useExchange, usePrices, type Exchange } from './use-store';
-
-function confirmationOf({ request, before, wasPro, outcome }: Exchange): string | null {
-  if (outcome !== 'subscribed') return null;
-  const changed = request === 'purchase' && wasPro && before.plan !== null;
-  return changed ? PLAN_CHANGED : STORE_CONFIRMATION[request];
-}
+import { useExchange, usePrices } from './use-store';
 
 /** Sells a subscription, and lets a subscriber change or cancel it. */
 export function PaywallScreen(): ReactElement {
@@ -51,16 +48,19 @@ export function PaywallScreen(): ReactElement {
   const status = subscriptionText(entitlement, now, zone);
   const busy = exchange?.outcome === null ? exchange.request : null;
   const problem = exchange?.outcome && STORE_PROBLEM[exchange.outcome];
-  const confirmation = exchange && confirmationOf(exchange);
-  const unlocked = confirmation !== null && !exchange?.wasPro;
+  const answered = exchange?.outcome === 'subscribed' ? exchange : null;
+  const unlockedBy = answered && !answered.wasPro ? answered.request : null;
+  const nextStart = nextPlanStart(entitlement, now);
+  const changeText = runningOut(entitlement, now)?.plan === plan ? planKeptText : planStartText;
 
   // An effect, so that a double tap still goes back only once.
   useEffect(() => {
-    if (!unlocked || !confirmation) return;
+    if (!unlockedBy) return;
     const state = advisor.store.getState();
-    toast('success', confirmation, subscriptionText(state.entitlement, state.now, state.zone));
+    const text = subscriptionText(state.entitlement, state.now, state.zone);
+    toast('success', STORE_CONFIRMATION[unlockedBy], text);
     goBack();
-  }, [unlocked, confirmation]);
+  }, [unlockedBy]);
 
   const footer = (
     <>
@@ -69,9 +69,9 @@ export function PaywallScreen(): ReactElement {
           {problem}
         </Note>
       )}
-      {confirmation && !unlocked && (
+      {answered?.wasPro && (
         <Note testID="paywall-result" icon="checkmark-circle" tone={tone.green}>
-          {`${confirmation}.`}
+          {resultText(answered, entitlement, zone)}
         </Note>
       )}
       {offer && (
@@ -119,7 +119,7 @@ export function PaywallScreen(): ReactElement {
           options={products.map((each) => ({
             value: each.plan,
             label: PLAN_NAME[each.plan],
-            detail: `${priceLine(each)}${each.plan === held ? '\nCurrent plan' : ''}`,
+            detail: `${priceLine(each)}${each.plan === held ? '\nYour plan' : ''}`,
           }))}
           selected={plan}
           onSelect={setChosen}
@@ -127,7 +127,7 @@ export function PaywallScreen(): ReactElement {
       )}
       {pro && offer && (
         <AppText testID="plan-start" style={layout.centreText}>
-          {planStartText(plan, nextPlanStart(entitlement, now), zone)}
+          {changeText(plan, nextStart, zone)}
         </AppText>
       )}
       {held && (
@@ -136,7 +136,11 @@ export function PaywallScreen(): ReactElement {
           variant="secondary"
           label="Cancel subscription"
           busy={busy === 'cancel'}
-          onPress={() => ask('cancel', advisor.cancelSubscription)}
+          onPress={() =>
+            askBeforeCancelling(cancelText(nextStart, zone), () =>
+              ask('cancel', advisor.cancelSubscription),
+            )
+          }
         />
       )}
       <AppText variant="small" style={layout.centreText}>

@@ -1,5 +1,6 @@
 /** The Paywall's two conversations with the store: its prices, and one request at a time. */
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 
 import {
   type Entitlement,
@@ -50,11 +51,15 @@ export function useExchange(): [Exchange | null, Ask] {
   const pro = usePro();
   const entitlement = useApp((state) => state.entitlement);
 
+  // The screen can stay mounted under another, and an answer belongs to the visit that asked.
+  useFocusEffect(useCallback(() => () => setExchange(null), []));
+
   const ask: Ask = async (request, send) => {
     if (exchange?.outcome === null) return;
-    const asked = { request, before: entitlement, wasPro: pro };
-    setExchange({ ...asked, outcome: null });
-    setExchange({ ...asked, outcome: await send() });
+    const asked = { request, before: entitlement, wasPro: pro, outcome: null };
+    setExchange(asked);
+    const outcome = await send();
+    setExchange((current) => (current === asked ? { ...asked, outcome } : current));
   };
 
   const answeredLate = exchange?.outcome === 'timeout' && entitlement !== exchange.before && pro;

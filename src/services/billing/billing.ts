@@ -35,11 +35,20 @@ export function isPro({ pro, expiresAt }: Entitlement, now: Instant): boolean {
   return pro && expiresAt !== null && now < expiresAt;
 }
 
-/** A plan bought now starts when the trial ends, or else when the time already paid for does. */
+/** The paid time that is running out ahead of a plan that has not started. */
+export function runningOut({ previous }: Entitlement, now: Instant): Entitlement['previous'] {
+  return previous && now < previous.expiresAt ? previous : null;
+}
+
+/**
+ * A plan bought now starts when the trial ends, or else when the time already paid for does. It
+ * takes the place of one that has not started.
+ */
 export function nextPlanStart(entitlement: Entitlement, now: Instant): Instant {
   if (!isPro(entitlement, now)) return now;
   const { trialEndsAt, expiresAt } = entitlement;
-  return trialEndsAt !== null && now < trialEndsAt ? trialEndsAt : (expiresAt ?? now);
+  if (trialEndsAt !== null && now < trialEndsAt) return trialEndsAt;
+  return runningOut(entitlement, now)?.expiresAt ?? expiresAt ?? now;
 }
 
 /** How far back the free tier shows. Older days are kept, and appear on subscribing. */
