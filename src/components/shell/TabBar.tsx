@@ -1,6 +1,6 @@
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { palette, radii, size } from '@/theme';
 import { Icon, type IconName } from '../ui/Icon';
@@ -14,19 +14,26 @@ const TABS: { route: string; label: string; icon: IconName }[] = [
   { route: 'settings', label: 'Settings', icon: 'settings' },
 ];
 
+/** React Native gives `role="tab"` no trait on iOS, so there a tab is a button that says its place. */
+function tabRole(label: string, index: number): AccessibilityProps {
+  return Platform.OS === 'ios'
+    ? { role: 'button', 'aria-label': `${label}, tab, ${index + 1} of ${TABS.length}` }
+    : { role: 'tab' };
+}
+
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const current = state.routes[state.index]?.name;
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <View role="tablist" style={[layout.column, styles.tabs]}>
-        {TABS.map(({ route, label, icon }) => {
+        {TABS.map(({ route, label, icon }, index) => {
           const active = route === current;
           const color = active ? palette.action : palette.textMuted;
           return (
             <Touchable
               key={route}
               testID={`tab-${label.toLowerCase()}`}
-              role="tab"
+              {...tabRole(label, index)}
               aria-selected={active}
               onPress={() => navigation.navigate(route)}
               style={styles.tab}

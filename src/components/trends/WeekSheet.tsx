@@ -6,6 +6,7 @@ import { weekOf } from '@/engine/week/summary';
 import { useApp } from '@/state/instance';
 import { palette } from '@/theme';
 import { weekDates } from '@/wording/week-text';
+import { useAnnouncement } from '../ui/announce';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { layout } from '../ui/layout';
@@ -18,6 +19,8 @@ function Week({ first }: { first: DayNumber }): ReactElement {
   const history = useApp((state) => state.history);
   const today = useApp((state) => state.today);
   const [monday, setMonday] = useState(first);
+  const dates = `${weekDates(monday)} ${yearOf(monday + WEEK_DAYS - 1)}`;
+  const announce = useAnnouncement(dates);
 
   function arrow(name: 'Earlier' | 'Later', to: DayNumber): ReactElement {
     const disabled = to < yearStart(today) || to > today;
@@ -27,7 +30,10 @@ function Week({ first }: { first: DayNumber }): ReactElement {
         aria-label={`${name} week`}
         repeatable
         disabled={disabled}
-        onPress={() => setMonday(to)}
+        onPress={() => {
+          announce();
+          setMonday(to);
+        }}
         style={styles.arrow}
       >
         <Icon
@@ -45,8 +51,8 @@ function Week({ first }: { first: DayNumber }): ReactElement {
       heading={
         <View style={layout.row}>
           {arrow('Earlier', monday - WEEK_DAYS)}
-          <AppText variant="strong" style={[layout.fill, layout.centreText]}>
-            {`${weekDates(monday)} ${yearOf(monday + WEEK_DAYS - 1)}`}
+          <AppText variant="strong" aria-live="polite" style={[layout.fill, layout.centreText]}>
+            {dates}
           </AppText>
           {arrow('Later', monday + WEEK_DAYS)}
         </View>

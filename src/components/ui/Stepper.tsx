@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { palette } from '@/theme';
+import { useAnnouncement } from './announce';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
@@ -15,12 +16,16 @@ interface Props {
 }
 
 export function Stepper({ name, testID, text, onStep }: Props): ReactElement {
+  const announce = useAnnouncement(text);
   const step = (direction: -1 | 1, word: string): ReactElement => (
     <Touchable
       repeatable
       testID={`${testID}-${word}`}
       aria-label={`${name}: ${word}`}
-      onPress={() => onStep(direction)}
+      onPress={() => {
+        announce();
+        onStep(direction);
+      }}
       style={styles.step}
     >
       <Icon
