@@ -8,7 +8,7 @@ async function subscribe(page: Page, card: string) {
   for (const testId of ['tab-trends', `locked-${card}`, 'buy']) await tap(page, testId);
 }
 
-test('dragging along a line chart shows each night', async ({ page }) => {
+test('dragging along a line chart shows each night, and so do the arrow keys', async ({ page }) => {
   await open(page, 'ready');
   await tap(page, 'tab-trends');
   const [card, plot] = [page.getByTestId('trends-hrv'), page.getByTestId('trends-hrv-plot')];
@@ -19,6 +19,11 @@ test('dragging along a line chart shows each night', async ({ page }) => {
   await plot.hover({ position: { x: 136, y: 50 } });
   await page.mouse.up();
   await expect(card).toContainText('63 msNight to Wed 10 Jun');
+  await card.getByRole('slider').press('ArrowLeft');
+  await expect(card.getByRole('slider')).toHaveAttribute(
+    'aria-valuetext',
+    /^Night to Tue 9 Jun: \d+ ms/,
+  );
 });
 
 test('a week of the year opens where it is tapped, or from the keyboard', async ({ page }) => {

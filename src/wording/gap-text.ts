@@ -66,7 +66,9 @@ export function gapText(
 ): Explanation {
   if (gap === 'workouts-hidden') return WORKOUTS_HIDDEN;
   const { noun, advice, tooEarly } = WORDS[subject];
-  return (gap === 'too-early' && tooEarly) || { title: `No ${noun} in ${period}`, text: advice };
+  if (gap === 'too-early' && tooEarly) return tooEarly;
+  const text = gap === 'over' ? `This week’s ${noun} are summed up on Sunday evening.` : advice;
+  return { title: `No ${noun} in ${period}`, text };
 }
 
 /** For a day that has been read. */

@@ -1,9 +1,23 @@
+import type { Day } from '@/engine/day';
 import { WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
 import { RULES } from '@/engine/rules';
 import { roundWhole } from '@/engine/support/stats';
+import { hrvOf, sleepOf, type Metric } from '@/engine/verdict/baseline';
+import { onlyDayWith } from '@/engine/week/series';
 import type { PeriodFigures, WeekRuns, WeekSummary } from '@/engine/week/summary';
 import type { FigureRow } from './factor-tables';
-import { comparedTo, count, dateRange, duration, listOf, ms, orNone, whole } from './format';
+import {
+  capitalised,
+  comparedTo,
+  count,
+  dateRange,
+  duration,
+  listOf,
+  ms,
+  orNone,
+  shortDate,
+  whole,
+} from './format';
 
 export function weekDates(monday: DayNumber): string {
   return dateRange(monday, monday + WEEK_DAYS - 1);
@@ -37,15 +51,17 @@ export function missingDaysText(week: WeekSummary, unreadDays = 0): string | nul
   return lines.filter(Boolean).join(' ') || null;
 }
 
-export function recoveryText({ avgScore, prior }: WeekSummary): string | null {
+export function recoveryText(week: WeekSummary): string | null {
+  const { avgScore, prior } = week;
   if (avgScore === null) return null;
   const score = roundWhole(avgScore);
-  if (prior.avgScore === null) return `Recovery averaged ${score}.`;
+  const opening = `${judgedDays(week) === 1 ? 'Your one verdict scored' : 'Recovery averaged'} ${score}`;
+  if (prior.avgScore === null) return `${opening}.`;
   const change = score - roundWhole(prior.avgScore);
-  return `Recovery averaged ${score}, ${comparedTo(change)} the ${RULES.week.comparedWeeks} weeks before.`;
+  return `${opening}, ${comparedTo(change)} the ${RULES.week.comparedWeeks} weeks before.`;
 }
 
-export function breakdownRows(week: WeekSummary): FigureRow[] {
+export function breakdownRows(week: WeekSummary, days: readonly Day[]): FigureRow[] {
   const row = (
     name: string,
     figure: keyof PeriodFigures,
@@ -58,10 +74,16 @@ export function breakdownRows(week: WeekSummary): FigureRow[] {
         : `${format(before)} in the ${RULES.week.comparedWeeks} weeks before`;
     return { name, value: orNone(week[figure], format), detail };
   };
+  const nightly = (noun: string, metric: Metric): string => {
+    const night = onlyDayWith(days, metric);
+    return night === undefined
+      ? `Average ${noun}`
+      : `${capitalised(noun)}, night to ${shortDate(night)}`;
+  };
   return [
-    row('Average HRV', 'avgHrv', ms),
+    row(nightly('HRV', hrvOf), 'avgHrv', ms),
     row('Load a week', 'load', whole),
-    row('Average sleep', 'avgSleepMin', duration),
+    row(nightly('sleep', sleepOf), 'avgSleepMin', duration),
     row('Bedtime regularity', 'sleepRegularityMin', (minutes) => `± ${duration(minutes)}`),
   ];
 }

@@ -104,3 +104,15 @@ test('a spike of one day survives in its week’s reading', () => {
   expect(daily.filter(({ flagged }) => flagged)).toMatchObject([{ date: TODAY - 24, value: 570 }]);
   expect(weeklyPeaks(daily).filter(({ flagged }) => flagged)).toMatchObject([{ value: 570 }]);
 });
+
+test('a week’s peak is its highest from Monday to Sunday, also when a lower day was flagged', () => {
+  const fromSunday = [900, 400, 300, 300, 300, 300, 300, 450, 200].map((value, index) => ({
+    date: MONDAY - 1 + index,
+    value,
+    flagged: value === 400,
+  }));
+  expect(weeklyPeaks(fromSunday)).toEqual([
+    { date: MONDAY + 6, value: 450, flagged: true },
+    { date: MONDAY + 7, value: 200, flagged: false },
+  ]);
+});

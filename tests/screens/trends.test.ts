@@ -23,6 +23,14 @@ const touch = (testId: string, handler: string, x: number) =>
         .props[handler](touchAt(x)),
   );
 
+/** Gives what VoiceOver says afterwards. */
+function swipe(name: RegExp, actionName: 'increment' | 'decrement', times = 1) {
+  const chart = screen.getByRole('adjustable', { name });
+  for (let done = 0; done < times; done++)
+    fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName } });
+  return chart.props['aria-valuetext'];
+}
+
 test('18 nights in all are not compared with three weeks before', async () => {
   await openTrends(diary(-17));
   expect(textOf('week-summary')).toContain('Recovery averaged 50.');
@@ -34,6 +42,37 @@ test('a new runner is told that there is not enough history yet', async () => {
   expect(textOf('week-summary')).toContain('Not enough nights yet');
   expect(textOf('sleep-owed-week')).toContain('No usual night yet');
   expect(textOf('load-trend')).toContain('No usual week yet');
+});
+
+test('first verdicts after the closed week are not called too few nights', async () => {
+  await openTrends(diary(-8));
+  expect(textOf('day-reason')).toContain('Ready to train');
+  expect(textOf('week-summary')).toContain(
+    'No verdicts in that week\nThis week’s verdicts are summed up on Sunday evening.',
+  );
+});
+
+test('one night in a week is that night, and two are an average', async () => {
+  const unworn = { hrv: null, sleep: null };
+  await openTrends(diary(-60, (offset) => offset >= -8 && offset < 0 && unworn));
+  await press('period-year');
+  expect(textOf('hrv-year')).toContain('55 ms\nNight to 17 June 2026');
+  expect(textOf('week-breakdown')).toContain('HRV, night to Mon 8 Jun\n45 ms');
+  expect(textOf('week-breakdown')).toContain('Sleep, night to Mon 8 Jun\n8 h');
+  expect(textOf('week-summary')).toContain('Your one verdict scored 25');
+  expect(textOf('trends')).not.toMatch(/average/i);
+
+  swipe(/^HRV · year/, 'decrement', 2);
+  expect(textOf('hrv-year')).toContain('50 ms\nAverage, week of 1 June 2026');
+});
+
+test('VoiceOver steps through a chart, over its gaps and no further than its ends', async () => {
+  await openTrends(diary(-30, { [-13]: { hrv: 40 }, [-1]: { hrv: null, sleep: 420 } }));
+  const name = /^HRV · 14 nights/;
+  expect(swipe(name, 'decrement')).toBe('Night to Tue 16 Jun: no reading');
+  expect(swipe(name, 'decrement', 14)).toBe('Night to Thu 4 Jun: 40 ms, below the band');
+  expect(swipe(name, 'increment')).toBe('Night to Fri 5 Jun: 55 ms, inside the band');
+  expect(screen.getByRole('img', { name: 'Tuesday: 60' })).toBeTruthy();
 });
 
 test('no workouts in the last 15 of 200 days is a line at 0 under the band', async () => {
@@ -90,7 +129,7 @@ test('a hard week without a Ready verdict shows what was advised beside what was
 
 test('a headline says what and when it is, and the breakdown names its dates', async () => {
   await openTrends({ ...diary(-399), vo2Max: [measured(at(-240, 12), 46.6)] });
-  expect(textOf('vo2-trend')).toContain('46.6\nAverage, week of 20 October 2025');
+  expect(textOf('vo2-trend')).toContain('46.6\nEstimated on 20 October 2025');
   expect(textOf('week-breakdown')).toContain('8 Jun – 14 Jun');
 });
 
@@ -100,6 +139,21 @@ test('touching a chart shows that night, until the touch turns into a scroll', a
   expect(textOf('trends-hrv')).toContain('61 ms\nNight to Thu 4 Jun');
   touch('trends-hrv-plot', 'onResponderTerminate', 1);
   expect(textOf('trends-hrv')).toContain('55 ms\nNight to Wed 17 Jun');
+});
+
+test('a chart does not take the second half of a double tap on Buy', async () => {
+  const tapAt = (timeStamp: number, pageX = 100) => ({ timeStamp, nativeEvent: { pageX } });
+  await openAppWith(diary(-30));
+  await press('tab-trends', 'locked-hrv');
+  fireEvent.press(screen.getByTestId('buy'), tapAt(0));
+  await wait();
+  const takes = screen.getByTestId('hrv-60-plot').props.onStartShouldSetResponder;
+  expect([tapAt(150), tapAt(150, 200), tapAt(400), tapAt(500)].map(takes)).toEqual([
+    false,
+    true,
+    true,
+    true,
+  ]);
 });
 
 test('a week of the year opens, and steps to the next but not out of the year', async () => {

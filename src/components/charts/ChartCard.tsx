@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import type { DayNumber } from '@/engine/support/calendar';
 import type { Reading } from '@/engine/week/series';
 import { palette, space } from '@/theme';
-import { seriesSummary } from '@/wording/chart-text';
+import { seriesSummary, spokenReading, type ReadingLabel } from '@/wording/chart-text';
 import { orNone } from '@/wording/format';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
@@ -17,8 +17,7 @@ interface Props extends Scope {
   title: string;
   readings: readonly Reading[];
   format(value: number): string;
-  /** Says what a reading is, and of when. */
-  label(date: DayNumber): string;
+  label: ReadingLabel;
   caption: string;
   /** For a screen that is about one day: it heads with that day's value, and dates only a touched one. */
   brief?: boolean;
@@ -37,25 +36,26 @@ export function ChartCard(props: Props): ReactElement {
     );
   }
   const touched = readings.find(({ date }) => date === touchedDate);
-  const { date, value } = touched ?? (brief ? readings[readings.length - 1] : null) ?? latest;
+  const marked = touched ?? (brief ? readings[readings.length - 1] : null) ?? latest;
   return (
     <Card
       testID={testID}
-      title={brief && touched ? label(date) : title}
-      value={orNone(value, format)}
+      title={brief && touched ? label(marked) : title}
+      value={orNone(marked.value, format)}
       style={layout.stackSm}
     >
       {!brief && (
         <AppText variant="small" color={palette.textSoft} style={styles.when}>
-          {label(date)}
+          {label(marked)}
         </AppText>
       )}
       <LineChart
         testID={`${testID}-plot`}
         readings={readings}
         spoken={`${seriesSummary(title, readings, format)} ${caption}`}
-        marked={touched}
-        onTouch={(reading) => setTouchedDate(reading?.date ?? null)}
+        marked={marked}
+        spokenMark={`${label(marked)}: ${spokenReading(marked, format)}`}
+        onMark={(reading) => setTouchedDate(reading?.date ?? null)}
       />
       <AppText variant="small">{caption}</AppText>
     </Card>

@@ -6,6 +6,7 @@ import { clamp } from '@/engine/support/stats';
 import { palette, space, size, typography } from '@/theme';
 import { layout } from '../ui/layout';
 import { AppText } from '../ui/AppText';
+import { steppingProps, type Steps } from './stepping';
 
 /** The width inside a card. Working it out saves the second render that measuring would take. */
 export function useCardWidth(): number {
@@ -32,12 +33,19 @@ interface Props {
   spoken: string;
   /** Under the left and right ends. */
   ends?: [string, string];
+  /** For a chart whose readings can be picked one by one. */
+  steps?: Steps;
   children: ReactNode;
 }
 
-export function ChartFrame({ spoken, ends, children }: Props): ReactElement {
+export function ChartFrame({ spoken, ends, steps, children }: Props): ReactElement {
   return (
-    <View accessible role="img" aria-label={spoken} style={layout.stackXs}>
+    <View
+      accessible
+      aria-label={spoken}
+      style={layout.stackXs}
+      {...(steps ? steppingProps(steps) : { role: 'img' })}
+    >
       {children}
       {ends && (
         <View style={layout.spaceBetween}>

@@ -5,7 +5,6 @@ import type { DayNumber } from '@/engine/support/calendar';
 import { palette, radii, space } from '@/theme';
 import { NO_VALUE, weekday, weekdayLetter, whole } from '@/wording/format';
 import { AppText } from '../ui/AppText';
-import { ChartFrame } from './ChartFrame';
 
 const TALLEST = 56;
 
@@ -17,38 +16,41 @@ interface Props {
   fill?: string;
 }
 
+/** Each bar shows its figure, so none needs a touch. A screen reader stops at each. */
 export function DayBars({ name, bars, fill = palette.textMuted }: Props): ReactElement {
   const most = Math.max(1, ...bars.map(({ value }) => value ?? 0));
-  const spoken = bars.map(
-    ({ day, value }) => `${weekday(day)} ${value === null ? 'unknown' : whole(value)}`,
-  );
   return (
-    <ChartFrame spoken={`${name}: ${spoken.join(', ')}`}>
-      <View style={styles.bars}>
-        {bars.map(({ day, value }) => (
-          <View key={day} style={styles.day}>
-            <AppText
-              variant="small"
-              color={value ? palette.textSoft : palette.textMuted}
-              maxScale={1.2}
-            >
-              {value === null ? NO_VALUE : whole(value)}
-            </AppText>
-            <View
-              style={[
-                styles.bar,
-                value
-                  ? { height: Math.max(3, (value / most) * TALLEST), backgroundColor: fill }
-                  : null,
-              ]}
-            />
-            <AppText variant="small" maxScale={1.2}>
-              {weekdayLetter(day)}
-            </AppText>
-          </View>
-        ))}
-      </View>
-    </ChartFrame>
+    <View role="group" aria-label={name} style={styles.bars}>
+      {bars.map(({ day, value }) => (
+        <View
+          key={day}
+          accessible
+          role="img"
+          aria-label={`${weekday(day)}: ${value === null ? 'unknown' : whole(value)}`}
+          accessibilityHint={name}
+          style={styles.day}
+        >
+          <AppText
+            variant="small"
+            color={value ? palette.textSoft : palette.textMuted}
+            maxScale={1.2}
+          >
+            {value === null ? NO_VALUE : whole(value)}
+          </AppText>
+          <View
+            style={[
+              styles.bar,
+              value
+                ? { height: Math.max(3, (value / most) * TALLEST), backgroundColor: fill }
+                : null,
+            ]}
+          />
+          <AppText variant="small" maxScale={1.2}>
+            {weekdayLetter(day)}
+          </AppText>
+        </View>
+      ))}
+    </View>
   );
 }
 

@@ -7,10 +7,13 @@ import type { Reading } from '@/engine/week/series';
 import { palette, tone } from '@/theme';
 import { endLabels } from '@/wording/chart-text';
 import { whole } from '@/wording/format';
+import { followsTap } from '../ui/double-tap';
 import { AxisLabel, ChartFrame, columnAt, touchArea, useCardWidth } from './ChartFrame';
-import { boxPath, dotPath, linePath, stretches, type Point } from './paths';
+import { Cursor, GRIP } from './Cursor';
+import { dotPath, linePath, stretches, type Point } from './paths';
 
 const HEIGHT = 104;
+const PLOT_HEIGHT = HEIGHT - GRIP.height;
 const AXIS_WIDTH = 30;
 const INSET = 8;
 
@@ -18,20 +21,23 @@ interface Props {
   testID: string;
   readings: readonly Reading[];
   spoken: string;
-  marked: Reading | undefined;
+  /** One of the readings: the one under the cursor. */
+  marked: Reading;
+  spokenMark: string;
   /** Undefined when the touch turns out to be a scroll. */
-  onTouch(reading: Reading | undefined): void;
+  onMark(reading: Reading | undefined): void;
 }
 
 /** Needs at least one value. The scale fits the data and does not start at zero. */
-export function LineChart({ testID, readings, spoken, marked, onTouch }: Props): ReactElement {
+export function LineChart(props: Props): ReactElement {
+  const { testID, readings, spoken, marked, spokenMark, onMark } = props;
   const width = useCardWidth();
   const levels = readings.flatMap(({ value, band }) => [value, ...(band ?? [])]).filter(present);
   const low = Math.floor(Math.min(...levels));
   const high = Math.max(Math.ceil(Math.max(...levels)), low + 1);
   const step = (width - AXIS_WIDTH) / readings.length;
   const y = (value: number): number =>
-    INSET + ((high - value) / (high - low)) * (HEIGHT - 2 * INSET);
+    INSET + ((high - value) / (high - low)) * (PLOT_HEIGHT - 2 * INSET);
   const x = (index: number): number => (index + 0.5) * step;
 
   const points = readings.map(({ value }, index): Point | null =>
@@ -57,25 +63,29 @@ export function LineChart({ testID, readings, spoken, marked, onTouch }: Props):
       .join('');
 
   const touch = (event: GestureResponderEvent): void =>
-    onTouch(readings[columnAt(event, step, readings.length)]);
-  const markedAt = marked ? readings.indexOf(marked) : null;
-  const markedPoint = markedAt === null ? null : points[markedAt];
+    onMark(readings[columnAt(event, step, readings.length)]);
+  const markedAt = readings.indexOf(marked);
+  const markedPoint = points[markedAt];
+  const steps = {
+    index: markedAt,
+    count: readings.length,
+    spoken: spokenMark,
+    onStep: (index: number) => onMark(readings[index]),
+  };
 
   return (
-    <ChartFrame spoken={spoken} ends={endLabels(readings)}>
+    <ChartFrame spoken={spoken} ends={endLabels(readings)} steps={steps}>
       <View
         testID={testID}
         style={touchArea}
-        onStartShouldSetResponder={() => true}
+        onStartShouldSetResponder={(event) => !followsTap(event)}
         onResponderGrant={touch}
         onResponderMove={touch}
-        onResponderTerminate={() => onTouch(undefined)}
+        onResponderTerminate={() => onMark(undefined)}
       >
         <Svg width="100%" height={HEIGHT} viewBox={`0 0 ${width} ${HEIGHT}`}>
           <Path d={bands.join('')} fill={tone.green.background} />
-          {markedAt !== null && (
-            <Path d={boxPath([x(markedAt), HEIGHT / 2], 1, HEIGHT)} fill={palette.textMuted} />
-          )}
+          <Cursor x={x(markedAt)} width={width - AXIS_WIDTH} height={HEIGHT} />
           <Path
             d={stretches(points).map(linePath).join('')}
             fill="none"

@@ -19,14 +19,16 @@ const ICONS: Record<Subject, IconName> = {
 export interface Scope {
   subject: Subject;
   days: readonly Day[];
+  /** For a week that has closed, the days from then to today. */
+  since?: readonly Day[];
   /** The days in words, as in "these 14 nights". */
   period: string;
 }
 
 /** The empty state of every card that looks back over some days. */
-export function NothingToShow({ subject, days, period }: Scope): ReactElement {
+export function NothingToShow({ subject, days, since, period }: Scope): ReactElement {
   const { read, why } = useUnread();
-  const gap = gapOf(subject, days, read);
+  const gap = gapOf(subject, days, read, since);
   return (
     <EmptyState
       icon={ICONS[subject]}

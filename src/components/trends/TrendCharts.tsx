@@ -32,8 +32,8 @@ export function HrvYear({ days }: Days): ReactElement {
       period={PAST_YEAR}
       readings={weeklyMeans(days, hrvOf)}
       format={ms}
-      label={READING_LABEL.weekMean}
-      caption="Each dot is one week’s average."
+      label={READING_LABEL.weekOfNights}
+      caption="Each dot is one week."
     />
   );
 }
@@ -48,8 +48,8 @@ export const Vo2Trend = memo(function Vo2Trend({ days }: Days): ReactElement {
       period={PAST_YEAR}
       readings={weeklyMeans(days, (day) => day.vo2Max?.value)}
       format={decimal}
-      label={READING_LABEL.weekMean}
-      caption="Weekly averages, in ml/(kg·min)."
+      label={READING_LABEL.weekOfEstimates}
+      caption="Each dot is one week, in ml/(kg·min)."
     />
   );
 });
@@ -64,7 +64,8 @@ export const LoadTrend = memo(function LoadTrend({
   const caption = [
     year ? 'Each dot is a week’s peak 7-day load.' : 'Each dot is the load of the 7 days up to it.',
     `The band is balanced${inRatios ? `: ${BALANCED_TEXT}` : ' for'} your usual week.`,
-    readings.some(({ flagged }) => flagged) && 'Amber: above it.',
+    readings.some(({ flagged }) => flagged) &&
+      `Amber: above it${year ? ' at some point that week' : ''}.`,
   ];
   return (
     <ChartCard

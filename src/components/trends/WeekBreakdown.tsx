@@ -10,12 +10,13 @@ import type { ClosedWeek } from './use-trends';
 export const WeekBreakdown = memo(function WeekBreakdown({
   summary,
   days,
+  since,
 }: ClosedWeek): ReactElement {
-  const rows = breakdownRows(summary);
+  const rows = breakdownRows(summary, days);
   return (
     <Card testID="week-breakdown" title={`Breakdown · ${weekDates(summary.weekStart)}`}>
       {rows.every(({ value }) => value === NO_VALUE) ? (
-        <NothingToShow subject="week" days={days} period="that week" />
+        <NothingToShow subject="week" days={days} since={since} period="that week" />
       ) : (
         <FigureTable rows={rows} />
       )}

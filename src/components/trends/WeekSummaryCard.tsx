@@ -18,7 +18,7 @@ import { layout } from '../ui/layout';
 import type { ClosedWeek } from './use-trends';
 
 export const WeekSummaryCard = memo(function WeekSummaryCard(week: ClosedWeek): ReactElement {
-  const { summary, runs, days } = week;
+  const { summary, runs, days, since } = week;
   const { read } = useUnread();
   const unreadDays = days.filter((day) => isUnread(day, read)).length;
   const counts = [
@@ -31,7 +31,7 @@ export const WeekSummaryCard = memo(function WeekSummaryCard(week: ClosedWeek): 
     <Card testID="week-summary" title={`Week of ${weekDates(summary.weekStart)}`}>
       {judgedDays(summary) === 0 ? (
         <>
-          <NothingToShow subject="verdicts" days={days} period="that week" />
+          <NothingToShow subject="verdicts" days={days} since={since} period="that week" />
           {ran && <AppText style={layout.centreText}>{runsText(runs)}</AppText>}
         </>
       ) : (

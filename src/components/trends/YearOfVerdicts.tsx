@@ -1,6 +1,6 @@
 import { memo, useRef, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
+import Svg, { Path, Rect } from 'react-native-svg';
 
 import { VERDICT_TIERS, type Day, type Tier } from '@/engine/day';
 import { daysFrom, WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
@@ -46,7 +46,8 @@ function monthsFrom(first: DayNumber): { name: string; column: number }[] {
     );
 }
 
-function HalfYear({ days }: Props): ReactElement {
+/** `latest` outlines the last week, to show that a column is something to press. */
+function HalfYear({ days, latest }: Props & { latest?: boolean }): ReactElement {
   const width = useCardWidth();
   const cell = width / WEEKS_A_ROW;
   const height = cell * WEEK_DAYS;
@@ -92,6 +93,17 @@ function HalfYear({ days }: Props): ReactElement {
             {VERDICT_TIERS.map((tier) => (
               <Path key={tier} d={pathOf([tier])} fill={tierTone[tier].fill} />
             ))}
+            {latest && (
+              <Rect
+                x={width - cell - 0.5}
+                y={0.5}
+                width={cell}
+                height={height - 1}
+                rx={cell / 4}
+                fill="none"
+                stroke={palette.actionText}
+              />
+            )}
           </Svg>
         </View>
       </Touchable>
@@ -108,7 +120,7 @@ export const YearOfVerdicts = memo(function YearOfVerdicts({ days }: Props): Rea
       ) : (
         <>
           <HalfYear days={days.slice(0, split)} />
-          <HalfYear days={days.slice(split)} />
+          <HalfYear days={days.slice(split)} latest />
           <View style={layout.spaceBetween}>
             {VERDICT_TIERS.map((tier) => (
               <View key={tier} style={layout.wrap}>

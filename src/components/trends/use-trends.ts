@@ -40,6 +40,8 @@ export function useTrendDays(): Record<'week' | 'hrv' | 'paidHrv' | 'sleep' | 'y
 
 export interface ClosedWeek {
   days: readonly Day[];
+  /** The days after it, up to today. */
+  since: readonly Day[];
   summary: WeekSummary;
   runs: WeekRuns | null;
 }
@@ -47,13 +49,15 @@ export interface ClosedWeek {
 export function useClosedWeek(): ClosedWeek {
   const history = useApp((state) => state.history);
   const log = useApp((state) => state.log);
+  const today = useApp((state) => state.today);
   const monday = useApp(({ source, now, zone }) => lastClosedWeek(source?.asOf(now) ?? now, zone));
   return useMemo(
     () => ({
       days: weekOf(history, monday),
+      since: weekOf(history, monday + WEEK_DAYS).filter(({ date }) => date <= today),
       summary: summariseWeek({ history, log }, monday),
       runs: runsOfWeek({ history, log }, monday),
     }),
-    [history, log, monday],
+    [history, log, monday, today],
   );
 }

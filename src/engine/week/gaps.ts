@@ -1,5 +1,5 @@
 /** Why a run of days has nothing to show. Every card asks here, so that they all answer alike. */
-import type { Day } from '../day';
+import { hasVerdict, type Day } from '../day';
 import type { DateRange } from '../support/calendar';
 
 export type Gap =
@@ -8,6 +8,8 @@ export type Gap =
   /** History had not begun, or what was recorded has too little behind it to be judged. */
   | 'too-early'
   | 'nothing-recorded'
+  /** The days since have what these lack, so there is nothing to wait for or to put right. */
+  | 'over'
   | 'workouts-hidden';
 
 const RECORDED = {
@@ -27,9 +29,19 @@ export function isUnread(day: Day, read: DateRange): boolean {
   return day.date < read.first && !day.known;
 }
 
-export function gapOf(subject: Subject, days: readonly Day[], read: DateRange): Gap {
+function hasFigure(subject: Subject, day: Day): boolean {
+  return subject === 'verdicts' ? hasVerdict(day.verdict.tier) : RECORDED[subject](day);
+}
+
+export function gapOf(
+  subject: Subject,
+  days: readonly Day[],
+  read: DateRange,
+  since: readonly Day[] = [],
+): Gap {
   if (days.some((day) => isUnread(day, read))) return 'unread';
   if (subject === 'load' && days.some((day) => day.workoutsHidden)) return 'workouts-hidden';
+  if (since.some((day) => hasFigure(subject, day))) return 'over';
   const begun = days.some((day) => day.known);
   return !begun || days.some(RECORDED[subject]) ? 'too-early' : 'nothing-recorded';
 }

@@ -1,7 +1,7 @@
 /** What the line charts draw: one reading for each night, day or week. */
 import type { Day } from '../day';
-import type { DayNumber } from '../support/calendar';
-import { present } from '../support/collections';
+import { mondayOf, type DayNumber } from '../support/calendar';
+import { groupBy, present } from '../support/collections';
 import { mean } from '../support/stats';
 import { normalBand, type Metric } from '../verdict/baseline';
 import { balancedRange, loadPosition } from '../verdict/verdict';
@@ -11,6 +11,8 @@ export interface Reading {
   /** The day that the value belongs to; for a week's mean, the week's first. */
   date: DayNumber;
   value: number | null;
+  /** In a week with a single value, that value's day: it is then no mean. */
+  onlyDay?: DayNumber;
   /** The normal range at this point. */
   band?: readonly [number, number] | null;
   /** Outside the band, on the side that calls for care. */
@@ -24,10 +26,17 @@ export function nightlyHrv(nights: readonly Day[]): Reading[] {
   });
 }
 
+/** The day that has a value, when just one of them does. */
+export function onlyDayWith(days: readonly Day[], metric: Metric): DayNumber | undefined {
+  const [first, second] = days.filter((day) => present(metric(day)));
+  return second ? undefined : first?.date;
+}
+
 export function weeklyMeans(days: readonly Day[], metric: Metric): Reading[] {
   return weeksOf(days).map((week) => ({
     date: week[0]?.date ?? 0,
     value: mean(week.map(metric).filter(present)),
+    onlyDay: onlyDayWith(week, metric),
   }));
 }
 
@@ -46,12 +55,15 @@ export function dailyLoad(days: readonly Day[]): Reading[] {
   );
 }
 
-/** One reading of each week: its highest, among the flagged ones if it has any, so no spike is lost. */
+/**
+ * The highest reading of each week that is there from its Monday. The band moves, so a lower reading
+ * can be the one above it: the peak is flagged for any of its week, and no spike is lost.
+ */
 export function weeklyPeaks(readings: readonly Reading[]): Reading[] {
-  return weeksOf(readings).map((week) => {
-    const flagged = week.filter((reading) => reading.flagged);
-    return (flagged.length > 0 ? flagged : week).reduce((peak, each) =>
-      (each.value ?? -1) >= (peak.value ?? -1) ? each : peak,
-    );
-  });
+  return Array.from(groupBy(readings, ({ date }) => mondayOf(date)))
+    .filter(([monday, week]) => week[0]?.date === monday)
+    .map(([, week]) => ({
+      ...week.reduce((peak, each) => ((each.value ?? -1) >= (peak.value ?? -1) ? each : peak)),
+      flagged: week.some(({ flagged }) => flagged),
+    }));
 }
