@@ -62,6 +62,8 @@ test('changing plan starts the new one after the time already paid for', async (
   expect(textOf('subscription-status')).toContain(
     'Monthly from 24 June 2027. Open until 24 July 2027.',
   );
+  await press('plan-yearly');
+  expect(shown('paywall-result')).toBe(false);
 });
 
 test('changing plan in the trial keeps the trial, and a subscriber is offered none', async () => {

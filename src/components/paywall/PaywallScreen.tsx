@@ -39,7 +39,7 @@ export function PaywallScreen(): ReactElement {
   const now = useApp((state) => state.now);
   const zone = useApp((state) => state.zone);
   const { products, retry } = usePrices();
-  const [exchange, ask] = useExchange();
+  const { exchange, ask, forgetAnswer } = useExchange();
   const [chosen, setChosen] = useState<BillingPlan | null>(null);
 
   const held = pro ? entitlement.plan : null;
@@ -122,7 +122,10 @@ export function PaywallScreen(): ReactElement {
             detail: `${priceLine(each)}${each.plan === held ? '\nYour plan' : ''}`,
           }))}
           selected={plan}
-          onSelect={setChosen}
+          onSelect={(next) => {
+            forgetAnswer();
+            setChosen(next);
+          }}
         />
       )}
       {pro && offer && (

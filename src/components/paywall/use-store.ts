@@ -46,7 +46,7 @@ export interface Exchange {
 
 type Ask = (request: StoreRequest, send: () => Promise<StoreOutcome>) => Promise<void>;
 
-export function useExchange(): [Exchange | null, Ask] {
+export function useExchange(): { exchange: Exchange | null; ask: Ask; forgetAnswer(): void } {
   const [exchange, setExchange] = useState<Exchange | null>(null);
   const pro = usePro();
   const entitlement = useApp((state) => state.entitlement);
@@ -63,5 +63,9 @@ export function useExchange(): [Exchange | null, Ask] {
   };
 
   const answeredLate = exchange?.outcome === 'timeout' && entitlement !== exchange.before && pro;
-  return [answeredLate ? { ...exchange, outcome: 'subscribed' } : exchange, ask];
+  return {
+    exchange: answeredLate ? { ...exchange, outcome: 'subscribed' } : exchange,
+    ask,
+    forgetAnswer: () => exchange?.outcome && setExchange(null),
+  };
 }
