@@ -1,4 +1,11 @@
+const { join } = require('node:path');
+
 const { getDefaultConfig } = require('expo/metro-config');
+
+const { trimValibot } = require('./scripts/trim-valibot');
+
+const SOURCE = join(__dirname, 'src');
+const TRIMMED_VALIBOT = join(__dirname, '.expo/valibot.js');
 
 const config = getDefaultConfig(__dirname);
 
@@ -6,5 +13,12 @@ const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 });
+
+// Development keeps the whole library, so that a new import needs no restart.
+trimValibot(SOURCE, TRIMMED_VALIBOT);
+config.resolver.resolveRequest = (context, name, platform) =>
+  name === 'valibot' && !context.dev && context.originModulePath.startsWith(SOURCE)
+    ? { type: 'sourceFile', filePath: TRIMMED_VALIBOT }
+    : context.resolveRequest(context, name, platform);
 
 module.exports = config;
