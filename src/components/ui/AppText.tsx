@@ -1,5 +1,11 @@
-import type { ReactElement } from 'react';
-import { StyleSheet, Text, useWindowDimensions, type TextProps } from 'react-native';
+import type { ReactElement, Ref } from 'react';
+import {
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  type TextProps,
+  type TextStyle,
+} from 'react-native';
 
 import { palette, typography } from '@/theme';
 import { BROWSER_TEXT_SCALE } from './text-scale';
@@ -7,18 +13,12 @@ import { BROWSER_TEXT_SCALE } from './text-scale';
 const LARGEST_SCALE = 2;
 
 interface Props extends TextProps {
+  ref?: Ref<Text>;
   variant?: keyof typeof typography;
   color?: string;
   /** For text inside a fixed shape, which has a spoken label of its own. */
   maxScale?: number;
 }
-
-const DEFAULT_COLOR: Partial<Record<keyof typeof typography, string>> = {
-  lead: palette.textSoft,
-  body: palette.textSoft,
-  small: palette.textMuted,
-  label: palette.textMuted,
-};
 
 export function AppText({
   variant = 'body',
@@ -35,7 +35,8 @@ export function AppText({
       maxFontSizeMultiplier={maxScale}
       style={[
         styles[variant],
-        { color: color ?? DEFAULT_COLOR[variant] ?? palette.text },
+        DEFAULT_COLOR[variant] ?? colors.bright,
+        color !== undefined && { color },
         scaled,
         style,
       ]}
@@ -55,3 +56,17 @@ export function useLargeText(): boolean {
 }
 
 const styles = StyleSheet.create(typography);
+
+// Registered styles, because a browser merges those once and an inline one at every render.
+const colors = StyleSheet.create({
+  bright: { color: palette.text },
+  soft: { color: palette.textSoft },
+  muted: { color: palette.textMuted },
+});
+
+const DEFAULT_COLOR: Partial<Record<keyof typeof typography, TextStyle>> = {
+  lead: colors.soft,
+  body: colors.soft,
+  small: colors.muted,
+  label: colors.muted,
+};

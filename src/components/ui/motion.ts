@@ -1,5 +1,8 @@
 import { AccessibilityInfo } from 'react-native';
 
+/** How a control looks under a finger. */
+export const PRESSED = { scale: 0.97, opacity: 0.8 } as const;
+
 let reduceMotion = false;
 
 void AccessibilityInfo.isReduceMotionEnabled().then((enabled) => (reduceMotion = enabled));
