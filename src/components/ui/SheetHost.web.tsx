@@ -1,20 +1,13 @@
-import { lazy, Suspense, useEffect, useState, type ReactElement } from 'react';
+import { lazy, Suspense, useEffect, type ReactElement } from 'react';
 
-import { closeSheet, useSheet } from './sheet';
+import { closeSheet, useSheet, useSheetIsDue } from './sheet';
 
 const SheetModal = lazy(() => import('./SheetModal'));
 
-const LOAD_AFTER_MS = 500;
-
 /** The sheet's animation and gesture libraries are two fifths of the page, so they load after the verdict. */
 export function SheetHost(): ReactElement | null {
-  const asked = useSheet(({ openings }) => openings > 0);
+  const due = useSheetIsDue();
   const open = useSheet(({ sheet }) => sheet !== null);
-  const [due, setDue] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(() => setDue(true), LOAD_AFTER_MS);
-    return () => clearTimeout(timer);
-  }, []);
   useEffect(() => {
     if (!open) return undefined;
     const onKey = ({ key }: KeyboardEvent): void => void (key === 'Escape' && closeSheet());
@@ -25,7 +18,7 @@ export function SheetHost(): ReactElement | null {
       window.removeEventListener('popstate', closeSheet);
     };
   }, [open]);
-  return asked || due ? (
+  return due ? (
     <Suspense>
       <SheetModal />
     </Suspense>
