@@ -1,5 +1,6 @@
 /** The Paywall's two conversations with the store: its prices, and one request at a time. */
-import { useEffect, useState } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useState } from 'react';
 
 import {
   type Entitlement,
@@ -45,18 +46,26 @@ export interface Exchange {
 
 type Ask = (request: StoreRequest, send: () => Promise<StoreOutcome>) => Promise<void>;
 
-export function useExchange(): [Exchange | null, Ask] {
+export function useExchange(): { exchange: Exchange | null; ask: Ask; forgetAnswer(): void } {
   const [exchange, setExchange] = useState<Exchange | null>(null);
   const pro = usePro();
   const entitlement = useApp((state) => state.entitlement);
 
+  // The screen can stay mounted under another, and an answer belongs to the visit that asked.
+  useFocusEffect(useCallback(() => () => setExchange(null), []));
+
   const ask: Ask = async (request, send) => {
     if (exchange?.outcome === null) return;
-    const asked = { request, before: entitlement, wasPro: pro };
-    setExchange({ ...asked, outcome: null });
-    setExchange({ ...asked, outcome: await send() });
+    const asked = { request, before: entitlement, wasPro: pro, outcome: null };
+    setExchange(asked);
+    const outcome = await send();
+    setExchange((current) => (current === asked ? { ...asked, outcome } : current));
   };
 
   const answeredLate = exchange?.outcome === 'timeout' && entitlement !== exchange.before && pro;
-  return [answeredLate ? { ...exchange, outcome: 'subscribed' } : exchange, ask];
+  return {
+    exchange: answeredLate ? { ...exchange, outcome: 'subscribed' } : exchange,
+    ask,
+    forgetAnswer: () => exchange?.outcome && setExchange(null),
+  };
 }
