@@ -11,6 +11,7 @@ const ROUTES = [
   'settings',
   'paywall',
   'week',
+  'proposed-week',
   'onboarding',
   ...FACTORS.map((kind) => `factor/${kind}`),
 ];

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Day, Sleep } from '@/engine/day';
 import { sleepShortfall } from '@/engine/verdict/verdict';
 import { palette, radii, space } from '@/theme';
-import { sleepDetail, usualSleepText } from '@/wording/factor-text';
+import { sleepDetail, sleepOwedText, usualSleepText } from '@/wording/factor-text';
 import { capitalised, duration } from '@/wording/format';
 import { RangeScale } from '../charts/RangeScale';
 import { EmptyState } from '../ui/EmptyState';
@@ -78,7 +78,7 @@ export function SleepCard({ day }: { day: Day }): ReactElement {
       </Card>
     );
   }
-  const owed = sleepShortfall(day);
+  const owed = sleepOwedText(day);
   return (
     <Card
       testID="sleep-card"
@@ -88,13 +88,12 @@ export function SleepCard({ day }: { day: Day }): ReactElement {
     >
       <View style={layout.spaceBetween}>
         <AppText style={layout.shrink}>
-          {capitalised(owed ? 'under your usual range' : sleepDetail(day))}
+          {capitalised(sleepShortfall(day) ? 'under your usual range' : sleepDetail(day))}
         </AppText>
         {owed !== null && (
-          <AppText
-            testID="sleep-owed"
-            color={palette.textMuted}
-          >{`Owed ${duration(owed)}`}</AppText>
+          <AppText testID="sleep-owed" color={palette.textMuted}>
+            {owed}
+          </AppText>
         )}
       </View>
       <UsualScale day={day} sleep={sleep} />
