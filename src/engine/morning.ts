@@ -1,7 +1,7 @@
 import { dayOf, daysEnding, type Day, type Past } from './day';
 import { pastOf, type Records } from './history';
 import { effortsOf, type Effort } from './load/efforts';
-import { habitsOf, type Habits } from './load/habits';
+import { habitsOf, minutesRunOn, type Habits } from './load/habits';
 import { atMaximum } from './load/intensity';
 import { entryOf, type Feeling, type Log, type LogEntry, type SessionOutline } from './log';
 import { TIME_OFF_DAYS } from './rules';
@@ -22,6 +22,8 @@ export interface Morning {
   efforts: Effort[];
   /** Today's, newest first. They never change today's session. */
   recorded: Effort[];
+  /** On each day of `past`; null where that is unknown. */
+  minutesRun: readonly (number | null)[];
   habits: Habits;
   timeOff: TimeOff[];
   entry: LogEntry;
@@ -56,6 +58,7 @@ export function morningOf({ history, log, runner }: Records, date: DayNumber): M
   const past = atMaximum(pastOf(history, date), day.heartRange.max);
   const all = effortsOf([day, ...past], log, runner.races);
   const efforts = all.filter((effort) => effort.date < date);
+  const minutesRun = past.map(minutesRunOn);
   return morningFrom({
     day,
     past,
@@ -63,7 +66,8 @@ export function morningOf({ history, log, runner }: Records, date: DayNumber): M
     log,
     efforts,
     recorded: all.filter((effort) => effort.date === date),
-    habits: habitsOf({ day, past, efforts }),
+    minutesRun,
+    habits: habitsOf({ day, minutesRun, efforts }),
     timeOff: timeOffOf(daysEnding(history, date, TIME_OFF_DAYS + 1).reverse(), runner),
   });
 }

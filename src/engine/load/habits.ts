@@ -1,10 +1,10 @@
 /** What this runner's runs are usually like. */
 import type { Day } from '../day';
 import type { Morning } from '../morning';
-import { isRunDay, runningMinutes, workoutLoad } from '../readings/workouts';
+import { runningMinutes, workoutLoad } from '../readings/workouts';
 import { RULES } from '../rules';
 import { mondayOf, WEEK_DAYS } from '../support/calendar';
-import { groupBy } from '../support/collections';
+import { groupBy, present } from '../support/collections';
 import { exact, median, roundTo, sum } from '../support/stats';
 import { isRun, isTrainingRun, type Effort } from './efforts';
 
@@ -62,23 +62,32 @@ function easyMinute(recentRuns: readonly Effort[]): Habits['easyMinute'] {
 
 export const hasKnownWorkouts = (day: Day): boolean => day.known && !day.workoutsHidden;
 
-type Training = Pick<Morning, 'day' | 'past' | 'efforts'>;
+export const minutesRunOn = (day: Day): number | null =>
+  hasKnownWorkouts(day) ? runningMinutes(day) : null;
+
+type Training = Pick<Morning, 'day' | 'minutesRun' | 'efforts'>;
 
 function runsWithin({ day, efforts }: Training, days: number): Effort[] {
   return efforts.filter((each) => day.date - each.date <= days && isRun(each));
 }
 
 /** An unknown day is not a zero. Under a week is not scaled up, since it may hold all of that week. */
-function weekly({ past }: Training, days: number, amountOf: (day: Day) => number): number {
-  const known = past.slice(0, days).filter(hasKnownWorkouts);
+function weekly(
+  { minutesRun }: Training,
+  days: number,
+  amountOf: (minutes: number) => number,
+): number {
+  const known = minutesRun.slice(0, days).filter(present);
   return exact(sum(known.map(amountOf)) / Math.max(1, known.length / WEEK_DAYS));
 }
 
 export function recentRunning(training: Training): RecentRunning {
   const runs = runsWithin(training, RULE.recentDays);
   return {
-    weeklyMin: weekly(training, RULE.recentDays, runningMinutes),
-    runDaysAWeek: Math.round(weekly(training, RULE.days, (day) => Number(isRunDay(day)))),
+    weeklyMin: weekly(training, RULE.recentDays, (minutes) => minutes),
+    runDaysAWeek: Math.round(
+      weekly(training, RULE.days, (minutes) => (minutes >= RULES.effort.runMin ? 1 : 0)),
+    ),
     recentRuns: runs.length,
     longestRunMin: Math.max(0, ...minutesOf(runs.filter(isTrainingRun))),
   };

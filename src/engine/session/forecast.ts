@@ -4,7 +4,7 @@
  */
 import { unknownDay, type Day, type Verdict, type Workout } from '../day';
 import type { Effort } from '../load/efforts';
-import { recentRunning } from '../load/habits';
+import { minutesRunOn, recentRunning } from '../load/habits';
 import { intensityAt } from '../load/intensity';
 import type { LogEntry } from '../log';
 import { morningFrom, type Morning } from '../morning';
@@ -80,9 +80,20 @@ function dayAfter({ morning, recommendation }: DayAhead, log: Map<DayNumber, Log
     sevenDayLoad: totalLoad(past.slice(0, WEEK_DAYS)),
     verdict: GOOD_NIGHT,
   });
-  const habits = { ...morning.habits, ...recentRunning({ day, past, efforts }) };
-  const timeOff = timeOffOn(day, past, runner, morning.timeOff);
-  const next = morningFrom({ day, past, runner, log, efforts, recorded: [], habits, timeOff });
+  const minutesRun = [minutesRunOn(lived)].concat(morning.minutesRun);
+  const habits = { ...morning.habits, ...recentRunning({ day, minutesRun, efforts }) };
+  const timeOff = timeOffOn(day, minutesRun, runner, morning.timeOff);
+  const next = morningFrom({
+    day,
+    past,
+    runner,
+    log,
+    efforts,
+    recorded: [],
+    minutesRun,
+    habits,
+    timeOff,
+  });
   return { morning: next, recommendation: recommendationOf(next) };
 }
 

@@ -1,8 +1,7 @@
 /** Breaks, injuries and illnesses, and the graded return that follows each. */
-import type { Day, Past } from '../day';
-import { hasKnownWorkouts } from '../load/habits';
+import type { Day } from '../day';
+import { minutesRunOn } from '../load/habits';
 import type { Morning } from '../morning';
-import { isRunDay, runningMinutes } from '../readings/workouts';
 import { RULES } from '../rules';
 import { spellOn, type Runner } from '../runner';
 import { WEEK_DAYS, type DayNumber } from '../support/calendar';
@@ -13,6 +12,8 @@ const { timeOff: RULE } = RULES;
 
 /** After the first run back. It covers the longest return, and all the days behind the usual week. */
 const REMEMBERED_DAYS = RULE.returnDays.break[1];
+
+type MinutesRun = Morning['minutesRun'];
 
 export interface TimeOff {
   cause: 'break' | 'injury' | 'illness';
@@ -40,31 +41,31 @@ function comebackOn(off: TimeOff, date: DayNumber): Comeback {
 const isUnderWay = ({ day, days }: Comeback): boolean => day >= 1 && day <= days;
 
 /** The last days hold a small share of the running that was usual before them. */
-function hasBarelyRun(past: Past): boolean {
-  let [recentMin, usualMin, usualDays, usualRuns] = [0, 0, 0, 0];
-  for (let ago = 0; ago < RULE.breakDays + RULES.caution.habitDays; ago++) {
-    const day = past[ago];
-    if (!day || !hasKnownWorkouts(day)) break;
-    const minutes = runningMinutes(day);
-    if (ago < RULE.breakDays) {
-      recentMin += minutes;
-    } else {
-      usualMin += minutes;
-      usualDays++;
-      if (minutes >= RULES.effort.runMin) usualRuns++;
-    }
+function hasBarelyRun(minutesRun: MinutesRun): boolean {
+  const { breakDays, breakShare } = RULE;
+  const { habitDays, habitRuns } = RULES.caution;
+  const { runMin } = RULES.effort;
+  const recent = { minutes: 0, days: 0, runs: 0 };
+  const usual = { minutes: 0, days: 0, runs: 0 };
+  for (let ago = 0; ago < breakDays + habitDays; ago++) {
+    const minutes = minutesRun[ago];
+    if (typeof minutes !== 'number') break;
+    const period = ago < breakDays ? recent : usual;
+    period.minutes += minutes;
+    period.days++;
+    if (minutes >= runMin) period.runs++;
   }
   return (
-    usualRuns >= RULES.caution.habitRuns &&
-    recentMin < exact((usualMin / usualDays) * RULE.breakDays * RULE.breakShare)
+    usual.runs >= habitRuns &&
+    recent.minutes < exact((usual.minutes / usual.days) * breakDays * breakShare)
   );
 }
 
 /** The first day of a break that has begun by this morning; Infinity if none has. */
-function breakFrom({ date, lastRun }: Day, past: Past, returning: boolean): DayNumber {
+function breakFrom({ date, lastRun }: Day, minutesRun: MinutesRun, returning: boolean): DayNumber {
   const stopped = lastRun?.regular && date - lastRun.date > RULE.breakDays;
   // A return has little running by design, so during one only a full stop counts.
-  const slowed = !returning && hasBarelyRun(past);
+  const slowed = !returning && hasBarelyRun(minutesRun);
   return Math.min(stopped ? lastRun.date + 1 : Infinity, slowed ? date - RULE.breakDays : Infinity);
 }
 
@@ -83,7 +84,7 @@ function firstRunBack(
 /** From yesterday morning's breaks and injuries to this morning's. */
 export function timeOffOn(
   day: Day,
-  past: Past,
+  minutesRun: MinutesRun,
   { injuries }: Runner,
   before: readonly TimeOff[],
 ): TimeOff[] {
@@ -102,14 +103,15 @@ export function timeOffOn(
       { from: injury.from, backOn: null, usualLoad, ...lasting, cause: 'injury' },
     ];
   const returning = returns.some((off) => isUnderWay(comebackOn(off, date)));
-  const from = lasting || day.workoutsHidden ? Infinity : breakFrom(day, past, returning);
+  const from = lasting || day.workoutsHidden ? Infinity : breakFrom(day, minutesRun, returning);
   return from === Infinity ? all : [...returns, { cause: 'break', from, backOn: null, usualLoad }];
 }
 
 /** Takes days newest first, from today. */
 export function timeOffOf(days: readonly Day[], runner: Runner): TimeOff[] {
+  const minutesRun = days.map(minutesRunOn);
   return days.reduceRight<TimeOff[]>(
-    (before, day, index) => timeOffOn(day, days.slice(index + 1), runner, before),
+    (before, day, index) => timeOffOn(day, minutesRun.slice(index + 1), runner, before),
     [],
   );
 }
