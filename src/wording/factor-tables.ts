@@ -13,7 +13,7 @@ import type { Guidance } from '@/engine/guidance';
 import { measuredHrv } from '@/engine/readings/left-out';
 import { RULES } from '@/engine/rules';
 import { mean } from '@/engine/support/stats';
-import { balancedRange, hrvZ, type FactorKind } from '@/engine/verdict/verdict';
+import { hrvZ, type FactorKind } from '@/engine/verdict/verdict';
 import { hasRatio } from '@/engine/load/outlook';
 import type { TimeZone } from '@/engine/support/time-zones';
 import { weeksOf } from '@/engine/week/summary';
@@ -30,7 +30,7 @@ import {
   shortDate,
   whole,
 } from './format';
-import { BALANCED_TEXT, partialHistoryText } from './load-text';
+import { BALANCED_TEXT, partialHistoryText, usualWeekFigures } from './load-text';
 import { easyMinuteText, MAX_HR_BASIS } from './workout-text';
 
 export interface FigureRow {
@@ -133,15 +133,16 @@ function usualWeekTable({ day, past }: Guidance): Table {
       detail: own.map(whole).join(', '),
     };
   });
+  const figures = usualWeekFigures(usual);
   const totals = [
     {
       name: 'Usual week',
-      value: whole(usual),
+      value: figures.usual,
       detail: `The average of all ${count(sums.length, 'total')}`,
     },
     {
       name: hasRatio(usual) ? `Balanced, ${BALANCED_TEXT}` : 'Balanced',
-      value: balancedRange(usual).map(whole).join('–'),
+      value: figures.range,
     },
   ];
   return {

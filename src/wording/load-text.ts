@@ -11,7 +11,7 @@ import { WEEK_DAYS } from '@/engine/support/calendar';
 import { sum } from '@/engine/support/stats';
 import { usualWeekSums } from '@/engine/verdict/baseline';
 import { balancedRange, loadPosition, statusOf } from '@/engine/verdict/verdict';
-import { decimal, duration, placesFor, shown, weekday } from './format';
+import { decimal, duration, placesFor, shown, weekday, whole } from './format';
 
 const { balanced, usualEndsDaysAgo } = RULES.load;
 
@@ -52,6 +52,13 @@ export function loadFigures(load: number, usual: number | null): LoadFigures {
     range: range.map((edge) => decimal(edge, places)).join('–'),
     ratio: hasRatio(usual) ? `${ratioOf(load, usual).toFixed(2)}×` : null,
   };
+}
+
+/** With the decimals that it takes for the range, multiplied out by hand, to be the one beside it. */
+export function usualWeekFigures(usual: number): { usual: string; range: string } {
+  const rangeOf = (value: number): string => balancedRange(value).map(whole).join('–');
+  const places = placesFor((each) => rangeOf(shown(usual, each)) === rangeOf(usual));
+  return { usual: decimal(usual, places), range: rangeOf(usual) };
 }
 
 export function againstUsual({ sevenDayLoad, baseline }: Day): string {

@@ -5,7 +5,7 @@ import { weekDays } from '@/engine/week/this-week';
 import { choiceWarning } from '@/wording/choice-text';
 import { moveText } from '@/wording/days-ahead-text';
 import { joiningWords } from '@/wording/joining-text';
-import { loadFigures, loadStatus } from '@/wording/load-text';
+import { loadFigures, loadStatus, usualWeekFigures } from '@/wording/load-text';
 import { whyText } from '@/wording/reason-text';
 import { comebackLine, recordedText } from '@/wording/recommendation-text';
 import { sessionTitle } from '@/wording/session-text';
@@ -292,5 +292,12 @@ test('a ratio just outside the range has two decimals, on its own side', () => {
   expect([loadFigures(319.88, 400).ratio, loadFigures(520.1, 400).ratio]).toEqual([
     '0.79×',
     '1.31×',
+  ]);
+});
+
+test('the usual week multiplies out to the range beside it', () => {
+  expect([usualWeekFigures(378.4), usualWeekFigures(378.01)]).toEqual([
+    { usual: '378.4', range: '303–492' },
+    { usual: '378', range: '302–491' },
   ]);
 });

@@ -5,7 +5,7 @@ import type { Effort } from '@/engine/load/efforts';
 import { dayLoad } from '@/engine/readings/workouts';
 import { RULES } from '@/engine/rules';
 import { WEEK_DAYS } from '@/engine/support/calendar';
-import { dateRange, shortDate, whole } from '@/wording/format';
+import { dateRange, whole } from '@/wording/format';
 import { DayBars } from '../charts/DayBars';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
