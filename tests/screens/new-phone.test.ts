@@ -24,6 +24,8 @@ const PREFERENCES = {
 } as const;
 
 const PLANS: Partial<RunnerRecord> = {
+  weekProposed: true,
+  weekAnsweredOn: TODAY - 9,
   week: weekFrom('off quality-60 easy-45 easy-45 off easy-30 long-100'),
   pausedWeek: null,
   plans: { [TODAY + 2]: { kind: 'long', minutes: 110 } },

@@ -38,6 +38,19 @@ describe('a baseline night', () => {
     expect(announce).toHaveBeenLastCalledWith('Sun 14 Jun is left out.');
   });
 
+  test('that is left out changes no verdict that was told', async () => {
+    await openAppWith(skewed());
+    const told = textOf('verdict-label');
+    setClock(1, 7.2);
+    await reopenApp();
+    await press('factor-hrv', 'leave-out-night-4', 'back', 'tab-trends');
+    expect(state().history.get(state().today - 1)?.verdict.tier).toBe('rest');
+    expect([told, screen.getAllByTestId('strip-day')[5].props.accessibilityLabel]).toEqual([
+      'Easy run',
+      expect.stringContaining('Wednesday: Easy run'),
+    ]);
+  });
+
   test('from before its device took over can be left out too', async () => {
     await openAppWith(wearing(-20, { Ring: always, Watch: until(-3) }));
     await press('factor-hrv', 'leave-out-night-5');

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { hasVerdict, type Day } from '@/engine/day';
+import { dayOf, hasVerdict, type Day } from '@/engine/day';
 import { isUnread } from '@/engine/week/gaps';
-import { advisedVerdict } from '@/engine/week/summary';
 import { useApp } from '@/state/instance';
 import { tierTone } from '@/theme';
 import { longDate } from '@/wording/format';
@@ -13,11 +12,18 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { layout } from '../ui/layout';
 
+/** `day` has the verdict that was told. */
 export function DayReason({ day }: { day: Day }): ReactElement {
   const { read, why } = useUnread();
-  const advised = useApp(({ log }) => advisedVerdict(day, log));
+  const { verdict: judged } = dayOf(
+    useApp((state) => state.history),
+    day.date,
+  );
   const { title, text } = hasVerdict(day.verdict.tier)
-    ? { title: verdictLine(day.verdict), text: reasonOf(day) }
+    ? {
+        title: verdictLine(day.verdict),
+        text: hasVerdict(judged.tier) ? reasonOf(day) : noVerdictText(day),
+      }
     : isUnread(day, read)
       ? why
       : { title: 'No verdict', text: noVerdictText(day) };
@@ -28,8 +34,8 @@ export function DayReason({ day }: { day: Day }): ReactElement {
         {title}
       </AppText>
       <AppText>{text}</AppText>
-      {advised.tier !== day.verdict.tier && (
-        <AppText variant="small">{`On the day it read: ${verdictLine(advised)}.`}</AppText>
+      {judged.score !== day.verdict.score && (
+        <AppText variant="small">{`Its readings have changed since, and now give: ${verdictLine(judged)}.`}</AppText>
       )}
     </Card>
   );

@@ -8,6 +8,7 @@ import { DayCircle, spokenDay } from '../charts/DayCircle';
 import { layout } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';
 import { DayReason } from './DayReason';
+import { useAdvisedDays } from './use-trends';
 
 interface Props {
   /** A week, or as much of one as has passed. */
@@ -16,7 +17,8 @@ interface Props {
 }
 
 /** A day opens its reason. */
-export function VerdictStrip({ days, heading }: Props): ReactElement {
+export function VerdictStrip({ days: judged, heading }: Props): ReactElement {
+  const days = useAdvisedDays(judged);
   const [chosen, setChosen] = useState<DayNumber | null>(null);
   const open = days.find(({ date }) => date === chosen) ?? days[days.length - 1];
   return (

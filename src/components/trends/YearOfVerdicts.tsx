@@ -15,6 +15,7 @@ import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
 import { layout } from '../ui/layout';
 import { Touchable } from '../ui/Touchable';
+import { useAdvisedDays } from './use-trends';
 import { openWeek } from './WeekSheet';
 
 const WEEKS_A_ROW = 26;
@@ -111,7 +112,8 @@ function HalfYear({ days, latest }: Props & { latest?: boolean }): ReactElement 
   );
 }
 
-export const YearOfVerdicts = memo(function YearOfVerdicts({ days }: Props): ReactElement {
+export const YearOfVerdicts = memo(function YearOfVerdicts({ days: judged }: Props): ReactElement {
+  const days = useAdvisedDays(judged);
   const split = WEEKS_A_ROW * WEEK_DAYS;
   return (
     <Card testID="year-of-verdicts" title={`Verdicts · ${endLabels(days).join(' – ')}`}>

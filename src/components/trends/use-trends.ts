@@ -5,6 +5,7 @@ import { daysEnding, type Day } from '@/engine/day';
 import { RULES } from '@/engine/rules';
 import { mondayOf, WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
 import {
+  asAdvised,
   lastClosedWeek,
   runsOfWeek,
   summariseWeek,
@@ -38,6 +39,12 @@ export function useTrendDays(): Record<'week' | 'hrv' | 'paidHrv' | 'sleep' | 'y
   }, [history, today]);
 }
 
+export function useAdvisedDays(days: readonly Day[]): Day[] {
+  const log = useApp((state) => state.log);
+  const today = useApp((state) => state.today);
+  return asAdvised(days, log, today);
+}
+
 export interface ClosedWeek {
   days: readonly Day[];
   /** The days after it, up to today. */
@@ -50,14 +57,15 @@ export function useClosedWeek(): ClosedWeek {
   const history = useApp((state) => state.history);
   const log = useApp((state) => state.log);
   const today = useApp((state) => state.today);
+  const races = useApp((state) => state.runner.races);
   const monday = useApp(({ source, now, zone }) => lastClosedWeek(source?.asOf(now) ?? now, zone));
   return useMemo(
     () => ({
       days: weekOf(history, monday),
       since: weekOf(history, monday + WEEK_DAYS).filter(({ date }) => date <= today),
       summary: summariseWeek({ history, log }, monday),
-      runs: runsOfWeek({ history, log }, monday),
+      runs: runsOfWeek({ history, log }, monday, races),
     }),
-    [history, log, monday, today],
+    [history, log, monday, races, today],
   );
 }

@@ -1,4 +1,5 @@
 /** Weeks run Monday to Sunday and close on Sunday evening. */
+import type { Race } from '../runner';
 import { hrvOf, sleepOf, type Metric } from '../verdict/baseline';
 import { mondayOf, WEEK_DAYS, type DayNumber, type Instant } from '../support/calendar';
 import { groupBy, present } from '../support/collections';
@@ -89,6 +90,13 @@ export function advisedVerdict({ date, verdict }: Day, log: Log): Verdict {
   return told && hasVerdict(told.tier) ? told : verdict;
 }
 
+/** A correction changes today, and never what the runner was told on an earlier day. */
+export function asAdvised(days: readonly Day[], log: Log, today: DayNumber): Day[] {
+  return days.map((day) =>
+    day.date < today ? { ...day, verdict: advisedVerdict(day, log) } : day,
+  );
+}
+
 /** The `count` days that end with the week, oldest first, at the week's last maximum heart rate. */
 function pricedDays(history: History, weekStart: DayNumber, count: number): readonly Day[] {
   const days = daysEnding(history, weekStart + WEEK_DAYS - 1, count);
@@ -112,10 +120,14 @@ export function summariseWeek({ history, log }: WeekRecords, weekStart: DayNumbe
 }
 
 /** Null when Health had stopped sharing workouts. A day with any hard run is a hard day. */
-export function runsOfWeek({ history, log }: WeekRecords, weekStart: DayNumber): WeekRuns | null {
+export function runsOfWeek(
+  { history, log }: WeekRecords,
+  weekStart: DayNumber,
+  races: readonly Race[] = [],
+): WeekRuns | null {
   const days = pricedDays(history, weekStart, RULES.habits.days + 1);
   if (days.slice(-WEEK_DAYS).some((day) => day.workoutsHidden)) return null;
-  const runs = effortsOf(days.slice().reverse(), log).filter(
+  const runs = effortsOf(days.slice().reverse(), log, races).filter(
     (effort) => effort.date >= weekStart && isRun(effort),
   );
   const byDay = Array.from(groupBy(runs, (run) => run.date).values());
