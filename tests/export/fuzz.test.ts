@@ -3,10 +3,8 @@ import * as fc from 'fast-check';
 import { SAMPLE_TYPES } from '@/engine/readings/samples';
 import { nextTag } from '@/preview/export/bytes';
 import { HeartRatePass } from '@/preview/export/heart-rate-pass';
-import { plainHeartRateRow } from '@/preview/export/plain-heart-rate';
 import { ExportError } from '@/preview/export/read-export';
 import { RowParser } from '@/preview/export/row-parser';
-import { heartRateSample, wasTypedIn } from '@/preview/export/rows';
 import { SamplePass } from '@/preview/export/sample-pass';
 
 import * as build from './builders';
@@ -52,6 +50,7 @@ const common = {
 const anyChild = fc.constantFrom(
   build.metadata('HKWasUserEntered', 1),
   build.metadata('HKTimeZone', 'Asia/Tokyo'),
+  build.metadata('HKMetadataKeyHeartRateMotionContext', 2),
   build.heartStatistics(150),
   build.element('WorkoutActivity', {}, build.heartStatistics(170)),
   build.beats(3),
@@ -105,9 +104,10 @@ function damaged(original, damage) {
 function findings(feed) {
   const first = new SamplePass();
   feed(first, first);
-  const second = new HeartRatePass(first.unrated);
+  const second = new HeartRatePass(first.pending);
   feed(second, second.filter);
-  const averages = first.unrated.map((workout) => second.averageFor(workout));
+  second.fillWorkouts();
+  const averages = first.pending.map(({ workout }) => workout.averageHr);
   return { ...first.result, averages, unreadableHeartRates: second.unreadableRows };
 }
 
@@ -153,27 +153,6 @@ test('the filter agrees with the parser reading the whole document', () => {
   );
   expect(samples).toBeGreaterThan(numRuns);
   expect(averages).toBeGreaterThan(numRuns / 10);
-});
-
-test('the short cut for a heart-rate record agrees with the parser whenever it is taken', () => {
-  const meaning = (row) => [row.kind, row.garbled, heartRateSample(row), wasTypedIn(row)];
-  const anyHeartRate = fc
-    .tuple(value, common.sourceName, fc.array(anyChild, { maxLength: 2 }))
-    .map(([bpm, sourceName, children]) => build.heartRate(bpm, 0, 1, { sourceName }, ...children));
-  let taken = 0;
-  check(
-    fc.property(anyHeartRate, anyDamage, (whole, [damage]) => {
-      for (const xml of [whole, damaged(Buffer.from(whole), [damage]).toString()]) {
-        const plain = plainHeartRateRow(xml);
-        if (!plain) continue;
-        const parsed = [];
-        new RowParser((row) => parsed.push(meaning(row))).parse(xml);
-        expect(parsed).toEqual([meaning(plain)]);
-        taken++;
-      }
-    }),
-  );
-  expect(taken).toBeGreaterThan(numRuns / 4);
 });
 
 test('chunk boundaries change nothing, in a whole export or a damaged one', () => {

@@ -22,9 +22,11 @@ import {
 const averagesOf = ({ samples }) => samples.workouts.map(({ averageHr }) => averageHr);
 const run = (from, to, ...children) =>
   workout({ startDate: dateAt(from), endDate: dateAt(to) }, ...children);
+const ride = (...args) => run(...args).replace('Running', 'Cycling');
 
 /** 40 minutes at 160 around 20 at 100: 140 in all, and 160 without the middle. */
 const RECORDS = heartRate(160, 0, 20) + heartRate(100, 20, 40) + heartRate(160, 40, 60);
+const CONTEXT = metadata('HKMetadataKeyHeartRateMotionContext', 2);
 const STEPS = record('HKQuantityTypeIdentifierStepCount', { value: 90 });
 
 describe("a workout's heart rate comes from the records", () => {
@@ -39,6 +41,12 @@ describe("a workout's heart rate comes from the records", () => {
     ['on a 12-hour clock', RECORDS.replaceAll(' +0100', ' AM +0100') + workout(), 140],
     ['in another unit', heartRate(2.5, 0, 60, { unit: 'count/s' }) + workout(), 150],
     ['that start just before it', heartRate(150, -2, 60) + workout(), 150],
+    [
+      'as a span and single readings',
+      heartRate(100, 0, 60) + heartRate(160, 1).repeat(36) + workout(),
+      101.5,
+    ],
+    ['whatever their other metadata', heartRate(150, 0, 60, {}, CONTEXT) + workout(), 150],
     ['less a pause', RECORDS + stopped('Pause', 'Resume'), 160],
     ['less an automatic pause', RECORDS + stopped('MotionPaused', 'MotionResumed'), 160],
     ['whatever its other events', RECORDS + stopped('PauseOrResumeRequest', 'Lap'), 140],
@@ -72,7 +80,7 @@ describe("a workout's heart rate comes from the records", () => {
     expect(averagesOf(found)).toEqual([150]);
   });
 
-  test('in any order, and however often they are repeated', async () => {
+  test('in any order, and in an export that holds them all twice', async () => {
     const rows = [
       ...Array.from({ length: 30 }, (_, index) => heartRate(120 + index * 1.1, index * 2)),
       heartRate(99, 10),
@@ -92,12 +100,26 @@ describe("a workout's heart rate comes from the records", () => {
   });
 });
 
+test.each([
+  ['a run with an average of its own', RECORDS + run(0, 60, heartStatistics(133)), 133, 160],
+  ['a run without records', run(0, 60, heartStatistics(133)), 133, null],
+  [
+    'a run over midnight',
+    heartRate(120, -150, -120) + heartRate(160, -120, -90) + run(-150, -90),
+    140,
+    160,
+  ],
+  ['a ride', RECORDS + ride(0, 60), 140, null],
+])('the hardest minutes of %s', async (_, rows, averageHr, hardestHr) => {
+  expect((await readRows(rows)).samples.workouts).toMatchObject([{ averageHr, hardestHr }]);
+});
+
 describe('the records are not used', () => {
-  const typedIn = heartRate(150, 0, 60, {}, metadata('HKWasUserEntered', 1));
+  const typedIn = heartRate(150, 0, 60, {}, CONTEXT, metadata('HKWasUserEntered', 1));
 
   test.each([
     ['when the workout has its own average', RECORDS + workout({}, heartStatistics(133)), 133],
-    ['when they cover under half of it', heartRate(150, 0, 29) + workout(), null],
+    ['when they cover under half of it', heartRate(150, 0, 27) + workout(), null],
     ['when they were typed in', typedIn + workout(), null],
     ["when they are the whole day's average", heartRate(70, -180, 1260) + workout(), null],
   ])('%s', async (_, rows, average) => {
@@ -121,7 +143,7 @@ describe.each([
   });
 
   test('is not counted otherwise', async () => {
-    const rated = run(100, 160, heartStatistics(133));
+    const rated = ride(100, 160, heartStatistics(133));
     expect((await readRows(bad(130), bad(400), RECORDS, workout(), rated)).unreadableRows).toBe(0);
   });
 });
@@ -139,7 +161,7 @@ describe('how much of the file is read', () => {
   }
 
   test('all of it once, when no workout needs the records', async () => {
-    expect(await timesRead(RECORDS, workout({}, heartStatistics(133)))).toBeCloseTo(1, 1);
+    expect(await timesRead(RECORDS, ride(0, 60, heartStatistics(133)))).toBeCloseTo(1, 1);
   });
 
   test('and otherwise again as far as the last record', async () => {

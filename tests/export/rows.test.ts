@@ -36,7 +36,7 @@ test('turns each type that the app uses into samples, and skips the rest', async
       restingHr: [{ ...span, value: 49, typedIn: false, fromWatch: false }],
       vo2Max: [{ ...span, value: 51.2, typedIn: false }],
       workouts: [
-        { ...span, activity: 'run', durationMin: 55, averageHr: 141 },
+        { ...span, activity: 'run', durationMin: 55, averageHr: 141, hardestHr: null },
         {
           start: END + HOUR,
           end: END + 140 * MINUTE,
@@ -44,6 +44,7 @@ test('turns each type that the app uses into samples, and skips the rest', async
           activity: 'run',
           durationMin: 55,
           averageHr: 152,
+          hardestHr: 152,
         },
       ],
     },
@@ -108,7 +109,7 @@ test("takes a workout's own heart rate and not that of its legs", async () => {
 test('a workout needs no duration, heart rate or known activity', async () => {
   const row = workout({ duration: undefined, workoutActivityType: 'HKWorkoutActivityTypeCurling' });
   expect((await readRows(row)).samples.workouts).toEqual([
-    { ...span, activity: 'other', durationMin: null, averageHr: null },
+    { ...span, activity: 'other', durationMin: null, averageHr: null, hardestHr: null },
   ]);
 });
 
@@ -118,7 +119,7 @@ test('a record inside a workout does not end it', async () => {
 });
 
 describe('a bad field does not lose its row', () => {
-  const whole = { ...span, activity: 'run', durationMin: 55, averageHr: 140 };
+  const whole = { ...span, activity: 'run', durationMin: 55, averageHr: 140, hardestHr: null };
   const rated = (attributes, ...children) => workout(attributes, heartStatistics(140), ...children);
 
   test.each([

@@ -75,8 +75,8 @@ test('reads only samples that start in the span', async () => {
 
 test('joins a workout’s duration and heart rate, and keeps one that has no metadata', async () => {
   const workouts = [
-    trained(at(-1, 9), 60, { durationMin: 52, averageHr: 141 }),
-    trained(at(-1, 15), 30, { durationMin: null, activity: 'strength' }),
+    trained(at(-1, 9), 60, { durationMin: 52, averageHr: 141, hardestHr: 141 }),
+    trained(at(-1, 15), 30, { durationMin: null, activity: 'strength', hardestHr: null }),
   ];
   expect((await read({ workouts })).workouts).toEqual(workouts);
 });

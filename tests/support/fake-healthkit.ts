@@ -123,7 +123,7 @@ const eventRows = ({ events = [] }: any) =>
       endDate: stamp(at),
     }));
 
-function heartRatesOf({ start, end, averageHr, heartRateAt, sampledEveryMin = 1 }: any) {
+export function heartRateSamples({ start, end, averageHr, heartRateAt, sampledEveryMin = 1 }: any) {
   const step = Math.round(sampledEveryMin * 60_000);
   const length = averageHr || heartRateAt ? Math.ceil((end - start) / step) : 0;
   return Array.from({ length }, (_, i) => {
@@ -136,7 +136,7 @@ const heartRates = () =>
   health.samples.workouts.flatMap((workout: any) =>
     workout.condensed
       ? { start: workout.start, end: workout.end, value: workout.averageHr, source: 'Watch' }
-      : heartRatesOf(workout),
+      : heartRateSamples(workout),
   );
 
 export async function heartRateStatistics(query: HeartRateQuery): Promise<HeartRateAnswer> {
@@ -153,7 +153,7 @@ export async function heartRateStatistics(query: HeartRateQuery): Promise<HeartR
   const values = new Map<number, number[]>();
   for (const workout of health.samples.workouts.filter(matches)) {
     // A condensed sample matches as a whole, and then all its values count.
-    for (const sample of heartRatesOf(workout).filter((s) => workout.condensed || matches(s))) {
+    for (const sample of heartRateSamples(workout).filter((s) => workout.condensed || matches(s))) {
       const start = anchor + Math.floor((sample.start - anchor) / width) * width;
       if (!values.has(start)) values.set(start, []);
       values.get(start)!.push(sample.value);

@@ -1,11 +1,17 @@
 /** A workout's heart rate, by one rule for the phone and for exports. */
+import type { RecordedWorkout } from '../day';
 import { RULES } from '../rules';
 import { DAY, MINUTE, type Instant, type Span } from '../support/calendar';
-import { distinctBy, sortedBy } from '../support/collections';
-import { within } from '../support/stats';
+import { distinctBy } from '../support/collections';
+import { countUpTo, coveredMinutes, minutesOf, overlapMinutes } from '../support/spans';
+import { exact, sum, within } from '../support/stats';
+import type { Activity } from './samples';
 
 const { validBpm, sampleCoversMin, leastCoverage } = RULES.workoutHeartRate;
-const SAMPLE_COVERS = sampleCoversMin * MINUTE;
+
+/** A longer workout gets wider buckets, so a watch left running for days costs no more. */
+const MOST_BUCKETS = 120;
+const MOST_DAYS = 7;
 
 /** Beats a minute, at one instant or averaged over a span. */
 export interface HeartRateSample extends Span {
@@ -18,12 +24,21 @@ export interface PauseEvent {
   paused: boolean;
 }
 
-/**
- * A workout's samples are those that start in this span. It opens early, since a sample from just
- * before the workout reaches into it, and closes after a day, for a watch that was left running.
- */
-export function heartRateWindow({ start, end }: Span): Span {
-  return { start: start - SAMPLE_COVERS, end: Math.min(end, start + DAY) };
+/** How a workout's heart rate is averaged: over its moving `spans`, in buckets from `anchor`. */
+export interface Bucketing {
+  spans: Span[];
+  anchor: Instant;
+  bucketMin: number;
+}
+
+export type HeartRates = Pick<RecordedWorkout, 'averageHr' | 'hardestHr'>;
+
+export const NO_HEART_RATES: HeartRates = { averageHr: null, hardestHr: null };
+
+/** A bucket's average, and the moving time that it speaks for. */
+interface TimedRate {
+  bpm: number;
+  minutes: number;
 }
 
 /** In order. A pause and a resumption at one instant cancel out, whichever came first. */
@@ -34,7 +49,7 @@ function netEvents(events: readonly PauseEvent[]): PauseEvent[] {
 }
 
 /** The workout less its pauses, in order. A pause that is never resumed runs to its end. */
-export function movingSpans({ start, end }: Span, events: readonly PauseEvent[]): Span[] {
+function movingSpans({ start, end }: Span, events: readonly PauseEvent[]): Span[] {
   const spans: Span[] = [];
   let from: Instant | null = start;
   for (const { at, paused } of netEvents(events)) {
@@ -48,74 +63,60 @@ export function movingSpans({ start, end }: Span, events: readonly PauseEvent[])
   return spans.filter((span) => span.end > span.start);
 }
 
-/**
- * What each plausible sample could speak for, with the later and then the shorter ones last.
- * Different values for the very same time, as from two devices, become their mean.
- */
-function claimsOf(samples: readonly HeartRateSample[]): HeartRateSample[] {
-  const all = distinctBy(
-    samples
-      .filter(({ value }) => within(value, validBpm))
-      .map(({ start, end, value }) => ({
-        start,
-        end: Math.max(end, start + SAMPLE_COVERS),
-        value,
-      })),
-    (a, b) => a.start - b.start || b.end - a.end || a.value - b.value,
+export function bucketingOf({ start, end }: Span, events: readonly PauseEvent[]): Bucketing {
+  const read = { start, end: Math.min(end, start + MOST_DAYS * DAY) };
+  return {
+    spans: movingSpans(read, events),
+    anchor: start,
+    bucketMin: Math.max(sampleCoversMin, Math.ceil(minutesOf(read) / MOST_BUCKETS)),
+  };
+}
+
+export function movingMinutesIn(span: Span, { spans }: Bucketing): number {
+  const near = spans.slice(
+    Math.max(0, countUpTo(spans, span.start) - 1),
+    countUpTo(spans, span.end),
   );
-  const claims: HeartRateSample[] = [];
-  let tied = 0;
-  for (const claim of all) {
-    const last = claims[claims.length - 1];
-    if (last?.start === claim.start && last.end === claim.end) {
-      last.value += (claim.value - last.value) / ++tied;
-    } else {
-      claims.push(claim);
-      tied = 1;
-    }
-  }
-  return claims;
+  return sum(near.map((moving) => overlapMinutes(moving, span)));
 }
 
-/** One rate at a time, in order. The latest claim holds, and a longer one takes over after it. */
-function timelineOf(claims: readonly HeartRateSample[]): HeartRateSample[] {
-  const timeline: HeartRateSample[] = [];
-  const open: HeartRateSample[] = [];
-  claims.forEach((claim, index) => {
-    open.push(claim);
-    const next = claims[index + 1]?.start ?? Infinity;
-    let at = claim.start;
-    for (let top = open.pop(); top; top = open.pop()) {
-      const end = Math.min(top.end, next);
-      if (end > at) timeline.push({ start: at, end, value: top.value });
-      at = Math.max(at, end);
-      if (top.end > next) {
-        open.push(top);
-        break;
-      }
-    }
-  });
-  return timeline;
+function ratesFrom(
+  from: Instant,
+  buckets: readonly HeartRateSample[],
+  bucketing: Bucketing,
+): TimedRate[] {
+  return buckets
+    .filter(({ value }) => within(value, validBpm))
+    .map(({ start, end, value }) => ({
+      bpm: value,
+      minutes: movingMinutesIn({ start: Math.max(start, from), end }, bucketing),
+    }));
 }
 
-/**
- * The time-weighted average over the moving spans, which must not overlap, or null if the samples
- * cover too little of them. A sample speaks for its own span, or for a few minutes if that is longer.
- */
-export function averageHeartRate(
-  moving: readonly Span[],
-  unsorted: readonly HeartRateSample[],
-): number | null {
-  const timeline = timelineOf(claimsOf(unsorted));
-  let [total, covered, beats, index] = [0, 0, 0, 0];
-  for (const span of sortedBy(moving, (a, b) => a.start - b.start)) {
-    total += span.end - span.start;
-    for (let part = timeline[index]; part && part.start < span.end; part = timeline[++index]) {
-      const time = Math.max(0, Math.min(part.end, span.end) - Math.max(part.start, span.start));
-      covered += time;
-      beats += time * part.value;
-      if (part.end > span.end) break;
-    }
+/** The highest rate that enough minutes reach, in one stretch or several, after the run's opening. */
+function hardestRate(buckets: readonly HeartRateSample[], bucketing: Bucketing): number | null {
+  const { afterMin, minutes: needed } = RULES.effort.repeats;
+  const rates = ratesFrom(bucketing.anchor + afterMin * MINUTE, buckets, bucketing);
+  let reached = 0;
+  for (const { bpm, minutes } of rates.sort((a, b) => b.bpm - a.bpm)) {
+    reached += minutes;
+    if (exact(reached) >= needed) return exact(bpm);
   }
-  return covered > 0 && covered >= total * leastCoverage ? beats / covered : null;
+  return null;
+}
+
+/** From the average of each bucket that has one. They must cover enough of the moving time. */
+export function heartRatesOf(
+  activity: Activity,
+  buckets: readonly HeartRateSample[],
+  bucketing: Bucketing,
+): HeartRates {
+  const rates = ratesFrom(bucketing.anchor, buckets, bucketing);
+  const covered = sum(rates.map(({ minutes }) => minutes));
+  if (covered === 0 || exact(covered / coveredMinutes(bucketing.spans)) < leastCoverage)
+    return NO_HEART_RATES;
+  return {
+    averageHr: exact(sum(rates.map(({ bpm, minutes }) => bpm * minutes)) / covered),
+    hardestHr: activity === 'run' ? hardestRate(buckets, bucketing) : null,
+  };
 }

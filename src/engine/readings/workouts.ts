@@ -35,19 +35,23 @@ const inOrder = (a: WorkoutSample, b: WorkoutSample): number =>
   a.end - b.end ||
   (a.durationMin ?? -1) - (b.durationMin ?? -1) ||
   (a.averageHr ?? -1) - (b.averageHr ?? -1) ||
+  (a.hardestHr ?? -1) - (b.hardestHr ?? -1) ||
   compareText(a.activity, b.activity) ||
   compareText(a.source, b.source);
+
+export function hasPlausibleAverage({ averageHr }: WorkoutSample): boolean {
+  return averageHr !== null && within(averageHr, RULES.workoutHeartRate.validBpm);
+}
 
 function recordedWorkout(sample: WorkoutSample): RecordedWorkout {
   const { start, end, activity, durationMin, averageHr } = sample;
   const span = minutesOf(sample);
-  const measured = averageHr !== null && within(averageHr, RULES.workoutHeartRate.validBpm);
   return {
     start,
     end,
     activity,
     recordedMin: durationMin !== null && durationMin > 0 ? Math.min(durationMin, span) : span,
-    averageHr: measured ? averageHr : null,
+    averageHr: hasPlausibleAverage(sample) ? averageHr : null,
     hardestHr: sample.hardestHr ?? null,
     copiesDropped: 0,
   };

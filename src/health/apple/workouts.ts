@@ -1,9 +1,12 @@
-import { averageHeartRate, movingSpans, type PauseEvent } from '@/engine/readings/heart-rate';
+import {
+  bucketingOf,
+  heartRatesOf,
+  NO_HEART_RATES,
+  type HeartRates,
+  type PauseEvent,
+} from '@/engine/readings/heart-rate';
 import type { Span } from '@/engine/support/calendar';
-import type { WorkoutSample } from '@/engine/readings/samples';
-import { RULES } from '@/engine/rules';
-import { minutesOf } from '@/engine/support/spans';
-import { exact } from '@/engine/support/stats';
+import type { Activity, WorkoutSample } from '@/engine/readings/samples';
 import {
   companionModule,
   type HeartRateAnswer,
@@ -23,9 +26,6 @@ const PAUSED_AFTER: Partial<Record<string, boolean>> = {
   'motion resumed': false,
 };
 
-/** A longer workout gets wider buckets, so a watch left running for days costs no more. */
-const MOST_BUCKETS = 120;
-
 function pausesOf(events: WorkoutEventRow[]): PauseEvent[] {
   return events.flatMap(({ eventType, startDate }) => {
     const paused = PAUSED_AFTER[eventType];
@@ -33,20 +33,13 @@ function pausesOf(events: WorkoutEventRow[]): PauseEvent[] {
   });
 }
 
-async function heartRateOf(workout: Span, events: WorkoutEventRow[]): Promise<number | null> {
-  const spans = movingSpans(workout, pausesOf(events));
-  if (spans.length === 0) return null;
-  const bucketMin = Math.max(
-    RULES.workoutHeartRate.sampleCoversMin,
-    Math.ceil(minutesOf(workout) / MOST_BUCKETS),
-  );
-  const query: HeartRateQuery = { spans, anchor: workout.start, bucketMin };
+async function readHeartRates(activity: Activity, query: HeartRateQuery): Promise<HeartRates> {
+  if (query.spans.length === 0) return NO_HEART_RATES;
   const answer: HeartRateAnswer = JSON.parse(
     await companionModule.readHeartRate(JSON.stringify(query)),
   );
   if (answer.locked) throw new HealthError('locked');
-  const average = averageHeartRate(spans, answer.buckets);
-  return average === null ? null : exact(average);
+  return heartRatesOf(activity, answer.buckets, query);
 }
 
 export async function readWorkouts(span: Span): Promise<WorkoutSample[]> {
@@ -60,11 +53,14 @@ export async function readWorkouts(span: Span): Promise<WorkoutSample[]> {
     rows.map(async (row) => {
       const times = { start: Date.parse(row.start), end: Date.parse(row.end) };
       const details = detailsById.get(row.id);
+      const activity = activityNamed(NEWER_ACTIVITIES[row.activityId] ?? row.activityName);
+      const bucketing = bucketingOf(times, pausesOf(details?.workoutEvents ?? []));
+      const heartRates = await optional(readHeartRates(activity, bucketing));
       return {
         ...times,
-        activity: activityNamed(NEWER_ACTIVITIES[row.activityId] ?? row.activityName),
+        activity,
         durationMin: details ? details.duration / 60 : null,
-        averageHr: await optional(heartRateOf(times, details?.workoutEvents ?? [])),
+        ...(heartRates ?? NO_HEART_RATES),
         source: row.sourceName,
       };
     }),

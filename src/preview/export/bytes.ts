@@ -30,21 +30,13 @@ export function includes(bytes: Uint8Array, needle: Uint8Array): boolean {
   return bytes.some((_, at) => startsWith(bytes, at, needle));
 }
 
-/** `startsWith` for a long prefix, four bytes at a time. The prefix has four bytes or more. */
-export function viewStartsWith(view: DataView, at: number, prefix: DataView): boolean {
-  const last = prefix.byteLength - 4;
-  for (let i = 0; i < last; i += 4)
-    if (view.getInt32(at + i, true) !== prefix.getInt32(i, true)) return false;
-  return view.getInt32(at + last, true) === prefix.getInt32(last, true);
-}
-
 /** Non-zero if one of the four bytes is `<`: XOR makes it 0, and only 0 borrows into a clear top bit. */
 function tagBits(word: number): number {
   const zeroed = word ^ 0x3c3c3c3c;
   return (zeroed - 0x01010101) & ~zeroed & 0x80808080;
 }
 
-/** The first `<` from `from` up to `to`, or -1. Several times faster than `indexOf`. */
+/** The first `<` from `from` up to `to`, or -1. With `indexOf`, the whole read is a fifth slower. */
 export function nextTag(view: DataView, from: number, to: number): number {
   let at = from;
   for (; at + 8 <= to; at += 8)

@@ -24,7 +24,6 @@ const MESSAGES = {
   'too-large': `This export is larger than the limit of ${LIMITS.fileBytes / GIGABYTE} GB.`,
   'row-too-long': `A row in this export is longer than the limit of ${LIMITS.rowBytes / MEGABYTE} MB, so the file is probably damaged. ${AGAIN}`,
   'too-many-samples': `This export has more than the limit of ${counted(LIMITS.samples)} sleep, heart and workout rows.`,
-  'too-many-heart-rates': `This export has more than the limit of ${counted(LIMITS.heartRates)} heart-rate readings in workouts that have no average.`,
 } as const;
 
 export type ExportProblem = keyof typeof MESSAGES;

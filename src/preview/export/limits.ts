@@ -10,8 +10,6 @@ export const LIMITS = {
   /** How far into the XML `<HealthData>` may start. Apple's preamble is under 10 kB. */
   openingBytes: MEGABYTE / 4,
   samples: 5_000_000,
-  /** Those recorded during workouts that have no average of their own. */
-  heartRates: 20_000_000,
   zipEntries: 100_000,
   /** Each one is opened to see whether it is the export. Apple writes two. */
   zipXmlEntries: 100,

@@ -22,10 +22,10 @@ export type { ExportFile, HealthExport, ReadOptions };
 const STEP_BYTES = 1 << 18;
 
 /**
- * Progress at the end of each stage. Workouts come late in an export, so whether the later stages
- * are needed is not known until the first is nearly done.
+ * Progress at the end of the first pass. Workouts come late in an export, so whether the second is
+ * needed is not known until the first is nearly done.
  */
-const PROGRESS = { samples: 0.6, heartRates: 0.95, averages: 1 };
+const FIRST_PASS = 0.4;
 
 const between = (from: number, to: number, share: number): number =>
   from + (to - from) * Math.min(share, 1);
@@ -56,7 +56,7 @@ function inSteps(
 async function readSamples(xml: XmlSource, beforeStep: BeforeStep): Promise<SamplePass> {
   const pass = new SamplePass();
   await inSteps(xml, async (bytes, offset) => {
-    await beforeStep(between(0, PROGRESS.samples, offset / xml.size));
+    await beforeStep(between(0, FIRST_PASS, offset / xml.size));
     pass.write(bytes);
     return true;
   });
@@ -66,26 +66,23 @@ async function readSamples(xml: XmlSource, beforeStep: BeforeStep): Promise<Samp
   return pass;
 }
 
-/** Reads again as far as the last heart-rate record, and fills in the workouts' averages. */
+/** Reads again as far as the last heart-rate record, and fills in the workouts' heart rates. */
 async function addHeartRates(
   xml: XmlSource,
-  { result, unrated, heartRatesEnd }: SamplePass,
+  { result, pending, heartRatesEnd }: SamplePass,
   beforeStep: BeforeStep,
 ): Promise<void> {
-  const pass = new HeartRatePass(unrated);
+  const pass = new HeartRatePass(pending);
   let more = true;
   await inSteps(xml, async (bytes, offset) => {
-    await beforeStep(between(PROGRESS.samples, PROGRESS.heartRates, offset / heartRatesEnd));
+    await beforeStep(between(FIRST_PASS, 1, offset / heartRatesEnd));
     pass.filter.write(bytes);
     more = offset + bytes.length < heartRatesEnd || pass.filter.inRow;
     return more;
   });
   if (more) pass.filter.end();
   result.unreadableRows += pass.unreadableRows;
-  for (const [index, each] of unrated.entries()) {
-    await beforeStep(between(PROGRESS.heartRates, PROGRESS.averages, index / unrated.length));
-    each.workout.averageHr = pass.averageFor(each) ?? each.workout.averageHr;
-  }
+  pass.fillWorkouts();
 }
 
 /**
@@ -100,7 +97,7 @@ export async function readExport(
   const xml = await openXml(file, options.signal);
   const beforeStep = takeTurns(options);
   const found = await readSamples(xml, beforeStep);
-  if (found.unrated.length > 0 && found.heartRatesEnd > 0)
+  if (found.pending.length > 0 && found.heartRatesEnd > 0)
     await addHeartRates(xml, found, beforeStep);
   options.signal?.throwIfAborted();
   options.onProgress?.(1);

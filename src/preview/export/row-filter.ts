@@ -8,12 +8,12 @@
 import { ascii, GREATER_THAN, includes, isSpace, isTag, nextTag, SLASH, startsWith } from './bytes';
 import { ExportError } from './export-error';
 import { LIMITS } from './limits';
-import { RecordKinds } from './record-kinds';
+import { RecordKinds } from './record-tags';
 import { ROW_NAMES, type RecordKind } from './rows';
 
 export interface RowSink {
   /** Asked of each record whose kind is plain. Its opening tag lies from `at` to `end`. */
-  skips(kind: RecordKind, view: DataView, at: number, end: number): boolean;
+  skips(kind: RecordKind, bytes: Uint8Array, at: number, end: number): boolean;
   /** Gets each other row with its children. */
   onRow(xml: string): void;
 }
@@ -42,8 +42,11 @@ const ASIDES = [
   { opens: ascii('<?'), closes: ascii('?>') },
 ];
 
-/** Nine tenths of an HRV row is a list of these. */
-const BEAT = ascii('<InstantaneousBeatsPerMinute');
+/** Nine tenths of an HRV row is a list of beats, and a watch gives each heart rate a context. */
+const UNREAD_CHILDREN = [
+  '<InstantaneousBeatsPerMinute',
+  '<MetadataEntry key="HKMetadataKeyHeartRateMotionContext"',
+].map(ascii);
 
 const [EXCLAMATION, QUESTION] = ascii('!?');
 
@@ -51,6 +54,10 @@ function closesItself(bytes: Uint8Array, end: number): boolean {
   let last = end - 1;
   while (isSpace(bytes[last])) last--;
   return bytes[last] === GREATER_THAN && bytes[last - 1] === SLASH;
+}
+
+function isUnreadChild(bytes: Uint8Array, at: number, end: number): boolean {
+  return UNREAD_CHILDREN.some((child) => isTag(bytes, at, child)) && closesItself(bytes, end);
 }
 
 export class RowFilter {
@@ -61,8 +68,8 @@ export class RowFilter {
   private pieceStart = 0;
   private row: Element | null = null;
   private rowStart = 0;
-  /** The open row's first run of beats, counted from the row's start. */
-  private beats = { from: 0, to: 0 };
+  /** The open row's first run of unread children, counted from the row's start. */
+  private unread = { from: 0, to: 0 };
   private asideCloses: Uint8Array | null = null;
   private rootClosed = false;
   private readonly decoder = new TextDecoder();
@@ -130,7 +137,7 @@ export class RowFilter {
     } else {
       const row = ROW_BY_INITIAL[initial];
       if (row && isTag(bytes, at, row.opens)) this.openRow(row, at, end);
-      else if (this.row && isTag(bytes, at, BEAT)) this.passBeat(at, end);
+      else if (this.row && isUnreadChild(bytes, at, end)) this.passChild(at, end);
       else if (isTag(bytes, at, ROOT.opens)) this.rootClosed = closesItself(bytes, end);
     }
   }
@@ -142,11 +149,10 @@ export class RowFilter {
     this.asideCloses = closes && !includes(bytes.subarray(at, end), closes) ? closes : null;
   }
 
-  private passBeat(at: number, end: number): void {
-    if (!closesItself(this.bytes, end)) return;
-    const { beats, rowStart } = this;
-    if (beats.to === 0) beats.from = beats.to = at - rowStart;
-    if (beats.to === at - rowStart) beats.to = end - rowStart;
+  private passChild(at: number, end: number): void {
+    const { unread, rowStart } = this;
+    if (unread.to === 0) unread.from = unread.to = at - rowStart;
+    if (unread.to === at - rowStart) unread.to = end - rowStart;
   }
 
   private openRow(row: Element, at: number, end: number): void {
@@ -154,8 +160,8 @@ export class RowFilter {
     // A row that is still open here has lost its end, which the parser will count.
     this.emitRow(at);
     this.rootClosed = false;
-    const kind = this.kinds.of(this.view, at, end);
-    if (kind && this.sink.skips(kind, this.view, at, end)) return;
+    const kind = this.kinds.of(this.bytes, at, end);
+    if (kind && this.sink.skips(kind, this.bytes, at, end)) return;
     this.row = row;
     this.rowStart = at;
     if (closesItself(this.bytes, end)) this.emitRow(end);
@@ -169,10 +175,10 @@ export class RowFilter {
   private emitRow(end: number): void {
     if (!this.row) return;
     this.row = null;
-    const { from, to } = this.beats;
-    this.beats = { from: 0, to: 0 };
-    const row = this.bytes.subarray(this.rowStart, end);
-    const kept = to === 0 ? row : row.copyWithin(from, to).subarray(0, from - to);
-    this.sink.onRow(this.decoder.decode(kept));
+    const { from, to } = this.unread;
+    this.unread = { from: 0, to: 0 };
+    const { bytes, rowStart } = this;
+    if (to > 0) bytes.copyWithin(rowStart + from, rowStart + to, end);
+    this.sink.onRow(this.decoder.decode(bytes.subarray(rowStart, end - (to - from))));
   }
 }

@@ -32,8 +32,8 @@ export interface Row {
   garbled: boolean;
 }
 
-export const TYPED_IN = 'HKWasUserEntered';
-export const HEART_RATE = 'HKQuantityTypeIdentifierHeartRate';
+const TYPED_IN = 'HKWasUserEntered';
+const HEART_RATE = 'HKQuantityTypeIdentifierHeartRate';
 const RECORD_KINDS = new Map<string, RecordKind>([
   ['HKCategoryTypeIdentifierSleepAnalysis', 'sleep'],
   ['HKQuantityTypeIdentifierHeartRateVariabilitySDNN', 'hrv'],
@@ -83,7 +83,9 @@ function measure(value: string, unit: string, known: Units): number | null {
 
 /** Its start and end, each null if it cannot be read. */
 export function datesOf({ attributes }: Row): [Instant | null, Instant | null] {
-  return [parseInstant(text(attributes, 'startDate')), parseInstant(text(attributes, 'endDate'))];
+  const start = parseInstant(text(attributes, 'startDate'));
+  const isInstant = attributes.endDate === attributes.startDate;
+  return [start, isInstant ? start : parseInstant(text(attributes, 'endDate'))];
 }
 
 /** Where the row's `length` is known in another way, one date is enough. */
@@ -161,7 +163,14 @@ export function workoutSample(row: Row, names: Names): WorkoutSample | null {
   const averageHr = measure(text(heart, 'average'), text(heart, 'unit'), BEATS_A_MINUTE);
   const type = text(attributes, 'workoutActivityType');
   const activity = activityNamed(type.replace('HKWorkoutActivityType', ''));
-  return { ...span, activity, durationMin, averageHr, source: sourceOf(row, names) };
+  return {
+    ...span,
+    activity,
+    durationMin,
+    averageHr,
+    hardestHr: null,
+    source: sourceOf(row, names),
+  };
 }
 
 /** Those that can be read. */

@@ -1,12 +1,10 @@
 /** The first pass over an export: every row that we use, other than heart-rate records. */
-import { movingSpans } from '@/engine/readings/heart-rate';
+import { bucketingOf } from '@/engine/readings/heart-rate';
 import { noSamples, type Samples } from '@/engine/readings/samples';
 import type { Instant } from '@/engine/support/calendar';
-import { RULES } from '@/engine/rules';
-import { within } from '@/engine/support/stats';
 
 import { ExportError } from './export-error';
-import type { UnratedWorkout } from './heart-rate-pass';
+import { needsRecords, type PendingWorkout } from './heart-rate-pass';
 import { LIMITS } from './limits';
 import { Names } from './names';
 import { RowFilter } from './row-filter';
@@ -34,8 +32,8 @@ export interface HealthExport {
 
 export class SamplePass {
   readonly result: HealthExport = { samples: noSamples(), exportedAt: null, unreadableRows: 0 };
-  /** The workouts whose own statistics give no plausible heart rate. */
-  readonly unrated: UnratedWorkout[] = [];
+  /** The workouts that need the heart-rate records. */
+  readonly pending: PendingWorkout[] = [];
   /** How many bytes had been written when the last heart-rate record was met; 0 if none was. */
   heartRatesEnd = 0;
   sampleCount = 0;
@@ -97,8 +95,8 @@ export class SamplePass {
 
   private addWorkout(row: Row): boolean {
     const workout = workoutSample(row, this.names);
-    if (workout && !within(workout.averageHr ?? NaN, RULES.workoutHeartRate.validBpm))
-      this.unrated.push({ workout, moving: movingSpans(workout, pausesOf(row)) });
+    if (workout && needsRecords(workout))
+      this.pending.push({ workout, bucketing: bucketingOf(workout, pausesOf(row)) });
     return this.add(this.result.samples.workouts, workout);
   }
 
