@@ -75,6 +75,30 @@ describe('copies', () => {
     expect(workoutsOf([dropped, kept])).toEqual([{ ...workoutsOf([kept])[0], copiesDropped: 1 }]);
   });
 
+  const other = (minutes: number, averageHr: number | null = null) =>
+    noon(minutes, { activity: 'other', averageHr });
+
+  test.each([
+    ['a longer Other', [other(104, 136), noon(100, { averageHr: 138 })], 'run', 104],
+    ['a longer Other, with no heart rates', [other(104), noon(100)], 'run', 104],
+    ['a shorter Other that has the heart rate', [noon(104), other(100, 136)], 'run', 100],
+    ['a run between two Others', [other(104), noon(102), other(100, 136)], 'run', 100],
+    ['a longer hike', [noon(104, { activity: 'hike' }), noon(100)], 'hike', 104],
+    [
+      'an Other over a ride and a run',
+      [other(150), noon(90, { activity: 'cycle' }), trained(at(0, 13.5), 50)],
+      'multisport',
+      150,
+    ],
+  ])('take the most specific activity: %s', (_, copies, activity, minutes) => {
+    expect(workoutsOf(copies)).toMatchObject([{ activity, minutes }]);
+  });
+
+  test('keep the hardest minutes of the run that is dropped', () => {
+    const run = noon(55, { averageHr: 143, hardestHr: 171 });
+    expect(workoutsOf([other(58, 141), run])).toMatchObject([{ averageHr: 141, hardestHr: 171 }]);
+  });
+
   test('on either side of midnight count once', () => {
     const history = replay({
       workouts: [trained(at(-1, 23.9), 60), trained(at(0, 0), 55, { averageHr: 140 })],
