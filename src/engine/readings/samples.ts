@@ -50,8 +50,10 @@ export interface WorkoutSample extends Span {
   /** Moving time, pauses excluded. */
   durationMin: number | null;
   averageHr: number | null;
-  /** Only from a source that has the heart rate minute by minute. */
+  /** Only of a run, and from a source that has the heart rate minute by minute. */
   hardestHr?: number | null;
+  /** Asking for its heart rate failed, which does not say that it has none. */
+  heartRateFailed?: boolean;
   source: string;
 }
 

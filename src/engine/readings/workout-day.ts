@@ -1,14 +1,30 @@
 /** One read's workouts and VO2 max for a date, laid over what was stored. */
 import type { Day, Past, RecordedWorkout, WorkoutDay } from '../day';
-import type { DayNumber } from '../support/calendar';
+import { RULES } from '../rules';
+import type { DayNumber, Span } from '../support/calendar';
+import { minutesOf, overlapMinutes } from '../support/spans';
 import { withoutCopies } from './copies';
 import type { Keeps, Read } from './readings';
 import { vo2MaxOf } from './vitals';
+import type { ReadWorkout } from './workouts';
 
 /** Workouts used to come and now none does, not even an old one. Days read before then stand. */
 function workoutsHidden({ firstSamples, today, workoutsSharedOn }: Read, date: DayNumber): boolean {
   if (firstSamples.workouts !== null || workoutsSharedOn === null) return false;
   return date > workoutsSharedOn || date === today;
+}
+
+function mostlySameTime(a: Span, b: Span): boolean {
+  return overlapMinutes(a, b) > Math.max(minutesOf(a), minutesOf(b)) * RULES.load.copyOverlap;
+}
+
+/** The stored workout may have been cropped since, or be another app's copy of this one. */
+function withStoredHeartRates(workout: RecordedWorkout, { workouts }: Day): RecordedWorkout {
+  const before =
+    workouts.find(({ start }) => start === workout.start) ??
+    workouts.find((stored) => mostlySameTime(stored, workout));
+  if (!before || workout.averageHr !== null) return workout;
+  return { ...workout, averageHr: before.averageHr, hardestHr: before.hardestHr };
 }
 
 export function workoutDay(
@@ -18,17 +34,14 @@ export function workoutDay(
   keeps: Keeps,
 ): WorkoutDay<RecordedWorkout> {
   const { samples, firstSamples } = read;
-  const withStoredHeartRate = (workout: RecordedWorkout): RecordedWorkout => ({
-    ...workout,
-    averageHr:
-      workout.averageHr ??
-      stored.workouts.find(({ start }) => start === workout.start)?.averageHr ??
-      null,
-  });
-  const fresh = samples.workouts.get(stored.date) ?? [];
+  const fresh: ReadWorkout[] = samples.workouts.get(stored.date) ?? [];
   const recorded = [
     ...stored.workouts.filter((workout) => keeps('workouts', workout)),
-    ...(firstSamples.heartRate === null ? fresh.map(withStoredHeartRate) : fresh),
+    ...fresh.map(({ heartRateFailed, ...workout }) =>
+      heartRateFailed || firstSamples.heartRate === null
+        ? withStoredHeartRates(workout, stored)
+        : workout,
+    ),
   ];
   const vo2 = samples.vo2Max.get(stored.date);
   return {

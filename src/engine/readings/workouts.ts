@@ -6,6 +6,9 @@ import { minutesOf } from '../support/spans';
 import { sum, within } from '../support/stats';
 import type { WorkoutSample } from './samples';
 
+/** As one read found it, before it is laid over what was stored. */
+export type ReadWorkout = RecordedWorkout & Pick<WorkoutSample, 'heartRateFailed'>;
+
 export function workoutLoad(workout: Workout): number {
   return workout.minutes * workout.intensity;
 }
@@ -43,7 +46,7 @@ export function hasPlausibleAverage({ averageHr }: WorkoutSample): boolean {
   return averageHr !== null && within(averageHr, RULES.workoutHeartRate.validBpm);
 }
 
-function recordedWorkout(sample: WorkoutSample): RecordedWorkout {
+function recordedWorkout(sample: WorkoutSample): ReadWorkout {
   const { start, end, activity, durationMin, averageHr } = sample;
   const span = minutesOf(sample);
   return {
@@ -54,10 +57,11 @@ function recordedWorkout(sample: WorkoutSample): RecordedWorkout {
     averageHr: hasPlausibleAverage(sample) ? averageHr : null,
     hardestHr: sample.hardestHr ?? null,
     copiesDropped: 0,
+    heartRateFailed: sample.heartRateFailed,
   };
 }
 
-export function recordedWorkouts(samples: WorkoutSample[]): RecordedWorkout[] {
+export function recordedWorkouts(samples: WorkoutSample[]): ReadWorkout[] {
   return distinctBy(samples, inOrder)
     .map(recordedWorkout)
     .filter((workout) => workout.recordedMin > 0);

@@ -60,7 +60,7 @@ export async function readWorkouts(span: Span): Promise<WorkoutSample[]> {
         ...times,
         activity,
         durationMin: details ? details.duration / 60 : null,
-        ...(heartRates ?? NO_HEART_RATES),
+        ...(heartRates ?? { ...NO_HEART_RATES, heartRateFailed: true }),
         source: row.sourceName,
       };
     }),
