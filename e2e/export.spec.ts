@@ -57,6 +57,64 @@ test('the header says which morning it shows, and why later ones have no verdict
   );
 });
 
+test('what the runner said outlasts opening an export again, unless they give it up', async ({
+  page,
+}) => {
+  const xml = readFileSync(CASE, 'utf8');
+  const anotherYear = (year: number) => xml.replaceAll('2026-', `${year}-`);
+  const showsWhatWasSaid = async () => {
+    await expect(page.getByTestId('feel-tired')).toBeChecked();
+    await expect(page.getByTestId('today-date')).toHaveText(
+      'No verdict while a night is left out.',
+    );
+  };
+  await open(page, 'ready');
+  await choose(page, xml);
+  await expect(page.getByTestId('open-export')).toHaveText('Open another');
+  for (const control of ['feel-tired', 'factor-hrv', 'leave-out-night', 'back'])
+    await tap(page, control);
+  await showsWhatWasSaid();
+
+  await choose(page, xml);
+  await expect(page.getByTestId('toast')).toContainText('were kept');
+  await showsWhatWasSaid();
+
+  for (const year of [2023, 2026]) {
+    await choose(page, anotherYear(year));
+    await tap(page, 'export-keep');
+    await expect(page.getByRole('heading', { level: 1 })).toContainText(`${year}`);
+  }
+  await showsWhatWasSaid();
+
+  await choose(page, anotherYear(2023));
+  await tap(page, 'cancel-export');
+  await showsWhatWasSaid();
+
+  await choose(page, anotherYear(2023));
+  await tap(page, 'export-start-afresh');
+  await expect(page.getByRole('heading', { level: 1 })).toContainText('2023');
+  await choose(page, xml);
+  await expect(page.getByRole('heading', { level: 1 })).toContainText('2026');
+  await expect(page.getByTestId('feel-tired')).not.toBeChecked();
+});
+
+test('with storage full, an export says so and changes nothing', async ({ page }) => {
+  await open(page, 'rest');
+  await page.evaluate(() => {
+    for (let size = 1 << 22; size > 100; size >>= 1) {
+      try {
+        localStorage.setItem(`filler-${size}`, 'x'.repeat(size));
+      } catch {
+        // A smaller one may still fit.
+      }
+    }
+  });
+  await choose(page, readFileSync(CASE, 'utf8'));
+  await expect(page.getByTestId('export-error')).toContainText('storage is full');
+  await expect(page.getByTestId('verdict-label')).toHaveText('Rest day');
+  expect(await page.evaluate(() => Object.keys(localStorage).join())).not.toContain('export-');
+});
+
 test('unreadable rows are counted', async ({ page }) => {
   await open(page, 'ready');
   await choose(page, readFileSync(CASE, 'utf8').replace('value="50"', 'value="fifty"'));

@@ -1,19 +1,20 @@
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { advisor } from '@/state/instance';
 import { writePreview, type Preview } from './preview-record';
-import { space, tone } from '@/theme';
-import { count, percent } from '@/wording/format';
+import { size, space } from '@/theme';
+import { count } from '@/wording/format';
 import { Button } from '@/components/ui/Button';
 import { layout } from '@/components/ui/layout';
-import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Note } from '@/components/ui/Note';
 import { Card, SectionTitle } from '@/components/ui/Card';
 import { Pill } from '@/components/ui/Pill';
 import { toast } from '@/components/ui/Toasts';
 import { AppText } from '@/components/ui/AppText';
+import { openExport, useExportJob } from './export-job';
+import { ExportStatus } from './ExportStatus';
 import { usePreview, useShowsExport } from './use-preview';
 
 async function switchData(preview: Preview): Promise<void> {
@@ -27,23 +28,7 @@ async function switchData(preview: Preview): Promise<void> {
 export function PreviewData({ full = false }: { full?: boolean }): ReactElement {
   const [preview, fromExport] = [usePreview(), useShowsExport()];
   const input = useRef<HTMLInputElement>(null);
-  const [job, setJob] = useState<{ share: number; control: AbortController } | null>(null);
-  const [failure, setFailure] = useState<string | null>(null);
-
-  async function open(file: File): Promise<void> {
-    const control = new AbortController();
-    const onProgress = (share: number): void => setJob({ share, control });
-    setFailure(null);
-    onProgress(0);
-    const problem = await import('./import-export').then(
-      ({ importExport }) => importExport(file, { onProgress, signal: control.signal }),
-      () => 'The export reader could not be loaded. Please reload the page.',
-    );
-    setJob(null);
-    if (problem === null) router.navigate('/');
-    else if (!control.signal.aborted) setFailure(problem);
-  }
-
+  const busy = useExportJob(({ stage }) => stage === 'reading' || stage === 'asking');
   const unreadable = (fromExport && preview?.opened?.unreadableRows) || 0;
   const choose = (): void => input.current?.click();
   const status = (
@@ -57,33 +42,10 @@ export function PreviewData({ full = false }: { full?: boolean }): ReactElement 
         onChange={({ target }) => {
           const file = target.files?.[0];
           target.value = '';
-          if (file) void open(file);
+          if (file) void openExport(file);
         }}
       />
-      {job && (
-        <View testID="export-progress" style={layout.stackXs}>
-          <View style={layout.spaceBetween}>
-            <AppText>{`Reading your export, ${percent(job.share)}`}</AppText>
-            <Button
-              testID="cancel-export"
-              variant="link"
-              label="Cancel"
-              onPress={() => job.control.abort()}
-            />
-          </View>
-          <ProgressBar share={job.share} label="Reading your export" />
-        </View>
-      )}
-      {failure && (
-        <Note
-          testID="export-error"
-          icon="alert-circle"
-          tone={tone.red}
-          title="That file did not open"
-        >
-          {failure}
-        </Note>
-      )}
+      <ExportStatus />
       {unreadable > 0 && (
         <Note
           testID="export-unreadable"
@@ -101,7 +63,7 @@ export function PreviewData({ full = false }: { full?: boolean }): ReactElement 
             text={fromExport ? 'Your export' : 'Sample data'}
             icon={fromExport ? 'document' : 'flask'}
           />
-          {!job && (
+          {!busy && (
             <Button
               testID="open-export"
               variant="link"
@@ -122,7 +84,7 @@ export function PreviewData({ full = false }: { full?: boolean }): ReactElement 
           To try your own data, tap your picture in the Health app, then Export All Health Data. The
           file is read in this browser and goes nowhere.
         </AppText>
-        {!job && (
+        {!busy && (
           <Button
             testID="settings-open-export"
             variant="secondary"
@@ -145,4 +107,4 @@ export function PreviewData({ full = false }: { full?: boolean }): ReactElement 
   );
 }
 
-const styles = StyleSheet.create({ slim: { marginVertical: -space.md } });
+const styles = StyleSheet.create({ slim: { minHeight: size.touch, marginVertical: -space.md } });

@@ -2,19 +2,32 @@
 import type { Day } from '@/engine/day';
 import type { Records } from '@/engine/history';
 import { judgeSamples, latestMorning, withEveryOffer } from '@/engine/replay';
-import { LOOK_BACK_DAYS } from '@/engine/rules';
-import { deviceNow, deviceZone } from '@/state/clock';
+import { NEW_RUNNER } from '@/engine/runner';
+import { withDated } from '@/engine/support/collections';
+import { deviceZone } from '@/state/clock';
 import { advisor } from '@/state/instance';
-import { historyRange } from '@/state/read-plan';
-import {
-  EMPTY_RECORDS,
-  pagesOver,
-  sourceRecords,
-  type SourceRecords,
-} from '@/storage/source-records';
 import { count } from '@/wording/format';
-import { ExportError, lastDayOf, readExport } from './export/read-export';
-import { readPreview, writePreview } from './preview-record';
+import { isSamePerson, NO_INPUT, runnerInput, type RunnerInput } from './export/carry-over';
+import {
+  ExportError,
+  lastDayOf,
+  readExport,
+  type HealthExport,
+  type ReadOptions,
+} from './export/read-export';
+import { readStoredExport, replaceStoredExport } from './stored-export';
+
+export interface ImportOptions extends Required<ReadOptions> {
+  /** Whether to keep what the runner told the app about an export that may be someone else's. */
+  askToKeep(): Promise<boolean>;
+}
+
+/** Why the file could not be opened, or else whether the runner's input was carried over. */
+export type ImportOutcome = { problem: string } | { kept: boolean };
+
+const NOT_READ = 'The browser could not read the file. Reload the page and choose it again.';
+const NO_ROOM =
+  'The browser’s storage is full, so nothing was changed. Free some space, or use Delete all data in Settings, and choose the file again.';
 
 /** Why the days after the one that is shown have no verdict. */
 function laterText({ history }: Records, morning: Day): string | null {
@@ -26,62 +39,52 @@ function laterText({ history }: Records, morning: Day): string | null {
     : `${days} no overnight HRV.`;
 }
 
-async function store(
-  records: SourceRecords,
-  { history, log, runner }: Records,
-  date: number,
-): Promise<void> {
-  const { first } = historyRange(date);
-  for (const page of pagesOver({ first: first - LOOK_BACK_DAYS, last: date })) {
-    await records.days.write(page, history);
-    await records.log.write(page, log);
-  }
-  await records.runner.write({ ...EMPTY_RECORDS.runner, birthYear: runner.birthYear });
+function judged(found: HealthExport, { runner, entries }: RunnerInput): Records {
+  const zone = deviceZone();
+  return judgeSamples(found.samples, {
+    zone,
+    through: lastDayOf(found, zone),
+    runner: { ...NEW_RUNNER, ...runner },
+    log: withDated(new Map(), entries),
+  });
 }
 
-const NO_ROOM = 'The browser could not read the file, or had no room to store the result.';
+async function inputToKeep(next: Records, options: ImportOptions): Promise<RunnerInput | null> {
+  const before = await readStoredExport();
+  options.signal.throwIfAborted();
+  const input = before && runnerInput(before.runner, before.log);
+  return input && (isSamePerson(before, next) || (await options.askToKeep())) ? input : null;
+}
 
-/** Resolves to why the file could not be opened, or to null. What was stored changes only on success. */
-export async function importExport(
-  file: Blob,
-  options: { onProgress(fraction: number): void; signal: AbortSignal },
-): Promise<string | null> {
+async function open(found: HealthExport, options: ImportOptions): Promise<ImportOutcome> {
+  // The morning is chosen before any night is left out, so that its own can still be put back.
+  const asRead = judged(found, NO_INPUT);
+  const morning = latestMorning(asRead.history);
+  if (!morning)
+    return { problem: 'This export has no sleep, HRV, resting heart rate or workouts.' };
+
+  const kept = await inputToKeep(asRead, options);
+  const { runner, entries } = kept ?? NO_INPUT;
+  const { history, log } = withEveryOffer(kept ? judged(found, kept) : asRead);
+  const opened = {
+    // Not from the clock, which can be set back on to the name of the one before.
+    journal: `export-${Math.random().toString(36).slice(2)}`,
+    day: morning.date,
+    unreadableRows: found.unreadableRows,
+    later: laterText(asRead, morning),
+    hasVerdict: morning.verdict.score !== null,
+    carriedDates: entries.map(({ date }) => date),
+  };
+  const stored = { history, log, runner: { ...runner, birthYear: found.samples.birthYear } };
+  const switched = await advisor.switchSource(() => replaceStoredExport(opened, stored));
+  return switched ? { kept: kept !== null } : { problem: NO_ROOM };
+}
+
+/** What was stored changes only on success. */
+export async function importExport(file: Blob, options: ImportOptions): Promise<ImportOutcome> {
   try {
-    const found = await readExport(file, options);
-    const zone = deviceZone();
-    const replayed = withEveryOffer(
-      judgeSamples(found.samples, { zone, through: lastDayOf(found, zone) }),
-    );
-    const morning = latestMorning(replayed.history);
-    if (!morning) return 'This export has no sleep, HRV, resting heart rate or workouts.';
-
-    const { date } = morning;
-    const opened = {
-      journal: `export-${deviceNow()}`,
-      day: date,
-      unreadableRows: found.unreadableRows,
-      later: laterText(replayed, morning),
-    };
-    const switched = await advisor.switchSource(async () => {
-      const [records, before] = [sourceRecords(opened.journal), await readPreview()];
-      try {
-        await store(records, replayed, date);
-        await writePreview({
-          scenario: 'ready',
-          anchor: date,
-          ...before,
-          opened,
-          showsExport: true,
-        });
-      } catch (error) {
-        await records.remove();
-        throw error;
-      }
-      if (before?.opened) await sourceRecords(before.opened.journal).remove();
-    });
-    return switched ? null : NO_ROOM;
+    return await open(await readExport(file, options), options);
   } catch (error) {
-    if (options.signal.aborted) return 'Cancelled.';
-    return error instanceof ExportError ? error.message : NO_ROOM;
+    return { problem: error instanceof ExportError ? error.message : NOT_READ };
   }
 }

@@ -7,6 +7,7 @@ import { watchWorkoutOf } from '@/services/companion/build-snapshot';
 import { useApp, useGuidance } from '@/state/instance';
 import { fullDate } from '@/wording/format';
 import type { Explanation } from '@/wording/status-text';
+import type { OpenedExport } from './preview-record';
 import { PreviewData } from './PreviewData';
 import { usePreview, useShowsExport } from './use-preview';
 
@@ -21,15 +22,22 @@ function SentDetails(): ReactElement | null {
   );
 }
 
+function exportText({ hasVerdict, later }: OpenedExport, judged: boolean): string {
+  if (judged) return `Your export’s latest morning with a verdict. ${later ?? ''}`.trim();
+  return hasVerdict
+    ? 'No verdict while a night is left out.'
+    : 'No morning in your export has a verdict.';
+}
+
 function useTodayHeading(): Explanation {
   const [greeting, showsExport, preview] = [useGreeting(), useShowsExport(), usePreview()];
   const today = useApp((state) => state.today);
   const judged = useApp(({ history }) => history.get(today)?.verdict.score != null);
   if (!showsExport) return greeting;
-  const text = judged
-    ? `Your export’s latest morning with a verdict. ${preview?.opened?.later ?? ''}`.trim()
-    : 'No morning in your export has a verdict.';
-  return { title: fullDate(today), text };
+  return {
+    title: fullDate(today),
+    text: preview?.opened ? exportText(preview.opened, judged) : '',
+  };
 }
 
 export const PREVIEW_PARTS: PlatformParts = {

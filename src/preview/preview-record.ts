@@ -1,4 +1,13 @@
-import { boolean, nullable, number, object, optional, string, type InferOutput } from 'valibot';
+import {
+  array,
+  boolean,
+  nullable,
+  number,
+  object,
+  optional,
+  string,
+  type InferOutput,
+} from 'valibot';
 
 import { APP_PREFIX, readRecord, writeRecord } from '@/storage/records';
 
@@ -14,6 +23,10 @@ const PreviewSchema = object({
       day: number(),
       unreadableRows: number(),
       later: optional(nullable(string())),
+      /** That day has a verdict when no night is left out. */
+      hasVerdict: optional(boolean(), false),
+      /** Of the entries carried over from the export before, which may lie outside this one's days. */
+      carriedDates: optional(array(number()), []),
     }),
   ),
   showsExport: boolean(),
@@ -21,6 +34,8 @@ const PreviewSchema = object({
 
 /** Which data the browser preview shows. */
 export type Preview = InferOutput<typeof PreviewSchema>;
+
+export type OpenedExport = NonNullable<Preview['opened']>;
 
 export async function readPreview(): Promise<Preview | null> {
   return (await readRecord(KEY, PreviewSchema)).value;
