@@ -47,6 +47,7 @@ describe("a workout's heart rate comes from the records", () => {
       101.5,
     ],
     ['whatever their other metadata', heartRate(150, 0, 60, {}, CONTEXT) + workout(), 150],
+    ['without the zeros of a loose strap', RECORDS + heartRate(0, 5) + workout(), 140],
     ['less a pause', RECORDS + stopped('Pause', 'Resume'), 160],
     ['less an automatic pause', RECORDS + stopped('MotionPaused', 'MotionResumed'), 160],
     ['whatever its other events', RECORDS + stopped('PauseOrResumeRequest', 'Lap'), 140],

@@ -3,13 +3,15 @@ import {
   type Bucketing,
   type HeartRateSample,
 } from '@/engine/readings/heart-rate';
+import { RULES } from '@/engine/rules';
 import { MINUTE, type Instant, type Span } from '@/engine/support/calendar';
 import { countUpTo } from '@/engine/support/spans';
+import { within } from '@/engine/support/stats';
 
 /** What a reading at one instant weighs beside a longer record: a watch takes one every 5 s. */
 const READING_MIN = 5 / 60;
 
-/** Averages one workout's records by bucket, as HealthKit does for the phone, and keeps none of them. */
+/** Averages a workout's records by bucket, as HealthKit does for the phone, and keeps none. */
 export class HeartRateSums {
   private readonly beats: number[] = [];
   private readonly minutes: number[] = [];
@@ -21,8 +23,9 @@ export class HeartRateSums {
 
   add({ start, end, value }: HeartRateSample): void {
     const { spans, anchor } = this.bucketing;
+    // The end of the last moving span that has begun by the record's end.
     const movingUntil = spans[countUpTo(spans, end) - 1]?.end ?? -Infinity;
-    if (start >= movingUntil) return;
+    if (start >= movingUntil || !within(value, RULES.workoutHeartRate.validBpm)) return;
     if (start === end) return this.addTo(this.indexAt(start), value, READING_MIN);
     const last = this.indexAt(Math.min(end, movingUntil));
     for (let index = this.indexAt(Math.max(start, anchor)); index <= last; index++) {
