@@ -60,7 +60,7 @@ function inPlaceOf(parts: readonly RecordedWorkout[], whole: RecordedWorkout): R
   };
 }
 
-/** The side that has a heart rate is kept, and otherwise the longer one. Either can name the activity. */
+/** The side with a heart rate is kept, and otherwise the longer. Either can name the activity. */
 export function withoutCopies(workouts: RecordedWorkout[], past: Past): RecordedWorkout[] {
   if (workouts.length === 0) return workouts;
   const kept: RecordedWorkout[] = [];
