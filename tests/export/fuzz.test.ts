@@ -1,7 +1,6 @@
 import * as fc from 'fast-check';
 
 import { SAMPLE_TYPES } from '@/engine/readings/samples';
-import { nextTag } from '@/preview/export/bytes';
 import { HeartRatePass } from '@/preview/export/heart-rate-pass';
 import { ExportError } from '@/preview/export/read-export';
 import { RowParser } from '@/preview/export/row-parser';
@@ -124,20 +123,6 @@ function filtered(bytes, sizes = [bytes.length]) {
     throw error;
   }
 }
-
-test('the fast search for < agrees with indexOf', () => {
-  const nearMisses = fc.constantFrom(0x3c, 0x3d, 0x3b, 0xbc, 0x00, 0x01, 0x80, 0xff, 0x41, 0x42);
-  check(
-    fc.property(fc.array(nearMisses, { maxLength: 40, size: 'max' }), fc.nat(40), (list, cut) => {
-      const bytes = Uint8Array.from(list);
-      const to = Math.min(cut, bytes.length);
-      for (let from = 0; from <= to; from++)
-        expect(nextTag(new DataView(bytes.buffer), from, to)).toBe(
-          list.slice(0, to).indexOf(0x3c, from),
-        );
-    }),
-  );
-});
 
 test('the filter agrees with the parser reading the whole document', () => {
   let [samples, averages] = [0, 0];

@@ -30,21 +30,6 @@ export function includes(bytes: Uint8Array, needle: Uint8Array): boolean {
   return bytes.some((_, at) => startsWith(bytes, at, needle));
 }
 
-/** Non-zero if one of the four bytes is `<`: XOR makes it 0, and only 0 borrows into a clear top bit. */
-function tagBits(word: number): number {
-  const zeroed = word ^ 0x3c3c3c3c;
-  return (zeroed - 0x01010101) & ~zeroed & 0x80808080;
-}
-
-/** The first `<` from `from` up to `to`, or -1. With `indexOf`, the whole read is a fifth slower. */
-export function nextTag(view: DataView, from: number, to: number): number {
-  let at = from;
-  for (; at + 8 <= to; at += 8)
-    if ((tagBits(view.getInt32(at, true)) | tagBits(view.getInt32(at + 4, true))) !== 0) break;
-  for (; at < to; at++) if (view.getUint8(at) === LESS_THAN) return at;
-  return -1;
-}
-
 export function joined(chunks: readonly Uint8Array[]): Uint8Array {
   const all = new Uint8Array(chunks.reduce((total, chunk) => total + chunk.length, 0));
   let at = 0;

@@ -5,7 +5,16 @@
  * XML allows `<` only as markup, so the filter steps from one `<` to the next. A "piece" is
  * one such step: a tag and the white space after it.
  */
-import { ascii, GREATER_THAN, includes, isSpace, isTag, nextTag, SLASH, startsWith } from './bytes';
+import {
+  ascii,
+  GREATER_THAN,
+  includes,
+  isSpace,
+  isTag,
+  LESS_THAN,
+  SLASH,
+  startsWith,
+} from './bytes';
 import { ExportError } from './export-error';
 import { LIMITS } from './limits';
 import { RecordKinds } from './record-tags';
@@ -63,7 +72,6 @@ function isUnreadChild(bytes: Uint8Array, at: number, end: number): boolean {
 export class RowFilter {
   /** Holds the open row and the unfinished piece, from one chunk to the next. */
   private bytes = new Uint8Array(0);
-  private view = new DataView(this.bytes.buffer);
   private length = 0;
   private pieceStart = 0;
   private row: Element | null = null;
@@ -88,9 +96,10 @@ export class RowFilter {
   /** The first chunk starts at `<HealthData`. */
   write(chunk: Uint8Array): void {
     this.append(chunk);
-    const { view, length } = this;
-    let end = nextTag(view, Math.max(length - chunk.length, this.pieceStart + 1), length);
-    for (; end >= 0; end = nextTag(view, end + 1, length)) this.finishPiece(end);
+    const { length } = this;
+    const filled = this.bytes.subarray(0, length);
+    let end = filled.indexOf(LESS_THAN, Math.max(length - chunk.length, this.pieceStart + 1));
+    for (; end >= 0; end = filled.indexOf(LESS_THAN, end + 1)) this.finishPiece(end);
     this.checkLength(length);
   }
 
@@ -106,10 +115,7 @@ export class RowFilter {
       const from = this.row ? this.rowStart : this.pieceStart;
       const kept = this.bytes.subarray(from, this.length);
       const needed = kept.length + chunk.length;
-      if (needed + kept.length > this.bytes.length) {
-        this.bytes = new Uint8Array(2 * needed);
-        this.view = new DataView(this.bytes.buffer);
-      }
+      if (needed + kept.length > this.bytes.length) this.bytes = new Uint8Array(2 * needed);
       this.bytes.set(kept);
       this.length -= from;
       this.pieceStart -= from;
