@@ -6,6 +6,9 @@ import { minutesOf } from '../support/spans';
 import { sum, within } from '../support/stats';
 import type { WorkoutSample } from './samples';
 
+/** As one read found it, before it is laid over what was stored. */
+export type ReadWorkout = RecordedWorkout & Pick<WorkoutSample, 'heartRateFailed'>;
+
 export function workoutLoad(workout: Workout): number {
   return workout.minutes * workout.intensity;
 }
@@ -35,25 +38,30 @@ const inOrder = (a: WorkoutSample, b: WorkoutSample): number =>
   a.end - b.end ||
   (a.durationMin ?? -1) - (b.durationMin ?? -1) ||
   (a.averageHr ?? -1) - (b.averageHr ?? -1) ||
+  (a.hardestHr ?? -1) - (b.hardestHr ?? -1) ||
   compareText(a.activity, b.activity) ||
   compareText(a.source, b.source);
 
-function recordedWorkout(sample: WorkoutSample): RecordedWorkout {
+export function hasPlausibleAverage({ averageHr }: WorkoutSample): boolean {
+  return averageHr !== null && within(averageHr, RULES.workoutHeartRate.validBpm);
+}
+
+function recordedWorkout(sample: WorkoutSample): ReadWorkout {
   const { start, end, activity, durationMin, averageHr } = sample;
   const span = minutesOf(sample);
-  const measured = averageHr !== null && within(averageHr, RULES.workoutHeartRate.validBpm);
   return {
     start,
     end,
     activity,
     recordedMin: durationMin !== null && durationMin > 0 ? Math.min(durationMin, span) : span,
-    averageHr: measured ? averageHr : null,
+    averageHr: hasPlausibleAverage(sample) ? averageHr : null,
     hardestHr: sample.hardestHr ?? null,
     copiesDropped: 0,
+    heartRateFailed: sample.heartRateFailed,
   };
 }
 
-export function recordedWorkouts(samples: WorkoutSample[]): RecordedWorkout[] {
+export function recordedWorkouts(samples: WorkoutSample[]): ReadWorkout[] {
   return distinctBy(samples, inOrder)
     .map(recordedWorkout)
     .filter((workout) => workout.recordedMin > 0);
