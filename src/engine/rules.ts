@@ -68,7 +68,7 @@ export const RULES = {
   baselineWithinDays: 60,
   sourceDays: 60,
   score: { middle: 50, fullScaleZ: 2, penalty: 10, readyFrom: 67, easyFrom: 34 },
-  workoutHeartRate: { validBpm: [30, 240], sampleCoversMin: 3, leastCoverage: 0.5 },
+  workoutHeartRate: { validBpm: [30, 240], bucketMin: 3, leastCoverage: 0.5 },
   load: {
     capMin: 360,
     realWorkReserve: 0.4,

@@ -7,7 +7,7 @@ import { countUpTo, coveredMinutes, minutesOf, overlapMinutes } from '../support
 import { exact, sum, within } from '../support/stats';
 import type { Activity } from './samples';
 
-const { validBpm, sampleCoversMin, leastCoverage } = RULES.workoutHeartRate;
+const { validBpm, bucketMin, leastCoverage } = RULES.workoutHeartRate;
 
 /** A longer workout gets wider buckets, so a watch left running for days costs no more. */
 const MOST_BUCKETS = 120;
@@ -68,7 +68,7 @@ export function bucketingOf({ start, end }: Span, events: readonly PauseEvent[])
   return {
     spans: movingSpans(read, events),
     anchor: start,
-    bucketMin: Math.max(sampleCoversMin, Math.ceil(minutesOf(read) / MOST_BUCKETS)),
+    bucketMin: Math.max(bucketMin, Math.ceil(minutesOf(read) / MOST_BUCKETS)),
   };
 }
 
