@@ -41,6 +41,8 @@ async function publish(context: Context, writer: Writer): Promise<void> {
     work.catch(() => services.reports.send(code));
 
   await attempt(services.backup.write(backupText(get())), 'storage-write-failed');
+  // Until Health has answered for today there is nothing to say, and its answer leads back here.
+  if (!get().history.has(get().today) && !get().problem) return;
   // A held notification may have arrived since the clock was last read.
   set({ now: services.now() });
   const guidance = selectGuidance(get());
