@@ -10,6 +10,7 @@ import { HrvChart } from '../charts/HrvChart';
 import { FillProgress } from '../shell/FillProgress';
 import { platform } from '../shell/platform';
 import { Screen } from '../ui/Screen';
+import { useSheet } from '../ui/sheet';
 import { WeekCard } from '../week/WeekCard';
 import { CheckIn } from './CheckIn';
 import { Factors } from './Factors';
@@ -39,18 +40,28 @@ const Evidence = memo(function Evidence({ guidance }: { guidance: Guidance }): R
   );
 });
 
-function Morning(): ReactElement {
-  const guidance = useGuidance();
-  const problem = useApp((state) => state.problem);
-  const { day } = guidance;
-  const deferred = useDeferredValue<Guidance | null>(guidance, null);
-  if (day.verdict.score === null && problem) return <HealthProblem problem={problem} />;
-  if (!day.known) return <LoadingHero />;
+const Answer = memo(function Answer({ guidance }: { guidance: Guidance }): ReactElement {
   return (
     <>
       <Hero guidance={guidance} />
       <CheckIn guidance={guidance} />
       <SessionCard guidance={guidance} />
+    </>
+  );
+});
+
+function Morning(): ReactElement {
+  const guidance = useGuidance();
+  const problem = useApp((state) => state.problem);
+  const { day } = guidance;
+  const deferred = useDeferredValue<Guidance | null>(guidance, null);
+  // A tap in a sheet draws the sheet first, and what it covers afterwards.
+  const covered = useSheet(({ sheet }) => sheet !== null);
+  if (day.verdict.score === null && problem) return <HealthProblem problem={problem} />;
+  if (!day.known) return <LoadingHero />;
+  return (
+    <>
+      <Answer guidance={covered ? (deferred ?? guidance) : guidance} />
       {deferred?.day.known && <Evidence guidance={deferred} />}
     </>
   );
