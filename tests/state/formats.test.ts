@@ -18,6 +18,7 @@ import { DAMAGED_PREFIX, FORMAT_VERSION } from '@/storage/records';
 import { sourceRecords } from '@/storage/source-records';
 import version1 from '../fixtures/stored-v1.json';
 import version2 from '../fixtures/stored-v2.json';
+import version3 from '../fixtures/stored-v3.json';
 import { at, diary, replay, TODAY } from '../support/diary';
 
 const put = (records: object) => {
@@ -59,6 +60,7 @@ beforeEach(() => {
 test.each([
   [1, version1],
   [2, version2],
+  [3, version3],
 ])(
   'format %i opens with nothing set aside, and is stored as the current one',
   async (_, records) => {
@@ -299,5 +301,29 @@ describe('format 2', () => {
       { marks: [{ activity: 'swim', start: at(-3, 9) }], leftOutNight: null },
     ]);
     expect(marked()).toEqual([['run', at(-3, 12), 'hard']]);
+  });
+});
+
+test('format 3 opens whole, with Health out of reach', async () => {
+  await openOffline(version3);
+  const { history, log, runner, published, settings, entitlement } = state();
+  expect([
+    [...history.values()],
+    [...log.values()],
+    runner,
+    published,
+    settings,
+    entitlement,
+  ]).toMatchObject([
+    itemsOf(version3, '/days/'),
+    itemsOf(version3, '/log/'),
+    ...['health/runner', 'health/published', 'settings', 'entitlement'].map(
+      (key) => version3[`advisor/${key}`].data,
+    ),
+  ]);
+  expect(runner).toMatchObject({
+    plans: { [TODAY + 3]: { kind: 'long', minutes: 90 } },
+    races: [{ date: TODAY + 25, distance: 'half' }],
+    injuries: [{ from: TODAY - 9, until: TODAY - 7 }],
   });
 });

@@ -2,9 +2,10 @@
 import { daysFrom, MINUTE, parseDate } from '@/engine/support/calendar';
 import { guidanceFor } from '@/engine/guidance';
 import { emptyEntry, withFeeling, type Feeling, type LogEntry } from '@/engine/log';
-import { noSamples, type Samples } from '@/engine/readings/samples';
+import { noSamples, type Samples, type WorkoutSample } from '@/engine/readings/samples';
 import { judgeSamples, withEveryOffer } from '@/engine/replay';
 import { afterFeeling, NEW_RUNNER } from '@/engine/runner';
+import { minutesOf } from '@/engine/support/spans';
 import { instantAt } from '@/engine/support/time-zones';
 
 export const ZONE = 'Europe/London';
@@ -90,8 +91,17 @@ export function diary(
   return samples;
 }
 
+/** As the phone finds it: the hardest minutes of a steady run, if it has enough, are at its average. */
+const asRead = (workout: WorkoutSample) => ({
+  hardestHr: workout.activity === 'run' && minutesOf(workout) >= 19 ? workout.averageHr : null,
+  ...workout,
+});
+
 export const replay = (samples: Partial<Samples>, zone = ZONE, through = TODAY) =>
-  judgeSamples({ ...noSamples(), ...samples }, { zone, through }).history;
+  judgeSamples(
+    { ...noSamples(), ...samples, workouts: (samples.workouts ?? []).map(asRead) },
+    { zone, through },
+  ).history;
 
 export const dayFrom = (samples: Partial<Samples>, offset = 0, zone = ZONE) =>
   replay(samples, zone).get(TODAY + offset);

@@ -16,7 +16,7 @@ open Health on the iPhone, tap your picture, then Export All Health Data.
   --tz ZONE          The time zone you live in, such as Europe/Paris.
                      The default is this computer's.
   --date YYYY-MM-DD  Print this morning instead.
-  --runner FILE      A JSON file with the runner's week, maxHr and feelings.
+  --runner FILE      A JSON file with the runner's week, plans, race, maxHr and feelings.
   --json             Print a JSON array of every day, or of the day asked for.
   -h, --help         Print this help.`;
 
