@@ -6,7 +6,6 @@ import type { Caution } from '@/engine/session/cautions';
 import type { Comeback } from '@/engine/session/time-off';
 import type { DayNumber } from '@/engine/support/calendar';
 import { count } from './format';
-import { verdictLine } from './verdict-text';
 
 const SUGGESTS: Record<VerdictTier, SessionKind[]> = {
   ready: ['quality', 'long'],
@@ -86,10 +85,4 @@ export function joiningWords({ day, feeling, recommendation }: Guidance): string
     default:
       return `your plan: ${PLANNED[kind]}`;
   }
-}
-
-/** The verdict and those words as one line, for where there is no room for two. */
-export function joinedVerdictLine(guidance: Guidance): string {
-  const words = joiningWords(guidance);
-  return `${verdictLine(guidance.day.verdict)}${words ? ` · ${words}` : ''}`;
 }

@@ -1,11 +1,11 @@
 import { weekdayOf, WEEK_DAYS, type DayNumber } from '@/engine/support/calendar';
 import type { Guidance } from '@/engine/guidance';
 import type { WeekSummary } from '@/engine/week/summary';
-import { joinedVerdictLine } from './joining-text';
+import { joiningWords } from './joining-text';
 import { shortNote } from './recommendation-text';
 import { weekday } from './format';
 import { sessionPhrase } from './session-text';
-import { reasonOf } from './verdict-text';
+import { reasonOf, verdictLine } from './verdict-text';
 import { missingDaysText, recoveryText, weekCountsText } from './week-text';
 
 export interface Message {
@@ -22,7 +22,7 @@ export function morningMessage(guidance: Guidance): Message | null {
   if (day.verdict.score === null) return null;
   const why = reason.kind === 'verdict' ? '' : ` ${shortNote(guidance)}`;
   return {
-    title: joinedVerdictLine(guidance),
+    title: [verdictLine(day.verdict), joiningWords(guidance)].filter(Boolean).join(' · '),
     body: `${reasonOf(day).replace(/\.?$/, '.')} Suggested: ${sessionPhrase(session)}.${why}`,
   };
 }

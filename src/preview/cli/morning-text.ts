@@ -6,7 +6,7 @@ import { cautionText } from '@/wording/caution-text';
 import { keepText, moveText } from '@/wording/days-ahead-text';
 import { factorOf } from '@/wording/factor-text';
 import { fullDate } from '@/wording/format';
-import { joinedVerdictLine } from '@/wording/joining-text';
+import { joiningWords } from '@/wording/joining-text';
 import { loadStatus, roomText } from '@/wording/load-text';
 import { missingText } from '@/wording/missing-text';
 import { whyText } from '@/wording/reason-text';
@@ -18,7 +18,7 @@ import {
   recordedText,
 } from '@/wording/recommendation-text';
 import { blockLabels, feelText, sessionTags, sessionTitle } from '@/wording/session-text';
-import { headlineOf, noteOf } from '@/wording/verdict-text';
+import { headlineOf, noteOf, verdictLine } from '@/wording/verdict-text';
 
 type Line = string | null;
 
@@ -56,7 +56,8 @@ export function morningText(guidance: Guidance): string {
   const paragraphs: Line[][] = [
     [
       `${fullDate(day.date)} (${isoDate(day.date)})`,
-      cause ? label : joinedVerdictLine(guidance),
+      cause ? label : verdictLine(day.verdict),
+      joiningWords(guidance),
       reason,
       cause ? `${cause.title}. ${cause.text}` : (noteOf(guidance, 'UTC')?.text ?? null),
     ],
