@@ -78,26 +78,29 @@ export function WeekRow({ days, testID, today, wordsOnly, onPressOf }: Props): R
     <View style={styles.row}>
       {days.map(({ date, training }) => {
         const onPress = onPressOf?.(date);
-        const props = {
-          testID: `${testID}-${weekday(date).toLowerCase()}`,
-          'aria-label': `${date === today ? 'Today' : weekday(date)}: ${training ? trainingText(training) : 'nothing'}`,
-          children: (
-            <>
-              {!wordsOnly && <Letter date={date} training={training} isToday={date === today} />}
-              {training && <Words training={training} />}
-            </>
-          ),
-        };
-        return onPress ? (
-          <Touchable key={date} onPress={onPress} style={styles.day} {...props} />
-        ) : (
+        const name = date === today ? 'Today' : weekday(date);
+        // Among days that can be tapped, one that cannot is only a grey letter.
+        const shown = onPressOf && !onPress ? null : training;
+        const cell = (
           <View
-            key={date}
             accessible
             role="img"
-            style={[styles.day, onPressOf && styles.faded]}
-            {...props}
-          />
+            aria-label={training ? `${name}: ${trainingText(training)}` : name}
+            style={styles.cell}
+          >
+            {!wordsOnly && <Letter date={date} training={shown} isToday={date === today} />}
+            {shown && <Words training={shown} />}
+          </View>
+        );
+        const props = {
+          testID: `${testID}-${weekday(date).toLowerCase()}`,
+          style: styles.day,
+          children: cell,
+        };
+        return onPress ? (
+          <Touchable key={date} onPress={onPress} {...props} />
+        ) : (
+          <View key={date} {...props} />
         );
       })}
     </View>
@@ -109,8 +112,8 @@ export const WEEK_ROW_WIDTH = WEEK_DAYS * size.touch;
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', justifyContent: 'center', marginHorizontal: -space.md },
-  day: { flex: 1, alignItems: 'center', minWidth: size.touch },
-  faded: { opacity: 0.35 },
+  day: { flex: 1, minWidth: size.touch },
+  cell: { alignItems: 'center' },
   circle: {
     width: size.dayCircle,
     height: size.dayCircle,
