@@ -61,13 +61,14 @@ export function recordedText(guidance: Guidance): string | null {
 
 /** The cautions that bear on today, less the one that the line of why carries. */
 export function otherCautions(guidance: Guidance): Guidance['cautions'] {
-  const { feeling, recommendation } = guidance;
+  const { day, feeling, recommendation } = guidance;
   // A return has a line of its own.
   const cautions = guidance.cautions.filter((caution) => !('comeback' in caution));
   const { session, instead, reason, done } = recommendation;
   if (isAilment(feeling)) return [];
   if (done.length > 0) return cautions.filter(isRecovery);
   if (reason.kind === 'caution') return cautions.filter((caution) => caution !== reason.caution);
+  if (day.verdict.score === null) return cautions;
   if ((instead ?? session).outline.kind === 'quality' && reason.kind !== 'rest') return cautions;
   return isRunning(session.outline) ? cautions.filter(isRecovery) : [];
 }

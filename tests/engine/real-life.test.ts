@@ -7,7 +7,7 @@ import { moveText } from '@/wording/days-ahead-text';
 import { joiningWords } from '@/wording/joining-text';
 import { loadFigures, loadStatus, usualWeekFigures } from '@/wording/load-text';
 import { whyText } from '@/wording/reason-text';
-import { comebackLine, recordedText } from '@/wording/recommendation-text';
+import { comebackLine, otherCautions, recordedText } from '@/wording/recommendation-text';
 import { sessionTitle } from '@/wording/session-text';
 import { diary, guide, plansFrom, sessionOf, TODAY, type Entry } from '../support/diary';
 
@@ -299,5 +299,13 @@ test('the usual week multiplies out to the range beside it', () => {
   expect([usualWeekFigures(378.4), usualWeekFigures(378.01)]).toEqual([
     { usual: '378.4', range: '303–492' },
     { usual: '378', range: '302–491' },
+  ]);
+});
+
+test('without a reading, a caution shows even when it changes nothing', () => {
+  const guidance = morning(only({ [-1]: { run: 100 }, 0: { hrv: null } }));
+  expect([sessionOf(guidance), otherCautions(guidance)]).toMatchObject([
+    'easy 30',
+    [{ kind: 'hard-yesterday' }],
   ]);
 });
