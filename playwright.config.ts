@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 
 import { launchOptions } from './scripts/chromium';
@@ -8,7 +10,7 @@ const ORIGIN = `http://${ADDRESS}`;
 export default defineConfig({
   testDir: 'e2e',
   fullyParallel: true,
-  workers: 2,
+  workers: Math.max(2, Math.min(4, availableParallelism())),
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'dot',

@@ -20,7 +20,7 @@ import {
 } from 'valibot';
 
 import { RULES } from '@/engine/rules';
-import { RACE_DISTANCES, RUN_KINDS, type Runner } from '@/engine/runner';
+import { NEW_RUNNER, RACE_DISTANCES, RUN_KINDS, type Runner } from '@/engine/runner';
 import { WEEK_DAYS } from '@/engine/support/calendar';
 import type { WeekAnswer } from '@/engine/week/learned-week';
 
@@ -65,14 +65,10 @@ export const RunnerSchema: GenericSchema<unknown, RunnerRecord> = object({
   pausedWeek: nullable(WeekSchema),
 });
 
+const { qualityPref: _style, easyZone: _zone, ...untold } = NEW_RUNNER;
+
 export const EMPTY_RUNNER: RunnerRecord = {
-  birthYear: null,
-  maxHr: null,
-  week: null,
-  plans: {},
-  races: [],
-  illnesses: [],
-  injuries: [],
+  ...untold,
   weekProposed: false,
   weekAnsweredOn: null,
   pausedWeek: null,

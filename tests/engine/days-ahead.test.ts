@@ -53,7 +53,7 @@ describe('Move', () => {
     // Tomorrow follows a hard day, and Friday would be this runner's third in a row.
     expect(moveText(week({ 0: { ...EASY, run: 100 } }))).toContain('to Saturday');
     expect(moveText(week({ 0: EASY, [-3]: quality, [-1]: quality }))).toBe(
-      'Nothing. Quality fits again from Sunday.',
+      'Nothing. Quality fits again from next Monday.',
     );
   });
 

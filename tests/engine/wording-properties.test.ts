@@ -13,6 +13,7 @@ import { joiningWords } from '@/wording/joining-text';
 import { tomorrowsLoad, loadFigures, loadStatus, roomText } from '@/wording/load-text';
 import { morningMessage } from '@/wording/notification-text';
 import { whyText } from '@/wording/reason-text';
+import { insteadText } from '@/wording/recommendation-text';
 import { sessionPhrase, sessionTitle } from '@/wording/session-text';
 import { noteOf, reasonOf } from '@/wording/verdict-text';
 import { workoutSum } from '@/wording/workout-text';
@@ -49,7 +50,7 @@ test('no two lines on the card disagree about what to do', () => {
     expect(session.blocks.every(({ minutes }) => Number.isInteger(minutes) && minutes > 0)).toBe(
       true,
     );
-    if (instead) expect(sessionPhrase(instead)).not.toBe(sessionPhrase(session));
+    if (instead) expect(insteadText(guidance)).not.toBe(`Instead of ${sessionPhrase(session)}`);
     if (kind === 'quality')
       expect([cautions, move]).toEqual([[], expect.not.stringMatching(/intervals/)]);
     if (kind === 'long') expect(move).not.toMatch(/long run/);

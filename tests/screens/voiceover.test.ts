@@ -23,7 +23,7 @@ test('a tab is a button that says its place, and whether it is selected', async 
 
 test('a stepper says the value that a step gave, and no other', async () => {
   const setMonday = async (day: string) => {
-    await act(async () => void advisor.setWeek(() => weekFrom(`${day} off off off off off off`)));
+    await act(async () => void advisor.setWeek(weekFrom(`${day} off off off off off off`)));
     await wait();
   };
   await setMonday('easy-40');
