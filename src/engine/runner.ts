@@ -110,12 +110,12 @@ export function afterFeeling<T extends Ailments>(runner: T, date: DayNumber, fee
   return AILMENTS.reduce((told, ailment) => withAilment(told, ailment, date, false), runner);
 }
 
-/** The date can go back, over the date line or with the clock. What the runner last said still holds. */
+/** The date can go back, over the date line or with the clock. A spell that lasts then still holds. */
 export function asOfToday<T extends Ailments>(runner: T, today: DayNumber): T {
   const held = (spells: readonly Spell[]): Spell[] =>
-    spells.map(({ from, until }) => {
-      const ahead = until === null ? from - today : from <= today ? until - today : 0;
-      return ahead > 0 ? { from: from - ahead, until: until && today } : { from, until };
-    });
+    spells.map(({ from, until }) => ({
+      from: until === null ? Math.min(from, today) : from,
+      until,
+    }));
   return { ...runner, illnesses: held(runner.illnesses), injuries: held(runner.injuries) };
 }

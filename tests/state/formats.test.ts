@@ -115,6 +115,11 @@ describe('format 1', () => {
     await expectAnyCutToBeFinished(records);
   });
 
+  test('Unwell that was said today holds today', async () => {
+    await openOffline(edited((day) => day.day === TODAY && (day.choice.feeling = 'unwell')));
+    expect(guidance().feeling).toBe('unwell');
+  });
+
   test('Unwell, which ended at midnight, does not now last', async () => {
     await openOffline(
       edited((day) => [TODAY - 9, TODAY - 8].includes(day.day) && (day.choice.feeling = 'unwell')),
