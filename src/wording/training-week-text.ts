@@ -2,7 +2,7 @@
 import type { Guidance } from '@/engine/guidance';
 import type { SessionKind } from '@/engine/log';
 import { plannedMinutes, type PlannedDay, type TrainingWeek } from '@/engine/runner';
-import { sameOutline } from '@/engine/session/outline';
+import { isRunning, sameOutline } from '@/engine/session/outline';
 import { mondayOf, type DayNumber } from '@/engine/support/calendar';
 import { sum } from '@/engine/support/stats';
 import type { Training } from '@/engine/week/this-week';
@@ -65,6 +65,7 @@ export function dayAheadText(guidance: Guidance, date: DayNumber): string {
   const morning = ahead?.morning ?? guidance;
   const { session, reason, movedFrom } = (ahead ?? guidance).recommendation;
   if (!morning.planned) return 'Nothing is planned, so the morning’s verdict picks the session.';
+  if (!isRunning(morning.planned) && reason.kind === 'planned') return 'No run will be suggested.';
   if (sameOutline(morning.planned, session.outline))
     return ahead ? 'After a good night, it goes ahead as planned.' : 'It goes ahead as planned.';
   const phrase = sessionPhrase(session);
