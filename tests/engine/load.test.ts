@@ -4,6 +4,7 @@ import { factorOf } from '@/wording/factor-text';
 import {
   dropsOutText,
   loadFigures,
+  usualWeekFigures,
   loadStatus,
   loadStory,
   partialHistoryText,
@@ -249,4 +250,18 @@ test('each thin state has its own words', () => {
   expect(statusOf('load', guide(diary(-45)).day)).toBe('unknown');
   expect(partialHistoryText(guide(diary(-40)).past)).toContain('only the last 40 days');
   expect(partialHistoryText(guide(diary(-41)).past)).toBe('');
+});
+
+test('a ratio just outside the range has two decimals, on its own side', () => {
+  expect([loadFigures(319.88, 400).ratio, loadFigures(520.1, 400).ratio]).toEqual([
+    '0.79×',
+    '1.31×',
+  ]);
+});
+
+test('the usual week multiplies out to the range beside it', () => {
+  expect([usualWeekFigures(378.4), usualWeekFigures(378.01)]).toEqual([
+    { usual: '378.4', range: '303–492' },
+    { usual: '378', range: '302–491' },
+  ]);
 });

@@ -5,7 +5,7 @@ import { weekDays } from '@/engine/week/this-week';
 import { choiceWarning } from '@/wording/choice-text';
 import { moveText } from '@/wording/days-ahead-text';
 import { joiningWords } from '@/wording/joining-text';
-import { loadFigures, loadStatus, usualWeekFigures } from '@/wording/load-text';
+import { loadStatus } from '@/wording/load-text';
 import { whyText } from '@/wording/reason-text';
 import { comebackLine, otherCautions, recordedText } from '@/wording/recommendation-text';
 import { sessionTitle } from '@/wording/session-text';
@@ -38,6 +38,20 @@ describe('a session done early', () => {
     expect(sessionOf(morning(only({ [offset]: { run } }), { [offset]: own, 0: 'long-110' }))).toBe(
       expected,
     );
+  });
+
+  test('need only be as long as the taper made it', () => {
+    const told = { races: [{ date: TODAY + 7, distance: 'marathon' }] };
+    const guidance = morning(
+      only({ [-1]: { run: 85 } }),
+      { [-1]: 'easy-40', 0: 'long-130' },
+      {},
+      told,
+    );
+    expect([sessionOf(guidance), whyText(guidance)]).toEqual([
+      'easy 35',
+      'You did your long run yesterday.',
+    ]);
   });
 
   test('says so, and nothing waits', () => {
@@ -284,20 +298,6 @@ test('low nights from weeks ago are named, and not called this week', () => {
     hrv: offset === 0 ? 48 : offset > -21 ? null : offset > -28 ? 38 : 50,
   }));
   expect(whyText(guidance)).toContain('Your HRV averaged 38 ms from 21 May to 27 May');
-});
-
-test('a ratio just outside the range has two decimals, on its own side', () => {
-  expect([loadFigures(319.88, 400).ratio, loadFigures(520.1, 400).ratio]).toEqual([
-    '0.79×',
-    '1.31×',
-  ]);
-});
-
-test('the usual week multiplies out to the range beside it', () => {
-  expect([usualWeekFigures(378.4), usualWeekFigures(378.01)]).toEqual([
-    { usual: '378.4', range: '303–492' },
-    { usual: '378', range: '302–491' },
-  ]);
 });
 
 test('without a reading, a caution shows even when it changes nothing', () => {

@@ -4,13 +4,25 @@ import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
 import { RULES } from '../rules';
 import { exact } from '../support/stats';
+import { comingBack } from './coming-back';
+import { longestRun } from './limits';
 import { asEasy, isQualityOrLong, minutesOf } from './outline';
 import { plannedOn } from './plan';
 import { lengthOf } from './session';
 import type { Step } from './step';
+import { taper } from './taper';
 import { waitingOn } from './waiting';
 
 const { doneEarly: RULE, doneShare, easy } = RULES.session;
+
+/** The long run as the week card showed it, since that is the one that the runner brought forward. */
+function asShown(morning: Morning, planned: SessionOutline): SessionOutline {
+  const shown = [taper, comingBack, longestRun].reduce(
+    (outline, step) => step(morning, outline, planned)?.[0] ?? outline,
+    planned,
+  );
+  return shown.kind === 'long' ? shown : planned;
+}
 
 function standsFor({ runner, habits }: Morning, run: Effort, session: SessionOutline): boolean {
   const own = plannedOn(runner, run.date);
@@ -32,11 +44,12 @@ function wasMoved(morning: Morning, { date }: Effort, kind: 'quality' | 'long'):
 export function runDoneEarly(morning: Morning): Effort | undefined {
   const { day, planned, efforts } = morning;
   if (!isQualityOrLong(planned)) return undefined;
+  const session = asShown(morning, planned);
   return efforts.find(
     (effort) =>
       day.date - effort.date <= RULE.days[planned.kind] &&
       isTrainingRun(effort) &&
-      standsFor(morning, effort, planned) &&
+      standsFor(morning, effort, session) &&
       !wasMoved(morning, effort, planned.kind),
   );
 }

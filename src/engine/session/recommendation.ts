@@ -75,6 +75,7 @@ const stepsFor = ({ cautions }: Morning): Step[] => [
 /** The session after every step, with the reason of the step that changed it most. */
 export function throughSteps(morning: Morning, [due, firstReason]: Change): Change {
   let [outline, reason, mostEased] = [due, firstReason, 0];
+  if (reason.kind === 'done-early') mostEased = demandOf(morning.planned ?? due) - demandOf(due);
   for (const step of stepsFor(morning)) {
     const [next, why] = step(morning, outline, due) ?? [outline, reason];
     // Taking the run away is a bigger change than any that shortens it.
