@@ -34,7 +34,7 @@ const accessedApis = Object.entries({
 const config: ExpoConfig = {
   name: 'HR Advisor',
   slug: 'heart-rate-training-advisor',
-  version: '1.1.0',
+  version: '1.2.0',
   scheme: 'hradvisor',
   platforms: ['ios', 'web'],
   orientation: 'portrait',
