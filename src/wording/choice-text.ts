@@ -1,13 +1,18 @@
 /** What this morning makes of the session that the runner chose. */
 import type { Guidance } from '@/engine/guidance';
+import type { SessionOutline } from '@/engine/log';
 import { reviewOf } from '@/engine/session/choice';
-import { demandOf } from '@/engine/session/outline';
-import { sessionFor } from '@/engine/session/session';
+import { demandOf, minutesOf } from '@/engine/session/outline';
 import { dayBy } from './format';
 import { causeText } from './reason-text';
-import { sessionPhrase } from './session-text';
+import { KIND_PHRASE, lengthText } from './session-text';
 
 export const CHOICE_FITS = 'Nothing this morning speaks against it.';
+
+/** Another kind goes without its minutes, which need not be those of the suggestion. */
+function easedText(eased: SessionOutline, choice: SessionOutline): string {
+  return eased.kind === choice.kind ? lengthText(minutesOf(eased)) : KIND_PHRASE[eased.kind];
+}
 
 /** Null when nothing speaks against it. */
 export function choiceWarning(guidance: Guidance): string | null {
@@ -16,7 +21,7 @@ export function choiceWarning(guidance: Guidance): string | null {
   const { eased, otherLongRun, aboveRange } = reviewOf(guidance, outline);
   const lines = [
     eased &&
-      `${causeText(eased[1], guidance)}, so this morning would make it ${sessionPhrase(sessionFor(guidance, eased[0]))}.`,
+      `${causeText(eased[1], guidance)}, so this morning would make it ${easedText(eased[0], outline)}.`,
     feeling === 'tired' &&
       demandOf(outline) > demandOf(recommendation.recommended.outline) &&
       'You feel tired or sore.',

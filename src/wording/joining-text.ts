@@ -6,21 +6,12 @@ import type { Caution } from '@/engine/session/cautions';
 import type { Comeback } from '@/engine/session/time-off';
 import type { DayNumber } from '@/engine/support/calendar';
 import { count } from './format';
+import { KIND_PHRASE } from './session-text';
 
 const SUGGESTS: Record<VerdictTier, SessionKind[]> = {
   ready: ['quality', 'long'],
   easy: ['easy'],
   rest: ['walk', 'off'],
-};
-
-const PLANNED: Record<SessionKind, string> = {
-  race: 'race day',
-  quality: 'quality',
-  long: 'a long run',
-  easy: 'an easy run',
-  walk: 'a walk',
-  other: 'another sport',
-  off: 'a day off',
 };
 
 const BACK_FROM: Record<Comeback['cause'], string> = {
@@ -55,12 +46,12 @@ export function joiningWords({ day, feeling, recommendation }: Guidance): string
   const { tier } = day.verdict;
   const { kind } = session.outline;
   if (!hasVerdict(tier) || SUGGESTS[tier].includes(kind)) return null;
-  if (reason.kind === 'chosen') return `your choice: ${PLANNED[kind]}`;
+  if (reason.kind === 'chosen') return `your choice: ${KIND_PHRASE[kind]}`;
   const lifted = tier === 'rest' ? kind === 'easy' || kind === 'long' : kind === 'quality';
   if (feeling === 'good' && lifted) return 'but you feel good';
   // More than the label suggests, whatever then shortened it.
   if (kind === 'long')
-    return `your plan: ${movedFrom === null ? PLANNED.long : 'a moved long run'}`;
+    return `your plan: ${movedFrom === null ? KIND_PHRASE.long : 'a moved long run'}`;
   switch (reason.kind) {
     case 'caution':
       return `but ${cautionWords(reason.caution, day.date)}`;
@@ -83,6 +74,6 @@ export function joiningWords({ day, feeling, recommendation }: Guidance): string
     case 'injured':
       return `but you are ${reason.kind}`;
     default:
-      return `your plan: ${PLANNED[kind]}`;
+      return `your plan: ${KIND_PHRASE[kind]}`;
   }
 }

@@ -21,7 +21,15 @@ export const KIND_NAME: Record<SessionKind, string> = {
   off: 'Day off',
 };
 
-const PHRASE = { off: 'a day off', other: 'another sport', race: 'your race' };
+export const KIND_PHRASE: Record<SessionKind, string> = {
+  race: 'a race',
+  quality: 'quality',
+  long: 'a long run',
+  easy: 'an easy run',
+  walk: 'a walk',
+  other: 'another sport',
+  off: 'a day off',
+};
 
 /** From this zone on, a run is not called easy at all. */
 const HARD_ZONE = 4;
@@ -50,7 +58,7 @@ export function lengthText(minutes: number): string {
 export function sessionPhrase(session: Session): string {
   const { outline } = session;
   if (outline.kind === 'quality') return sessionTitle(session);
-  if (!('minutes' in outline)) return PHRASE[outline.kind];
+  if (!('minutes' in outline)) return KIND_PHRASE[outline.kind];
   return withArticle(`${lengthText(outline.minutes)} ${sessionTitle(session).toLowerCase()}`);
 }
 

@@ -99,7 +99,9 @@ describe('a return', () => {
         -90,
       ),
       { [-day - 19]: { feeling: 'injured' }, [1 - day]: { feeling: 'good' } },
-      { plans: plansFrom(plan ? { 0: plan } : {}) },
+      plan
+        ? { plans: plansFrom({ 0: plan }), week: Array(7).fill({ kind: 'easy', minutes: 90 }) }
+        : {},
     );
 
   test.each([
@@ -270,7 +272,7 @@ describe('Adjust', () => {
       null,
       'With last Sunday’s, it is your second long run in a week.',
       'Your body is still recovering, so this morning would make it a day off.',
-      'You ran 1 h 40 yesterday, so this morning would make it a 40 min easy run.',
+      'You ran 1 h 40 yesterday, so this morning would make it an easy run.',
     ]);
   });
 

@@ -56,7 +56,7 @@ test('no two lines on the card disagree about what to do', () => {
     if (kind === 'long') expect(move).not.toMatch(/long run/);
     if (day.verdict.tier === 'rest') expect(isRunning(session.outline)).toBe(false);
     if (/As planned/.test(why)) expect(instead).toBeNull();
-    if (/easy running|gentle\./.test(why)) expect(kind).toBe('easy');
+    if (/easy running|run easy/i.test(why)) expect(kind).toBe('easy');
     if (/Sized to fit/.test(why)) expect(loadStatus(guidance)).not.toMatch(/above your range/);
     if (kind !== 'race' && /at most 45/.test(keep))
       expect([(session.durationMin ?? 0) <= 45, move]).toEqual([
