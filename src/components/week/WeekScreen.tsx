@@ -15,15 +15,15 @@ import { SwitchRow } from '../ui/SwitchRow';
 import { RaceCard } from './RaceCard';
 import { WeekEditor } from './WeekEditor';
 
+const replace = (week: TrainingWeek | null): Promise<boolean> => saved(advisor.setWeek(week));
+
 export function WeekScreen(): ReactElement {
   const { week, pausedWeek } = useApp((state) => state.runner);
   const learned = learnedWeek(useGuidance());
   const offered = week && learned && keepingOtherSports(learned, week);
-  const [replacements, setReplacements] = useState(0);
-  async function replace(other: TrainingWeek | null): Promise<void> {
-    await saved(advisor.setWeek(other));
-    setReplacements((count) => count + 1);
-  }
+  // A week that is replaced whole becomes the paused one, and the editor then starts afresh.
+  const [editor, setEditor] = useState({ pausedWeek, key: 0 });
+  if (editor.pausedWeek !== pausedWeek) setEditor({ pausedWeek, key: editor.key + 1 });
   return (
     <Screen testID="week" title="Your week" pushed>
       <RaceCard />
@@ -43,7 +43,7 @@ export function WeekScreen(): ReactElement {
       </AppText>
       {week && (
         <WeekEditor
-          key={replacements}
+          key={editor.key}
           initial={week}
           onChange={(weekday, day) => saved(advisor.setWeekday(weekday, day))}
         />
