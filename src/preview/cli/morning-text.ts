@@ -6,7 +6,6 @@ import { cautionText } from '@/wording/caution-text';
 import { keepText, moveText } from '@/wording/days-ahead-text';
 import { factorOf } from '@/wording/factor-text';
 import { fullDate } from '@/wording/format';
-import { joiningWords } from '@/wording/joining-text';
 import { loadStatus, roomText } from '@/wording/load-text';
 import { missingText } from '@/wording/missing-text';
 import { whyText } from '@/wording/reason-text';
@@ -57,7 +56,6 @@ export function morningText(guidance: Guidance): string {
     [
       `${fullDate(day.date)} (${isoDate(day.date)})`,
       cause ? label : verdictLine(day.verdict),
-      joiningWords(guidance),
       reason,
       cause ? `${cause.title}. ${cause.text}` : (noteOf(guidance, 'UTC')?.text ?? null),
     ],
