@@ -64,7 +64,12 @@ export const VIEWS: Record<string, (page: Page) => Promise<void>> = {
   'sheet-past-day': after('my-week', 'day-tuesday'),
   'week-proposed': after('ready', 'edit-week'),
   'week-race': after('taper', 'usual-week'),
-  'week-race-error': after('my-week', 'usual-week', 'edit-race', 'save-race'),
+  'week-race-error': async (page) => {
+    await after('my-week', 'usual-week', 'edit-race', 'race-half')(page);
+    await page.getByTestId('race-date').clear();
+    await tap(page, 'save-race');
+    await expect(page.getByTestId('race-error')).toContainText('That is not a date');
+  },
   'week-off': after('ready', 'tab-settings', 'your-week'),
   'settings-max-hr': async (page) => {
     await after('ready', 'tab-settings', 'zone-4')(page);

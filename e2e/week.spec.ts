@@ -134,8 +134,7 @@ test('a race is set, tapered for, run and recovered from, and then clears itself
 }) => {
   await open(page, 'my-week');
   await taps(page, 'usual-week', 'edit-race', 'race-half');
-  await page.getByTestId('race-date-day').fill('21');
-  await page.getByTestId('race-date-month').fill('6');
+  await page.getByTestId('race-date').fill('2026-06-21');
   await taps(page, 'save-race', 'back');
   await expect(page.getByTestId('session-why')).toContainText('Your half marathon is in 4 days');
   await nextDay(page, 'Friday 19 June', '48:00:00');

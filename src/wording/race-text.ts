@@ -33,7 +33,7 @@ export function taperText({ distance }: Race): string {
 }
 
 export const RACE_DATE_PROBLEM: Record<RaceDateProblem, string> = {
-  'no-date': 'That is not a date. Enter its day, month and year as numbers.',
-  past: 'That date has passed. Enter today or a later day.',
+  'no-date': 'That is not a date. Check its day, month and year.',
+  past: 'That date has passed. Pick today or a later day.',
   'too-far': `That is more than ${RULES.race.mostYearsAhead} years away. Check the year.`,
 };

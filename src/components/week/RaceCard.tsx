@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 
 import { nextRace, type Race } from '@/engine/runner';
-import { isoDate, parseDate, yearOf, type DayNumber } from '@/engine/support/calendar';
+import type { DayNumber } from '@/engine/support/calendar';
 import { raceDateProblem } from '@/engine/week/week-editing';
 import { advisor, useApp } from '@/state/instance';
 import { tone } from '@/theme';
@@ -12,28 +12,14 @@ import { saved } from '../shell/save';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { Card } from '../ui/Card';
+import { DatePicker } from '../ui/DatePicker';
 import { layout } from '../ui/layout';
-import { NumberField } from '../ui/NumberField';
 import { RaceDistances } from './RaceDistances';
-
-const PARTS = ['day', 'month', 'year'] as const;
-type DateParts = Record<(typeof PARTS)[number], string>;
-
-function partsOf(race: Race | null, today: DayNumber): DateParts {
-  const [year = String(yearOf(today)), month = '', day = ''] = race
-    ? isoDate(race.date).split('-')
-    : [];
-  return { day, month, year };
-}
-
-function dateFrom({ day, month, year }: DateParts): DayNumber | null {
-  const twoDigits = (text: string): string => text.trim().padStart(2, '0');
-  return parseDate(`${year.trim().padStart(4, '20')}-${twoDigits(month)}-${twoDigits(day)}`);
-}
 
 function RaceForm({ race, onDone }: { race: Race | null; onDone(): void }): ReactElement {
   const today = useApp((state) => state.today);
-  const [parts, setParts] = useState(() => partsOf(race, today));
+  const initial = race?.date ?? today;
+  const [date, setDate] = useState<DayNumber | null>(initial);
   const [distance, setDistance] = useState(race?.distance ?? null);
   const [error, setError] = useState<string | null>(null);
 
@@ -43,7 +29,6 @@ function RaceForm({ race, onDone }: { race: Race | null; onDone(): void }): Reac
   }
 
   async function save(): Promise<void> {
-    const date = dateFrom(parts);
     const problem = raceDateProblem(date, today);
     if (problem || date === null) refuse(RACE_DATE_PROBLEM[problem ?? 'no-date']);
     else if (!distance) refuse('Pick the nearest distance.');
@@ -53,23 +38,17 @@ function RaceForm({ race, onDone }: { race: Race | null; onDone(): void }): Reac
   return (
     <>
       <RaceDistances selected={distance} onSelect={setDistance} />
-      <View style={layout.row}>
-        {PARTS.map((part) => (
-          <View key={part} style={[layout.fill, layout.stackXs]}>
-            <AppText variant="small">{capitalised(part)}</AppText>
-            <NumberField
-              testID={`race-date-${part}`}
-              aria-label={`Race date, ${part}`}
-              maxLength={part === 'year' ? 4 : 2}
-              value={parts[part]}
-              onChangeText={(text) => {
-                setError(null);
-                setParts((typed) => ({ ...typed, [part]: text }));
-              }}
-              onSubmitEditing={save}
-            />
-          </View>
-        ))}
+      <View style={layout.spaceBetween}>
+        <AppText variant="strong">Date</AppText>
+        <DatePicker
+          name="Race date"
+          testID="race-date"
+          initial={initial}
+          onChange={(picked) => {
+            setError(null);
+            setDate(picked);
+          }}
+        />
       </View>
       {error && (
         <AppText testID="race-error" role="alert" color={tone.red.color}>
