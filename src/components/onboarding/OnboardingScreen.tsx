@@ -40,7 +40,7 @@ const CARDS = [
 const WELCOME_BACK = {
   icon: 'phone-portrait',
   title: 'Welcome back',
-  text: 'Your preferences, your week, your planned days and your race came from your backup. Verdicts and load are worked out again from Health.',
+  text: 'Your preferences came from your backup, with any week, planned days or race that you had set. Verdicts and load are worked out again from Health.',
   more: 'Health data stays out of backups, so these did not come along: check-ins, Unwell or Injured, marked workouts, nights left out and your maximum heart rate. Anonymous reports are off.',
 } as const;
 
