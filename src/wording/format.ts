@@ -31,14 +31,10 @@ export function dateRange(first: DayNumber, last: DayNumber): string {
   return `${dayAndMonth(first)} – ${dayAndMonth(last)}`;
 }
 
-export function dayBefore(day: DayNumber, today: DayNumber): string {
-  if (today - day < 2) return day === today ? 'today' : 'yesterday';
-  return today - day < 7 ? weekday(day) : shortDate(day);
-}
-
 /** "yesterday", "on Saturday". */
 export function onDay(day: DayNumber, today: DayNumber): string {
-  return `${today - day < 2 ? '' : 'on '}${dayBefore(day, today)}`;
+  if (today - day < 2) return day === today ? 'today' : 'yesterday';
+  return `on ${today - day < WEEK_DAYS ? weekday(day) : shortDate(day)}`;
 }
 
 /** A weekday alone is always one of this week's: "Monday", "last Monday", "next Monday". */
