@@ -3,8 +3,8 @@
  * guidance. One of them enters the log, for good, once a run is recorded or the day is over.
  */
 import { dayOf, type Verdict } from '@/engine/day';
-import { isRun } from '@/engine/load/efforts';
 import { entryOf, type LogEntry, type Offer } from '@/engine/log';
+import { isRun } from '@/engine/readings/workouts';
 import type { DayNumber, Instant } from '@/engine/support/calendar';
 import { groupBy, sameData, withDated } from '@/engine/support/collections';
 import type { Published, SeenOffer } from '@/storage/source-records';

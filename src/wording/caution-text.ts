@@ -1,5 +1,6 @@
-import { isRun, type Effort } from '@/engine/load/efforts';
+import type { Effort } from '@/engine/load/efforts';
 import type { Morning } from '@/engine/morning';
+import { isRun } from '@/engine/readings/workouts';
 import { RULES } from '@/engine/rules';
 import type { BodySign, Caution } from '@/engine/session/cautions';
 import type { Comeback } from '@/engine/session/time-off';
@@ -16,7 +17,7 @@ export interface CautionText {
   why: string;
 }
 
-export const COST_PHRASE: Record<CoSignal, string> = {
+const COST_PHRASE: Record<CoSignal, string> = {
   rhr: 'your resting rate is high',
   sleep: 'your sleep was short',
   load: 'your week is heavier than usual',

@@ -1,6 +1,6 @@
 /** The lines around the card's reason. */
 import type { Guidance } from '@/engine/guidance';
-import { isRun } from '@/engine/load/efforts';
+import { isRun } from '@/engine/readings/workouts';
 import { isAilment, spellOn, SPELLS_OF, type Ailment } from '@/engine/runner';
 import { isRecovery } from '@/engine/session/caution-effects';
 import { recordedFor } from '@/engine/session/done';

@@ -2,6 +2,7 @@
 import type { Day, Workout } from '../day';
 import type { EffortMark, Log } from '../log';
 import type { Activity } from '../readings/samples';
+import { isRun } from '../readings/workouts';
 import { RULES } from '../rules';
 import type { Race } from '../runner';
 import { MINUTE, type DayNumber, type Span } from '../support/calendar';
@@ -96,10 +97,6 @@ export function effortsOf(days: readonly Day[], log: Log, races: readonly Race[]
       ground,
     };
   });
-}
-
-export function isRun({ activity, minutes }: Pick<Effort, 'activity' | 'minutes'>): boolean {
-  return activity === 'run' && minutes >= RULE.runMin;
 }
 
 /** One that says how far the runner is used to going. */

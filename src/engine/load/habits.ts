@@ -1,12 +1,12 @@
 /** What this runner's runs are usually like. */
 import type { Day } from '../day';
 import type { Morning } from '../morning';
-import { runningMinutes, workoutLoad } from '../readings/workouts';
+import { isRun, runningMinutes, workoutLoad } from '../readings/workouts';
 import { RULES } from '../rules';
 import { mondayOf, WEEK_DAYS } from '../support/calendar';
 import { groupBy, present } from '../support/collections';
 import { exact, median, roundTo, sum } from '../support/stats';
-import { isRun, isTrainingRun, type Effort } from './efforts';
+import { isTrainingRun, type Effort } from './efforts';
 
 const { habits: RULE, session: SESSION, load: LOAD } = RULES;
 

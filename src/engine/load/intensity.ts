@@ -1,5 +1,6 @@
 /** How hard a workout was: its heart rate against the runner's range, and the load that follows. */
 import type { HeartRange, Past, RecordedWorkout, Workout } from '../day';
+import { isRun } from '../readings/workouts';
 import { RULES } from '../rules';
 import type { Runner } from '../runner';
 import { yearOf, type DayNumber } from '../support/calendar';
@@ -21,7 +22,7 @@ function highestBelievable(past: Past, resting: number): number {
   const rates = past
     .slice(0, RULES.habits.days)
     .flatMap(({ workouts }) => workouts)
-    .filter(({ activity, minutes }) => activity === 'run' && minutes >= RULES.effort.runMin)
+    .filter(isRun)
     .map(({ averageHr }) => averageHr)
     .filter(present);
   return rates.length < needsRuns

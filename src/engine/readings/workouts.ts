@@ -29,6 +29,10 @@ export function runningMinutes(day: WorkoutDay): number {
   return total;
 }
 
+export function isRun({ activity, minutes }: Pick<Workout, 'activity' | 'minutes'>): boolean {
+  return activity === 'run' && minutes >= RULES.effort.runMin;
+}
+
 export function isRunDay(day: WorkoutDay): boolean {
   return runningMinutes(day) >= RULES.effort.runMin;
 }

@@ -1,7 +1,8 @@
 /** Whether a session has been run already: a day or two early, or today. */
-import { isRun, isTrainingRun, type Effort } from '../load/efforts';
+import { isTrainingRun, type Effort } from '../load/efforts';
 import type { SessionOutline } from '../log';
 import type { Morning } from '../morning';
+import { isRun } from '../readings/workouts';
 import { RULES } from '../rules';
 import { exact } from '../support/stats';
 import { comingBack } from './coming-back';

@@ -5,13 +5,13 @@ import { mondayOf, WEEK_DAYS, type DayNumber, type Instant } from '../support/ca
 import { groupBy, present } from '../support/collections';
 import { daysEnding, hasVerdict, type Day, type History, type Tier, type Verdict } from '../day';
 import type { Records } from '../history';
-import { effortsOf, isRun } from '../load/efforts';
+import { effortsOf } from '../load/efforts';
 import { atMaximum } from '../load/intensity';
 import type { Log } from '../log';
 import { RULES } from '../rules';
 import { mean, sampleSd, sum } from '../support/stats';
 import { sleepShortfall } from '../verdict/verdict';
-import { totalLoad } from '../readings/workouts';
+import { isRun, totalLoad } from '../readings/workouts';
 import { clockMinutes, instantAt, localDay, type TimeZone } from '../support/time-zones';
 
 export interface PeriodFigures {

@@ -1,7 +1,8 @@
 /** Monday to Sunday of this week or the next: what was run, what is planned, and what moved. */
 import type { Guidance } from '../guidance';
-import { isRun, type Effort } from '../load/efforts';
+import type { Effort } from '../load/efforts';
 import type { SessionKind } from '../log';
+import { isRun } from '../readings/workouts';
 import { RULES } from '../rules';
 import { isAilment } from '../runner';
 import { plannedOn } from '../session/plan';
